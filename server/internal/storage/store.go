@@ -1,0 +1,137 @@
+// Package storage keeps uploaded photos in an S3-compatible bucket.
+package storage
+
+import (
+	"bytes"
+	"context"
+	"errors"
+	"io"
+	"log/slog"
+	"regexp"
+	"strings"
+	"time"
+
+	"github.com/aws/aws-sdk-go-v2/aws"
+	"github.com/aws/aws-sdk-go-v2/credentials"
+	"github.com/aws/aws-sdk-go-v2/service/s3"
+	"github.com/aws/aws-sdk-go-v2/service/s3/types"
+	"github.com/google/uuid"
+	"golang.org/x/sync/semaphore"
+
+	"frischweg.de/server/internal/apitypes"
+	"frischweg.de/server/internal/apperror"
+)
+
+const (
+	requestTimeout = 8 * time.Second
+	// A decoded image of maxPixelCount takes several hundred megabytes.
+	maxConcurrentDecodes = 1
+)
+
+var imageKeyPattern = regexp.MustCompile(`^images/[0-9a-f-]{36}\.jpg$`)
+
+// Config holds the address and credentials of the bucket.
+type Config struct {
+	// Endpoint is empty for Amazon S3.
+	Endpoint        string
+	Region          string
+	Bucket          string
+	AccessKeyID     string
+	SecretAccessKey string
+	// PublicURL is the address under which phones read the bucket's objects.
+	PublicURL string
+}
+
+// Store converts and stores photos.
+type Store struct {
+	client      *s3.Client
+	bucket      string
+	urlPrefix   string
+	decodeSlots *semaphore.Weighted
+}
+
+// NewStore returns a Store. It sends no request.
+func NewStore(config Config) *Store {
+	options := s3.Options{
+		Region:      config.Region,
+		Credentials: credentials.NewStaticCredentialsProvider(config.AccessKeyID, config.SecretAccessKey, ""),
+		// Many S3-compatible stores reject the checksums that the SDK sends by default.
+		RequestChecksumCalculation: aws.RequestChecksumCalculationWhenRequired,
+		ResponseChecksumValidation: aws.ResponseChecksumValidationWhenRequired,
+	}
+	if config.Endpoint != "" {
+		options.BaseEndpoint = &config.Endpoint
+		options.UsePathStyle = true
+	}
+	return &Store{
+		client:      s3.New(options),
+		bucket:      config.Bucket,
+		urlPrefix:   strings.TrimSuffix(config.PublicURL, "/") + "/",
+		decodeSlots: semaphore.NewWeighted(maxConcurrentDecodes),
+	}
+}
+
+// UploadImage stores file as an upright, resized JPEG without metadata, and returns its URL.
+func (s *Store) UploadImage(ctx context.Context, file io.Reader) (string, error) {
+	upload, err := readUpload(file)
+	if err != nil {
+		return "", err
+	}
+	encoded, err := s.convertUpload(ctx, upload)
+	if err != nil {
+		return "", err
+	}
+
+	ctx, cancel := context.WithTimeout(ctx, requestTimeout)
+	defer cancel()
+	key := "images/" + uuid.NewString() + ".jpg"
+	_, err = s.client.PutObject(ctx, &s3.PutObjectInput{
+		Bucket:       &s.bucket,
+		Key:          &key,
+		Body:         bytes.NewReader(encoded),
+		ContentType:  new("image/jpeg"),
+		CacheControl: new("public, max-age=31536000, immutable"),
+	})
+	if err != nil {
+		return "", reportStorageFailure(ctx, key, err)
+	}
+	return s.urlPrefix + key, nil
+}
+
+// ValidateImageURL returns a validation error unless newURL is nil, equals currentURL, or is a
+// result of UploadImage. It may call the bucket, so do not call it inside a transaction.
+func (s *Store) ValidateImageURL(ctx context.Context, newURL, currentURL *string) error {
+	if newURL == nil || (currentURL != nil && *newURL == *currentURL) {
+		return nil
+	}
+	invalidURLError := apperror.NewInvalidField("imageUrl", "must be a result of POST /images")
+	key, hasPrefix := strings.CutPrefix(*newURL, s.urlPrefix)
+	if !hasPrefix || !imageKeyPattern.MatchString(key) {
+		return invalidURLError
+	}
+
+	ctx, cancel := context.WithTimeout(ctx, requestTimeout)
+	defer cancel()
+	_, err := s.client.HeadObject(ctx, &s3.HeadObjectInput{Bucket: &s.bucket, Key: &key})
+	if _, isMissing := errors.AsType[*types.NotFound](err); isMissing {
+		return invalidURLError
+	}
+	if err != nil {
+		return reportStorageFailure(ctx, key, err)
+	}
+	return nil
+}
+
+func (s *Store) convertUpload(ctx context.Context, upload upload) ([]byte, error) {
+	if err := s.decodeSlots.Acquire(ctx, 1); err != nil {
+		return nil, apperror.New(apitypes.ErrorCodeServiceUnavailable, "wait for the image decoder: %v", err)
+	}
+	defer s.decodeSlots.Release(1)
+	return upload.convertToJPEG()
+}
+
+// reportStorageFailure logs err, which can name internal hosts, and returns the client's error.
+func reportStorageFailure(ctx context.Context, key string, err error) error {
+	slog.ErrorContext(ctx, "object storage request failed", "key", key, "error", err)
+	return apperror.New(apitypes.ErrorCodeServiceUnavailable, "object storage is unavailable")
+}
