@@ -1,0 +1,115 @@
+package bonus
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"frischweg.de/server/internal/apitypes"
+	"frischweg.de/server/internal/apperror"
+	"frischweg.de/server/internal/codes"
+	"frischweg.de/server/internal/database"
+	"frischweg.de/server/internal/model"
+)
+
+// ListVouchers returns the caller's unused vouchers, newest first.
+func (s *Service) ListVouchers(ctx context.Context, caller model.Profile) (apitypes.RedemptionList, error) {
+	var redemptions []model.Redemption
+	err := s.DB.WithContext(ctx).Where("profile_id = ? AND status = ?", caller.ID, apitypes.RedemptionStatusIssued).
+		Order("created_at DESC, id").Find(&redemptions).Error
+	if err != nil {
+		return apitypes.RedemptionList{}, fmt.Errorf("list vouchers of profile %s: %w", caller.ID, err)
+	}
+	vouchers := make([]apitypes.Redemption, len(redemptions))
+	for index, redemption := range redemptions {
+		vouchers[index] = convertRedemption(redemption)
+	}
+	return apitypes.RedemptionList{Data: vouchers}, nil
+}
+
+// CheckVoucher returns the voucher with typedCode, used or not, and changes nothing.
+func (s *Service) CheckVoucher(ctx context.Context, typedCode string) (apitypes.Redemption, error) {
+	redemption, err := findVoucher(s.DB.WithContext(ctx), typedCode)
+	return convertRedemption(redemption), err
+}
+
+// MarkVoucherUsed records that a branch has accepted a voucher. A second use gets
+// voucher_already_used, with the time and branch of the first in its details.
+func (s *Service) MarkVoucherUsed(ctx context.Context, caller model.Profile, request apitypes.VoucherUse) (apitypes.Redemption, error) {
+	branchID, err := resolveBranchID(caller, request.BranchID)
+	if err != nil {
+		return apitypes.Redemption{}, err
+	}
+	db := s.DB.WithContext(ctx)
+	// The condition on status lets exactly one of several concurrent requests succeed.
+	result := db.Model(&model.Redemption{}).
+		Where("code = ? AND status = ?", codes.Normalize(request.Code), apitypes.RedemptionStatusIssued).
+		Updates(map[string]any{"status": apitypes.RedemptionStatusUsed, "used_at": s.Now(), "branch_id": branchID})
+	if database.IsForeignKeyViolation(result.Error) {
+		return apitypes.Redemption{}, apperror.NewNotFound("branch", branchID)
+	}
+	if result.Error != nil {
+		return apitypes.Redemption{}, fmt.Errorf("mark voucher used at branch %s: %w", branchID, result.Error)
+	}
+
+	redemption, err := findVoucher(db, request.Code)
+	if err != nil {
+		return apitypes.Redemption{}, err
+	}
+	voucher := convertRedemption(redemption)
+	if result.RowsAffected == 0 {
+		return apitypes.Redemption{}, apperror.New(apitypes.ErrorCodeVoucherAlreadyUsed, "voucher %s is already used", voucher.ID).
+			WithDetails(apitypes.ErrorDetails{Voucher: &voucher})
+	}
+	if redemption.ProfileID != nil {
+		s.publishProfileChanged(*redemption.ProfileID)
+	}
+	return voucher, nil
+}
+
+func resolveBranchID(caller model.Profile, requestedID *uuid.UUID) (uuid.UUID, error) {
+	if requestedID == nil {
+		requestedID = caller.BranchID
+	}
+	if requestedID == nil {
+		return uuid.Nil, apperror.NewInvalidField("branchId", "is required for an operator")
+	}
+	if !caller.CanManageBranch(*requestedID) {
+		return uuid.Nil, apperror.New(apitypes.ErrorCodeForbidden, "profile %s cannot accept vouchers for branch %s", caller.ID, requestedID)
+	}
+	return *requestedID, nil
+}
+
+func findVoucher(db *gorm.DB, typedCode string) (model.Redemption, error) {
+	var redemption model.Redemption
+	err := db.Joins("Branch").Take(&redemption, "code = ?", codes.Normalize(typedCode)).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return model.Redemption{}, apperror.New(apitypes.ErrorCodeVoucherUnknown, "no voucher has this code")
+	}
+	if err != nil {
+		return model.Redemption{}, fmt.Errorf("find voucher by code: %w", err)
+	}
+	return redemption, nil
+}
+
+func convertRedemption(redemption model.Redemption) apitypes.Redemption {
+	response := apitypes.Redemption{
+		ID:              redemption.ID,
+		RewardID:        redemption.RewardID,
+		RewardName:      redemption.RewardName,
+		PointCost:       redemption.PointCost,
+		Code:            redemption.Code,
+		Status:          redemption.Status,
+		ImageURL:        redemption.ImageURL,
+		IllustrationKey: redemption.IllustrationKey,
+		CreatedAt:       redemption.CreatedAt,
+		UsedAt:          redemption.UsedAt,
+	}
+	if redemption.Branch != nil {
+		response.BranchName = &redemption.Branch.Name
+	}
+	return response
+}
