@@ -1,0 +1,82 @@
+// Package app builds the server from its configuration, for both entry points and the tests.
+package app
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"net/http"
+	"time"
+
+	"github.com/prometheus/client_golang/prometheus"
+	"github.com/redis/go-redis/v9"
+	"gorm.io/gorm"
+
+	"frischweg.de/server/internal/account"
+	"frischweg.de/server/internal/api"
+	"frischweg.de/server/internal/config"
+	"frischweg.de/server/internal/database"
+	"frischweg.de/server/internal/events"
+)
+
+// App holds the services of one server process.
+type App struct {
+	Config  config.Config
+	DB      *gorm.DB
+	Redis   *redis.Client
+	Events  *events.Broker
+	Metrics *prometheus.Registry
+	Handler http.Handler
+
+	Accounts *account.Service
+}
+
+// New connects to PostgreSQL and builds the services, with now as the clock of the business rules.
+// Every other system is first contacted on use, so that its outage does not prevent a start.
+func New(ctx context.Context, cfg config.Config, now func() time.Time) (*App, error) {
+	redisOptions, err := redis.ParseURL(cfg.RedisURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
+	}
+	db, err := database.Open(ctx, cfg.Database.URL, cfg.Database.MaxConnections)
+	if err != nil {
+		return nil, err
+	}
+	db.NowFunc = now
+
+	app := &App{
+		Config:  cfg,
+		DB:      db,
+		Redis:   redis.NewClient(redisOptions),
+		Events:  events.NewBroker(),
+		Metrics: prometheus.NewRegistry(),
+	}
+	if err := errors.Join(app.registerMetrics(), app.buildServices(now)); err != nil {
+		return nil, errors.Join(err, app.Close())
+	}
+	return app, nil
+}
+
+func (a *App) buildServices(now func() time.Time) error {
+	a.Accounts = &account.Service{DB: a.DB, Now: now, Events: a.Events, SessionSecret: []byte(a.Config.SessionSecret)}
+
+	handler, err := api.NewRouter(&api.Handler{
+		Config:   a.Config,
+		DB:       a.DB,
+		Events:   a.Events,
+		Accounts: a.Accounts,
+	}, a.Metrics)
+	a.Handler = handler
+	return err
+}
+
+// RunJobsOnce runs every periodic job once.
+func (a *App) RunJobsOnce(ctx context.Context) error {
+	return a.Accounts.DeleteExpiredRows(ctx)
+}
+
+// Close closes the sockets and the connections to PostgreSQL and Redis.
+func (a *App) Close() error {
+	a.Events.CloseSubscriptions()
+	return errors.Join(a.Redis.Close(), database.Close(a.DB))
+}

@@ -1,0 +1,108 @@
+package config
+
+import (
+	"maps"
+	"net/mail"
+	"net/url"
+	"slices"
+	"strings"
+)
+
+const minSecretLength = 32
+
+// The checks accept an empty value, because the parser has already reported the required ones.
+// They never repeat a value, which may contain a password.
+
+func (c Config) validate(problems *problemList) {
+	problems.checkHTTPURL("PUBLIC_URL", c.PublicURL)
+	problems.checkHTTPURL("LEGAL_NOTICE_URL", c.LegalNoticeURL)
+	problems.checkHTTPURL("TERMS_URL", c.TermsURL)
+	problems.checkHTTPURL("PRIVACY_URL", c.PrivacyURL)
+	problems.checkHTTPURL("PAYPAL_BASE_URL", c.PayPal.BaseURL)
+	problems.checkHTTPURL("S3_ENDPOINT", c.Storage.Endpoint)
+	problems.checkHTTPURL("S3_PUBLIC_URL", c.Storage.PublicURL)
+	for _, origin := range c.AllowedOrigins {
+		if parsed, err := url.Parse(origin); err != nil || origin != parsed.Scheme+"://"+parsed.Host {
+			problems.addf("ALLOWED_ORIGINS entries must have the form https://host[:port]")
+		}
+	}
+	problems.checkURL("REDIS_URL", c.RedisURL, "redis", "rediss")
+	problems.checkSecret("SESSION_SECRET", c.SessionSecret)
+	problems.checkSecret("ENCRYPTION_SECRET", c.EncryptionSecret)
+	problems.checkMailAddress("SUPPORT_EMAIL", c.SupportEmail)
+	problems.checkMailAddress("MAIL_FROM", c.Mail.From)
+	problems.checkMinimum("RATE_LIMIT_PER_SECOND", c.RateLimit.RequestsPerSecond, 1)
+	problems.checkMinimum("RATE_LIMIT_BURST", c.RateLimit.Burst, 1)
+	c.Database.validate(problems)
+	c.SignIn.validate(problems)
+}
+
+func (d Database) validate(problems *problemList) {
+	problems.checkMinimum("DATABASE_MAX_CONNECTIONS", d.MaxConnections, 2)
+}
+
+func (s SignIn) validate(problems *problemList) {
+	if s.AppleClientID == "" && s.GoogleClientID == "" && s.OIDCClientID == "" {
+		problems.addf("at least one of APPLE_CLIENT_ID, GOOGLE_CLIENT_ID and OIDC_CLIENT_ID must be set")
+	}
+	problems.checkAllOrNone(map[string]string{
+		"APPLE_CLIENT_ID":   s.AppleClientID,
+		"APPLE_TEAM_ID":     s.AppleTeamID,
+		"APPLE_KEY_ID":      s.AppleKeyID,
+		"APPLE_PRIVATE_KEY": s.ApplePrivateKey,
+	})
+	problems.checkAllOrNone(map[string]string{
+		"GOOGLE_CLIENT_ID":     s.GoogleClientID,
+		"GOOGLE_CLIENT_SECRET": s.GoogleClientSecret,
+	})
+	problems.checkAllOrNone(map[string]string{
+		"OIDC_NAME":          s.OIDCName,
+		"OIDC_ISSUER_URL":    s.OIDCIssuerURL,
+		"OIDC_CLIENT_ID":     s.OIDCClientID,
+		"OIDC_CLIENT_SECRET": s.OIDCClientSecret,
+	})
+	problems.checkHTTPURL("OIDC_ISSUER_URL", s.OIDCIssuerURL)
+}
+
+func (p *problemList) checkHTTPURL(name, value string) {
+	p.checkURL(name, value, "https", "http")
+}
+
+func (p *problemList) checkURL(name, value string, schemes ...string) {
+	parsed, err := url.Parse(value)
+	if value != "" && (err != nil || parsed.Host == "" || !slices.Contains(schemes, parsed.Scheme)) {
+		p.addf("%s must be a URL with the scheme %s", name, strings.Join(schemes, " or "))
+	}
+}
+
+func (p *problemList) checkSecret(name, value string) {
+	if value != "" && len(value) < minSecretLength {
+		p.addf("%s must have at least %d characters", name, minSecretLength)
+	}
+}
+
+func (p *problemList) checkMailAddress(name, value string) {
+	if _, err := mail.ParseAddress(value); value != "" && err != nil {
+		p.addf("%s must be a mail address", name)
+	}
+}
+
+func (p *problemList) checkMinimum(name string, value, minimum int) {
+	if value < minimum {
+		p.addf("%s must be at least %d", name, minimum)
+	}
+}
+
+func (p *problemList) checkAllOrNone(valuesByName map[string]string) {
+	var setNames, missingNames []string
+	for _, name := range slices.Sorted(maps.Keys(valuesByName)) {
+		if valuesByName[name] == "" {
+			missingNames = append(missingNames, name)
+		} else {
+			setNames = append(setNames, name)
+		}
+	}
+	if len(setNames) > 0 && len(missingNames) > 0 {
+		p.addf("%s must be set together with %s", strings.Join(missingNames, ", "), strings.Join(setNames, ", "))
+	}
+}
