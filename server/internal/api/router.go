@@ -14,6 +14,7 @@ import (
 	"frischweg.de/server/internal/account"
 	"frischweg.de/server/internal/config"
 	"frischweg.de/server/internal/events"
+	"frischweg.de/server/internal/report"
 )
 
 // Handler implements the operations of openapi.yaml.
@@ -24,6 +25,7 @@ type Handler struct {
 	DB       *gorm.DB
 	Events   *events.Broker
 	Accounts *account.Service
+	Reports  *report.Service
 }
 
 func init() {

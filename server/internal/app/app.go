@@ -17,6 +17,8 @@ import (
 	"frischweg.de/server/internal/config"
 	"frischweg.de/server/internal/database"
 	"frischweg.de/server/internal/events"
+	"frischweg.de/server/internal/mail"
+	"frischweg.de/server/internal/report"
 )
 
 // App holds the services of one server process.
@@ -26,6 +28,7 @@ type App struct {
 	Redis   *redis.Client
 	Events  *events.Broker
 	Metrics *prometheus.Registry
+	Mail    *mail.Sender
 	Handler http.Handler
 
 	Accounts *account.Service
@@ -58,6 +61,16 @@ func New(ctx context.Context, cfg config.Config, now func() time.Time) (*App, er
 }
 
 func (a *App) buildServices(now func() time.Time) error {
+	mailSender, err := mail.NewSender(a.DB, now, mail.Config{
+		SMTPURL:      a.Config.Mail.SMTPURL,
+		From:         a.Config.Mail.From,
+		SupportEmail: a.Config.SupportEmail,
+	})
+	if err != nil {
+		return err
+	}
+	a.Mail = mailSender
+
 	a.Accounts = &account.Service{DB: a.DB, Now: now, Events: a.Events, SessionSecret: []byte(a.Config.SessionSecret)}
 
 	handler, err := api.NewRouter(&api.Handler{
@@ -65,14 +78,10 @@ func (a *App) buildServices(now func() time.Time) error {
 		DB:       a.DB,
 		Events:   a.Events,
 		Accounts: a.Accounts,
+		Reports:  &report.Service{DB: a.DB},
 	}, a.Metrics)
 	a.Handler = handler
 	return err
-}
-
-// RunJobsOnce runs every periodic job once.
-func (a *App) RunJobsOnce(ctx context.Context) error {
-	return a.Accounts.DeleteExpiredRows(ctx)
 }
 
 // Close closes the sockets and the connections to PostgreSQL and Redis.

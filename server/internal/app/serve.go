@@ -34,6 +34,7 @@ func (a *App) Serve(ctx context.Context, listener net.Listener, handler http.Han
 		a.Events.Relay(backgroundCtx, a.Redis)
 		return nil
 	})
+	group.Go(func() error { return a.RunJobsPeriodically(ctx) })
 	return group.Wait()
 }
 
