@@ -1,0 +1,85 @@
+package ordering
+
+import (
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"frischweg.de/server/internal/catalog"
+	"frischweg.de/server/internal/database"
+	"frischweg.de/server/internal/model"
+)
+
+// isOpenSQL spells out openStatuses, because a partial index does not match bind parameters.
+const isOpenSQL = "orders.status IN ('paid', 'accepted', 'ready', 'out_for_delivery')"
+
+// findOrder returns an order with its details.
+func findOrder(db *gorm.DB, orderID uuid.UUID) (model.Order, error) {
+	order, err := database.FindByID[model.Order](db, "order", orderID)
+	if err != nil {
+		return model.Order{}, err
+	}
+	err = loadDetails(db, &order)
+	return order, err
+}
+
+// findOwnOrder returns one of the caller's orders, without its details.
+func findOwnOrder(db *gorm.DB, caller model.Profile, orderID uuid.UUID) (model.Order, error) {
+	return database.FindByID[model.Order](db.Where("profile_id = ?", caller.ID), "order", orderID)
+}
+
+// findCounterOrder returns a paid order of a branch that the caller manages, without its details.
+func findCounterOrder(db *gorm.DB, caller model.Profile, orderID uuid.UUID) (model.Order, error) {
+	order, err := database.FindByID[model.Order](db.Where("paid_at IS NOT NULL"), "order", orderID)
+	if err != nil {
+		return model.Order{}, err
+	}
+	return order, authorizeBranchAccess(caller, order.BranchID)
+}
+
+// findManagedBranch returns a branch that the caller manages.
+func findManagedBranch(db *gorm.DB, caller model.Profile, branchID uuid.UUID) (model.Branch, error) {
+	if err := authorizeBranchAccess(caller, branchID); err != nil {
+		return model.Branch{}, err
+	}
+	return catalog.FindBranch(db, branchID)
+}
+
+// loadDetails reads the order's branch, lines, payments, refunds and events. It keeps a Branch or
+// Lines that are already set.
+func loadDetails(db *gorm.DB, order *model.Order) error {
+	if order.Branch == nil {
+		branch, err := catalog.FindBranch(db, order.BranchID)
+		if err != nil {
+			return err
+		}
+		order.Branch = &branch
+	}
+	if order.Lines == nil {
+		if err := loadChildRows(sortByLineIndex(db), order.ID, &order.Lines); err != nil {
+			return err
+		}
+	}
+	if err := loadChildRows(sortByCreation(db), order.ID, &order.Payments); err != nil {
+		return err
+	}
+	if order.Status == draft {
+		return nil // A draft has no refunds and no events.
+	}
+	if err := loadChildRows(sortByCreation(db), order.ID, &order.Refunds); err != nil {
+		return err
+	}
+	return loadChildRows(sortByID(db), order.ID, &order.Events)
+}
+
+func loadChildRows[Row any](db *gorm.DB, orderID uuid.UUID, rows *[]Row) error {
+	if err := db.Where("order_id = ?", orderID).Find(rows).Error; err != nil {
+		return fmt.Errorf("load %T of order %s: %w", *rows, orderID, err)
+	}
+	return nil
+}
+
+func sortByLineIndex(query *gorm.DB) *gorm.DB { return query.Order("line_index") }
+func sortByCreation(query *gorm.DB) *gorm.DB  { return query.Order("created_at, id") }
+func sortByID(query *gorm.DB) *gorm.DB        { return query.Order("id") }

@@ -1,0 +1,70 @@
+// Package ordering holds carts, orders, payments and refunds.
+//
+// Four rules keep the money right:
+//
+//   - An order's row lock covers its lines, payments and refunds (updateOrder).
+//   - TransitionOrder is the only writer of an order's status.
+//   - A capture or refund is committed as pending before PayPal is called, and no lock is held
+//     during the call.
+//   - Requests, webhooks and jobs all learn a result through ReconcilePayment and ReconcileRefund,
+//     which are safe to repeat and to run concurrently.
+package ordering
+
+import (
+	"context"
+	"log/slog"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"frischweg.de/server/internal/apitypes"
+	"frischweg.de/server/internal/apperror"
+	"frischweg.de/server/internal/catalog"
+	"frischweg.de/server/internal/events"
+	"frischweg.de/server/internal/model"
+	"frischweg.de/server/internal/paypal"
+)
+
+// Service implements the order operations. The router has already checked the caller's role.
+type Service struct {
+	DB      *gorm.DB
+	Now     func() time.Time
+	Events  *events.Broker
+	Catalog *catalog.Service
+	PayPal  *paypal.Client
+	// PublicURL is the address of this server, without a trailing slash. PayPal redirects to it.
+	PublicURL string
+}
+
+// detachWithPayPalTimeout limits all PayPal calls of one operation. It ignores the cancellation of
+// ctx, so that a client that disconnects does not turn a known result into an unknown one.
+func detachWithPayPalTimeout(ctx context.Context) (context.Context, context.CancelFunc) {
+	return context.WithTimeout(context.WithoutCancel(ctx), paypal.TotalTimeout)
+}
+
+// newProviderUnavailableError logs cause and keeps it out of the response.
+func newProviderUnavailableError(ctx context.Context, cause error) error {
+	slog.WarnContext(ctx, "PayPal is unavailable", "error", cause)
+	return apperror.New(apitypes.ErrorCodePaymentProviderUnavailable, "the request to PayPal failed")
+}
+
+// logUnknownResult logs an error after which a payment or refund stays pending for the jobs.
+func logUnknownResult(ctx context.Context, orderID uuid.UUID, err error) {
+	slog.WarnContext(ctx, "order is not reconciled with PayPal", "order_id", orderID, "error", err)
+}
+
+func authorizeBranchAccess(caller model.Profile, branchID uuid.UUID) error {
+	if !caller.CanManageBranch(branchID) {
+		return apperror.New(apitypes.ErrorCodeForbidden, "profile %s has no access to the orders of branch %s", caller.ID, branchID)
+	}
+	return nil
+}
+
+// getCounterActor returns the actor that an order event records for a staff member or operator.
+func getCounterActor(caller model.Profile) apitypes.Actor {
+	if caller.IsOperator() {
+		return apitypes.ActorOperator
+	}
+	return apitypes.ActorStaff
+}
