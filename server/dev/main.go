@@ -82,6 +82,9 @@ func serve(ctx context.Context, settings map[string]string, shouldSeed bool) err
 		return err
 	}
 	defer server.Close()
+	if err := applyClockSetting(server.Clock); err != nil {
+		return err
+	}
 	slog.SetLogLoggerLevel(server.App.Config.LogLevel)
 
 	if err := database.Migrate(ctx, server.App.DB); err != nil {

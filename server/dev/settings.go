@@ -20,7 +20,7 @@ func readSettings(databaseURL string) map[string]string {
 	addressOrigin := "http://127.0.0.1:" + getAppPort()
 	defaults := map[string]string{
 		"ALLOWED_ORIGINS":          nameOrigin + "," + addressOrigin,
-		"SIGN_IN_RETURN_URLS":      "frischweg://sign-in," + nameOrigin + returnPath + "," + addressOrigin + returnPath,
+		"SIGN_IN_RETURN_URLS":      "de.frischweg.app://sign-in," + nameOrigin + returnPath + "," + addressOrigin + returnPath,
 		"LOG_LEVEL":                "warn",
 		"REDIS_URL":                "",
 		"DATABASE_MAX_CONNECTIONS": "8",

@@ -51,7 +51,7 @@ type RateLimit struct {
 
 // SignIn holds the sign-in providers. A provider is enabled by its client id.
 type SignIn struct {
-	ReturnURLs []string `env:"SIGN_IN_RETURN_URLS" envDefault:"frischweg://sign-in"`
+	ReturnURLs []string `env:"SIGN_IN_RETURN_URLS" envDefault:"de.frischweg.app://sign-in"`
 
 	AppleIssuerURL  string `env:"APPLE_ISSUER_URL" envDefault:"https://appleid.apple.com"`
 	AppleClientID   string `env:"APPLE_CLIENT_ID"`
