@@ -1,0 +1,14 @@
+export const auth = {
+  tagline: 'Beim Bäcker und Metzger vorbestellen. Abholen, ohne anzustehen.',
+  signIn: 'Anmelden',
+  signInWith: 'Mit {{name}} anmelden',
+  signOut: 'Abmelden',
+  failed: 'Nicht angemeldet',
+  browse: 'Erst mal umsehen',
+  notNow: 'Jetzt nicht',
+  legal: {
+    termsUrl: 'AGB',
+    privacyUrl: 'Datenschutz',
+    legalNoticeUrl: 'Impressum',
+  },
+};

@@ -1,0 +1,3 @@
+import type { addresses as de } from '../de/addresses';
+
+export const addresses: typeof de = {};

@@ -1,0 +1,3 @@
+import type { branchControls as de } from '../de/branchControls';
+
+export const branchControls: typeof de = {};

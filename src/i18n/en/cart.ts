@@ -1,0 +1,3 @@
+import type { cart as de } from '../de/cart';
+
+export const cart: typeof de = {};

@@ -1,0 +1,3 @@
+import type { handover as de } from '../de/handover';
+
+export const handover: typeof de = {};

@@ -1,0 +1,3 @@
+import type { menu as de } from '../de/menu';
+
+export const menu: typeof de = {};

@@ -1,0 +1,3 @@
+import type { payment as de } from '../de/payment';
+
+export const payment: typeof de = {};

@@ -1,0 +1,3 @@
+import type { queue as de } from '../de/queue';
+
+export const queue: typeof de = {};

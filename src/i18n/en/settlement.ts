@@ -1,0 +1,3 @@
+import type { settlement as de } from '../de/settlement';
+
+export const settlement: typeof de = {};

@@ -1,0 +1,3 @@
+import type { support as de } from '../de/support';
+
+export const support: typeof de = {};

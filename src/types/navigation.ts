@@ -1,0 +1,84 @@
+import type {
+  NavigatorScreenParams,
+  RouteProp,
+} from '@react-navigation/native';
+
+export type CustomerTabParams = {
+  Shops: undefined;
+  Orders: undefined;
+  Bonus: undefined;
+  ProfileTab: undefined;
+};
+
+export type StaffTabParams = {
+  QueueTab: undefined;
+  MenuTab: undefined;
+};
+
+export type OperatorTabParams = {
+  Towns: undefined;
+  Branches: undefined;
+  Rewards: undefined;
+  Recommendations: undefined;
+};
+
+interface BranchParams {
+  branchId: string;
+}
+
+type OnboardingParams = {
+  Welcome: undefined;
+  LoadingProfile: undefined;
+  FirstTown: undefined;
+};
+
+type AccountParams = {
+  SignIn: undefined;
+  TownPicker: undefined;
+  Profile: undefined;
+  Addresses: undefined;
+  /** Without `addressId`, the form creates an address. */
+  AddressForm: { addressId?: string };
+};
+
+type ShoppingParams = {
+  CustomerTabs: NavigatorScreenParams<CustomerTabParams> | undefined;
+  Recommend: { shopName?: string };
+  Menu: BranchParams;
+  /** With `lineKey`, it edits that cart line. */
+  Configurator: BranchParams & { lineKey?: string };
+};
+
+type CheckoutParams = {
+  Cart: undefined;
+  Payment: undefined;
+  OrderDetail: { orderId: string };
+};
+
+type CounterParams = {
+  StaffTabs: NavigatorScreenParams<StaffTabParams> | undefined;
+  Queue: BranchParams;
+  Handover: BranchParams;
+  BranchControls: BranchParams;
+};
+
+type MenuAdminParams = {
+  MenuAdmin: BranchParams;
+};
+
+type OperatorParams = {
+  OperatorTabs: NavigatorScreenParams<OperatorTabParams> | undefined;
+};
+
+/** The screens of all stacks. Each role's navigator registers the ones that the role can reach. */
+export type StackParams = OnboardingParams &
+  AccountParams &
+  ShoppingParams &
+  CheckoutParams &
+  CounterParams &
+  MenuAdminParams &
+  OperatorParams;
+
+export interface ScreenProps<Name extends keyof StackParams> {
+  route: RouteProp<StackParams, Name>;
+}
