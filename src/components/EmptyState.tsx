@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import {
+  colors,
+  radii,
+  spacing,
+  stateIllustrations,
+  type StateIllustrationKey,
+} from '../theme';
+import { Artwork } from './Artwork';
+import { Button, type ButtonProps } from './Button';
+import { Column } from './Layout';
+import { Text } from './Text';
+
+const maxArtworkSize = 200;
+
+interface EmptyStateProps {
+  illustration: StateIllustrationKey;
+  title: string;
+  message: string;
+  action?: ButtonProps;
+}
+
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+}: EmptyStateProps): ReactNode {
+  const size = Math.min(maxArtworkSize, useWindowDimensions().height * 0.24);
+  return (
+    <ScrollView
+      focusable
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
+      <View
+        style={[
+          styles.circle,
+          { width: size, height: size, padding: size * 0.08 },
+        ]}
+      >
+        <Artwork
+          source={stateIllustrations[illustration]}
+          style={styles.artwork}
+        />
+      </View>
+      <Column gap="sm" style={styles.text}>
+        <Text variant="title" role="heading" align="center">
+          {title}
+        </Text>
+        <Text variant="bodyLarge" color="textSecondary" align="center">
+          {message}
+        </Text>
+      </Column>
+      {action && <Button {...action} />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 20,
+    padding: spacing.xl,
+  },
+  circle: { borderRadius: radii.round, backgroundColor: colors.primaryTint },
+  artwork: { flex: 1 },
+  text: { maxWidth: 340 },
+});

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+import {
+  colors,
+  maxFontScale,
+  typography,
+  type ColorName,
+  type TextVariant,
+} from '../theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+  /** Takes the remaining width of a row, and wraps within it. */
+  fill?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  fill,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxFontScale}
+      {...props}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        fill && { flex: 1 },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,125 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import {
+  useFormState,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { RequestError } from '../../api';
+import { Button } from '../Button';
+import { ConfirmDialog } from '../ConfirmDialog';
+import { DockedBar } from '../DockedBar';
+import { getErrorText } from '../errorText';
+import { Notice } from '../Notice';
+import { Screen } from '../Screen';
+import { ScreenHeader } from '../ScreenHeader';
+import { ScrollContent } from '../ScrollContent';
+import { showToast } from '../Toast';
+import { useDisclosure } from '../useDisclosure';
+import { DeleteButton, type Deletion } from './DeleteButton';
+
+interface FormScreenProps<Values extends FieldValues> {
+  title: string;
+  subtitle?: string;
+  form: UseFormReturn<Values>;
+  /** Sends the valid values and returns the mutation's result. */
+  onSubmit: (values: Values) => PromiseLike<{ error?: RequestError }>;
+  submitLabel?: string;
+  successMessage?: string;
+  /** Leaves the screen after a save or a deletion. Goes back by default. */
+  onFinish?: (outcome: FormOutcome) => void;
+  deletion?: Deletion;
+  children: ReactNode;
+}
+
+type FormOutcome = 'saved' | 'deleted';
+
+/** A screen that edits one record. It keeps the input after a failure and asks before discarding it. */
+export function FormScreen<Values extends FieldValues>({
+  title,
+  subtitle,
+  form,
+  onSubmit,
+  submitLabel,
+  successMessage,
+  onFinish,
+  deletion,
+  children,
+}: FormScreenProps<Values>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const [submitError, setSubmitError] = useState<RequestError>();
+  const [outcome, setOutcome] = useState<FormOutcome>();
+  const discardDialog = useDisclosure<NavigationAction>();
+
+  usePreventRemove(isDirty && !outcome, ({ data }) =>
+    discardDialog.open(data.action),
+  );
+
+  // Leaving in an effect lets the render before it switch `usePreventRemove` off.
+  const leaveScreen = useEffectEvent(onFinish ?? (() => navigation.goBack()));
+  useEffect(() => {
+    if (outcome) {
+      leaveScreen(outcome);
+    }
+  }, [outcome]);
+
+  async function submitValues(values: Values): Promise<void> {
+    const { error } = await onSubmit(values);
+    setSubmitError(error);
+    if (!error) {
+      showToast(successMessage ?? t('common.saved'));
+      setOutcome('saved');
+    }
+  }
+
+  function reportInvalidFields(): void {
+    showToast(t('common.validation.summary'), 'danger');
+  }
+
+  function discardChanges(): void {
+    discardDialog.close();
+    if (discardDialog.value) {
+      navigation.dispatch(discardDialog.value);
+    }
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={title} subtitle={subtitle} />
+      <ScrollContent>
+        {children}
+        {deletion && (
+          <DeleteButton {...deletion} onDeleted={() => setOutcome('deleted')} />
+        )}
+      </ScrollContent>
+      <DockedBar>
+        {submitError && (
+          <Notice tone="danger" message={getErrorText(submitError)} />
+        )}
+        <Button
+          label={submitLabel ?? t('common.save')}
+          isBusy={isSubmitting}
+          onPress={form.handleSubmit(submitValues, reportInvalidFields)}
+        />
+      </DockedBar>
+      <ConfirmDialog
+        isOpen={discardDialog.isOpen}
+        icon="create-outline"
+        title={t('common.discard.title')}
+        message={t('common.discard.message')}
+        confirmLabel={t('common.discard.confirm')}
+        cancelLabel={t('common.discard.cancel')}
+        isDestructive
+        onConfirm={discardChanges}
+        onCancel={discardDialog.close}
+      />
+    </Screen>
+  );
+}
