@@ -1,0 +1,38 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SignInScreen } from '../auth/screens/SignInScreen';
+import { ProfileScreen } from '../profile/screens/ProfileScreen';
+import type { CustomerTabParams } from '../types/navigation';
+import { accountScreens } from './accountScreens';
+import { slideUpOptions, Stack, stackOptions } from './stack';
+import { createTabOptions, useTabBarOptions } from './tabOptions';
+
+const Tabs = createBottomTabNavigator<CustomerTabParams>();
+
+function CustomerTabs(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Tabs.Navigator screenOptions={useTabBarOptions()}>
+      <Tabs.Screen
+        name="ProfileTab"
+        component={ProfileScreen}
+        options={createTabOptions(t('common.tabs.profile'), 'person')}
+      />
+    </Tabs.Navigator>
+  );
+}
+
+export function CustomerNavigator(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={stackOptions}>
+      <Stack.Screen name="CustomerTabs" component={CustomerTabs} />
+      <Stack.Screen
+        name="SignIn"
+        component={SignInScreen}
+        options={slideUpOptions}
+      />
+      {accountScreens}
+    </Stack.Navigator>
+  );
+}

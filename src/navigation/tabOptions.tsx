@@ -1,0 +1,49 @@
+import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '../components/Icon';
+import { colors, shadows, spacing, typography } from '../theme';
+
+const tabBarHeight = 58;
+
+type WithoutOutline<Name> = Name extends `${infer FilledName}-outline`
+  ? FilledName
+  : never;
+
+export function useTabBarOptions(): BottomTabNavigationOptions {
+  const insets = useSafeAreaInsets();
+  return {
+    headerShown: false,
+    tabBarActiveTintColor: colors.primaryText,
+    tabBarInactiveTintColor: colors.textSecondary,
+    tabBarAllowFontScaling: false,
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabelStyle: {
+      ...typography.captionStrong,
+      fontSize: 11,
+      marginHorizontal: -spacing.lg,
+      maxWidth: 120,
+    },
+    tabBarStyle: {
+      height: tabBarHeight + insets.bottom,
+      paddingTop: spacing.xxs,
+      borderTopWidth: 0,
+      boxShadow: shadows.docked,
+    },
+  };
+}
+
+export function createTabOptions(
+  label: string,
+  icon: WithoutOutline<IconName>,
+): BottomTabNavigationOptions {
+  return {
+    title: label,
+    tabBarAccessibilityLabel: label,
+    tabBarIcon: ({ focused }) =>
+      focused ? (
+        <Icon name={icon} size={24} color="primaryFill" />
+      ) : (
+        <Icon name={`${icon}-outline`} size={24} color="textSecondary" />
+      ),
+  };
+}
