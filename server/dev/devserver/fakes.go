@@ -10,6 +10,7 @@ import (
 	"github.com/alicebob/miniredis/v2"
 
 	"frischweg.de/server/dev/fakepaypal"
+	"frischweg.de/server/dev/fakes3"
 	"frischweg.de/server/dev/fakesmtp"
 )
 
@@ -22,6 +23,7 @@ type Fakes struct {
 	PayPal *fakepaypal.Server
 	SMTP   *fakesmtp.Server
 	Redis  *miniredis.Miniredis
+	S3     http.Handler
 
 	closers []func() error
 }
@@ -43,6 +45,10 @@ func (f *Fakes) start(publicURL string, clock *Clock, overrides map[string]strin
 		return fmt.Errorf("start fake SMTP server: %w", err)
 	}
 	f.closers = append(f.closers, f.SMTP.Close)
+
+	if f.S3, err = fakes3.NewHandler(buildDataPath(overrides, "s3")); err != nil {
+		return fmt.Errorf("start fake S3: %w", err)
+	}
 
 	if f.Redis, err = miniredis.Run(); err != nil {
 		return fmt.Errorf("start miniredis: %w", err)
@@ -79,6 +85,7 @@ func (f *Fakes) buildSettings(publicURL string) map[string]string {
 
 func (f *Fakes) registerRoutes(mux *http.ServeMux) {
 	mux.Handle(fakepaypal.PathPrefix+"/", f.PayPal)
+	mux.Handle(fakes3.PathPrefix+"/", f.S3)
 	mux.Handle("GET /dev/mail", f.SMTP)
 }
 

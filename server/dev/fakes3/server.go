@@ -7,23 +7,16 @@ import (
 
 	"github.com/johannesboyne/gofakes3"
 	"github.com/johannesboyne/gofakes3/backend/s3afero"
-
-	"frischweg.de/server/internal/storage"
+	"github.com/johannesboyne/gofakes3/backend/s3mem"
 )
 
-const (
-	// PathPrefix is where the handler expects to be mounted.
-	PathPrefix = "/dev/s3"
-	bucketName = "uploads"
-)
+// PathPrefix is where the handler expects to be mounted.
+const PathPrefix = "/dev/s3"
 
-// NewHandler returns a store that keeps its objects in dataDirectory.
+// NewHandler returns a store that creates buckets on first use. It keeps its objects in
+// dataDirectory, or in memory if that is empty.
 func NewHandler(dataDirectory string) (http.Handler, error) {
-	fileSystem, err := s3afero.FsPath(dataDirectory, s3afero.FsPathCreateAll)
-	if err != nil {
-		return nil, fmt.Errorf("open directory %s: %w", dataDirectory, err)
-	}
-	backend, err := s3afero.MultiBucket(fileSystem)
+	backend, err := openBackend(dataDirectory)
 	if err != nil {
 		return nil, fmt.Errorf("open object store in %s: %w", dataDirectory, err)
 	}
@@ -31,14 +24,13 @@ func NewHandler(dataDirectory string) (http.Handler, error) {
 	return http.StripPrefix(PathPrefix, store.Server()), nil
 }
 
-// NewConfig returns the client settings for a handler that is mounted on the server at serverURL.
-func NewConfig(serverURL string) storage.Config {
-	return storage.Config{
-		Endpoint:        serverURL + PathPrefix,
-		Region:          "eu-central-1",
-		Bucket:          bucketName,
-		AccessKeyID:     "fake-access-key",
-		SecretAccessKey: "fake-secret-key",
-		PublicURL:       serverURL + PathPrefix + "/" + bucketName,
+func openBackend(dataDirectory string) (gofakes3.Backend, error) {
+	if dataDirectory == "" {
+		return s3mem.New(), nil
 	}
+	fileSystem, err := s3afero.FsPath(dataDirectory, s3afero.FsPathCreateAll)
+	if err != nil {
+		return nil, err
+	}
+	return s3afero.MultiBucket(fileSystem)
 }

@@ -12,9 +12,12 @@ import (
 	"gorm.io/gorm"
 
 	"frischweg.de/server/internal/account"
+	"frischweg.de/server/internal/bonus"
+	"frischweg.de/server/internal/catalog"
 	"frischweg.de/server/internal/config"
 	"frischweg.de/server/internal/events"
 	"frischweg.de/server/internal/report"
+	"frischweg.de/server/internal/storage"
 )
 
 // Handler implements the operations of openapi.yaml.
@@ -26,6 +29,9 @@ type Handler struct {
 	Events   *events.Broker
 	Accounts *account.Service
 	Reports  *report.Service
+	Catalog  *catalog.Service
+	Bonus    *bonus.Service
+	Images   *storage.Store
 }
 
 func init() {

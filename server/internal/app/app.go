@@ -14,11 +14,14 @@ import (
 
 	"frischweg.de/server/internal/account"
 	"frischweg.de/server/internal/api"
+	"frischweg.de/server/internal/bonus"
+	"frischweg.de/server/internal/catalog"
 	"frischweg.de/server/internal/config"
 	"frischweg.de/server/internal/database"
 	"frischweg.de/server/internal/events"
 	"frischweg.de/server/internal/mail"
 	"frischweg.de/server/internal/report"
+	"frischweg.de/server/internal/storage"
 )
 
 // App holds the services of one server process.
@@ -32,6 +35,8 @@ type App struct {
 	Handler http.Handler
 
 	Accounts *account.Service
+	Catalog  *catalog.Service
+	Bonus    *bonus.Service
 }
 
 // New connects to PostgreSQL and builds the services, with now as the clock of the business rules.
@@ -71,6 +76,9 @@ func (a *App) buildServices(now func() time.Time) error {
 	}
 	a.Mail = mailSender
 
+	images := storage.NewStore(a.Config.Storage)
+	a.Catalog = &catalog.Service{DB: a.DB, Now: now, Events: a.Events, Images: images}
+	a.Bonus = &bonus.Service{DB: a.DB, Now: now, Events: a.Events, Images: images}
 	a.Accounts = &account.Service{DB: a.DB, Now: now, Events: a.Events, SessionSecret: []byte(a.Config.SessionSecret)}
 
 	handler, err := api.NewRouter(&api.Handler{
@@ -79,6 +87,9 @@ func (a *App) buildServices(now func() time.Time) error {
 		Events:   a.Events,
 		Accounts: a.Accounts,
 		Reports:  &report.Service{DB: a.DB},
+		Catalog:  a.Catalog,
+		Bonus:    a.Bonus,
+		Images:   images,
 	}, a.Metrics)
 	a.Handler = handler
 	return err

@@ -59,7 +59,7 @@ func (s *Service) CreateBranch(ctx context.Context, caller model.Profile, reques
 		return apitypes.Branch{}, convertBranchError(branch, fmt.Errorf("create branch: %w", err))
 	}
 	s.publishBranchChanged(&branch.ID)
-	return s.GetBranch(ctx, caller, branch.ID)
+	return s.GetBranch(ctx, &caller, branch.ID)
 }
 
 // UpdateBranch changes the properties that request names. Staff can change only the schedule.
@@ -88,7 +88,7 @@ func (s *Service) UpdateBranch(ctx context.Context, caller model.Profile, id uui
 		return apitypes.Branch{}, convertBranchError(branch, err)
 	}
 	s.publishBranchChanged(&id)
-	return s.GetBranch(ctx, caller, id)
+	return s.GetBranch(ctx, &caller, id)
 }
 
 // DeleteBranch deletes a branch with its menu, or deactivates it while it has orders, used

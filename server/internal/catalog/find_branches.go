@@ -22,13 +22,13 @@ func FindBranch(db *gorm.DB, id uuid.UUID) (model.Branch, error) {
 }
 
 // GetBranch returns a branch. An unpublished one is visible only to its staff and to operators.
-// caller is the zero Profile for a guest.
-func (s *Service) GetBranch(ctx context.Context, caller model.Profile, id uuid.UUID) (apitypes.Branch, error) {
+// caller is nil for a guest.
+func (s *Service) GetBranch(ctx context.Context, caller *model.Profile, id uuid.UUID) (apitypes.Branch, error) {
 	branch, err := FindBranch(s.DB.WithContext(ctx), id)
 	if err != nil {
 		return apitypes.Branch{}, err
 	}
-	if !branch.IsPublished() && !caller.CanManageBranch(id) {
+	if !branch.IsPublished() && (caller == nil || !caller.CanManageBranch(id)) {
 		return apitypes.Branch{}, apperror.New(apitypes.ErrorCodeBranchInactive, "branch %s, its shop or its town is inactive", id)
 	}
 	responses, err := s.convertBranches(ctx, []model.Branch{branch})

@@ -20,6 +20,7 @@ import (
 
 	"frischweg.de/server/internal/apitypes"
 	"frischweg.de/server/internal/apperror"
+	"frischweg.de/server/internal/config"
 )
 
 const (
@@ -30,18 +31,6 @@ const (
 
 var imageKeyPattern = regexp.MustCompile(`^images/[0-9a-f-]{36}\.jpg$`)
 
-// Config holds the address and credentials of the bucket.
-type Config struct {
-	// Endpoint is empty for Amazon S3.
-	Endpoint        string
-	Region          string
-	Bucket          string
-	AccessKeyID     string
-	SecretAccessKey string
-	// PublicURL is the address under which phones read the bucket's objects.
-	PublicURL string
-}
-
 // Store converts and stores photos.
 type Store struct {
 	client      *s3.Client
@@ -50,23 +39,23 @@ type Store struct {
 	decodeSlots *semaphore.Weighted
 }
 
-// NewStore returns a Store. It sends no request.
-func NewStore(config Config) *Store {
+// NewStore returns a Store without contacting the bucket. An empty Endpoint means Amazon S3.
+func NewStore(settings config.Storage) *Store {
 	options := s3.Options{
-		Region:      config.Region,
-		Credentials: credentials.NewStaticCredentialsProvider(config.AccessKeyID, config.SecretAccessKey, ""),
+		Region:      settings.Region,
+		Credentials: credentials.NewStaticCredentialsProvider(settings.AccessKeyID, settings.SecretAccessKey, ""),
 		// Many S3-compatible stores reject the checksums that the SDK sends by default.
 		RequestChecksumCalculation: aws.RequestChecksumCalculationWhenRequired,
 		ResponseChecksumValidation: aws.ResponseChecksumValidationWhenRequired,
 	}
-	if config.Endpoint != "" {
-		options.BaseEndpoint = &config.Endpoint
+	if settings.Endpoint != "" {
+		options.BaseEndpoint = &settings.Endpoint
 		options.UsePathStyle = true
 	}
 	return &Store{
 		client:      s3.New(options),
-		bucket:      config.Bucket,
-		urlPrefix:   strings.TrimSuffix(config.PublicURL, "/") + "/",
+		bucket:      settings.Bucket,
+		urlPrefix:   strings.TrimSuffix(settings.PublicURL, "/") + "/",
 		decodeSlots: semaphore.NewWeighted(maxConcurrentDecodes),
 	}
 }
