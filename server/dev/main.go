@@ -16,6 +16,7 @@ import (
 	"os/signal"
 	"syscall"
 
+	"frischweg.de/server/dev/demodata"
 	"frischweg.de/server/dev/devdatabase"
 	"frischweg.de/server/dev/devserver"
 	"frischweg.de/server/internal/database"
@@ -89,6 +90,11 @@ func serve(ctx context.Context, settings map[string]string, shouldSeed bool) err
 
 	if err := database.Migrate(ctx, server.App.DB); err != nil {
 		return err
+	}
+	if shouldSeed {
+		if err := demodata.Insert(ctx, server); err != nil {
+			return fmt.Errorf("insert demo data: %w", err)
+		}
 	}
 
 	fmt.Printf("Server ready at %s\nApp preview at  http://localhost:%s\n", publicURL, getAppPort())

@@ -25,6 +25,11 @@ var (
 		Subject: "staff", Label: "Theke", Role: apitypes.RoleStaff,
 		DisplayName: "Murat Yilmaz", Email: "theke@example.test",
 	}
+	// AlwaysOpenStaff works at the demo branch that is open around the clock.
+	AlwaysOpenStaff = Login{
+		Subject: "always-open-staff", Label: "Nachtschicht", Role: apitypes.RoleStaff,
+		DisplayName: "Aylin Demir", Email: "nachtschicht@example.test",
+	}
 	Operator = Login{
 		Subject: "operator", Label: "Betreiber", Role: apitypes.RoleOperator,
 		DisplayName: "Jonas Becker", Email: "betreiber@example.test",
