@@ -1,9 +1,8 @@
-/**
- * @format
- */
-
+// Polyfills come first. `expo` installs URL, URLSearchParams, TextDecoder and structuredClone.
+import 'expo';
+import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
-import App from './App';
+import { NativeApp } from './App';
 import { name as appName } from './app.json';
 
-AppRegistry.registerComponent(appName, () => App);
+AppRegistry.registerComponent(appName, () => NativeApp);

@@ -1,5 +1,6 @@
 const transformedPackages = [
   '(jest-)?react-native[^/]*',
+  '@notifee',
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs',

@@ -1,0 +1,31 @@
+import NetInfo from '@react-native-community/netinfo';
+import { createConnectivityService } from './connectivityService';
+
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  addEventListener: jest.fn(),
+}));
+
+it.each([
+  { isConnected: true, expected: true },
+  { isConnected: false, expected: false },
+  { isConnected: null, expected: true },
+])(
+  'reports $expected when isConnected is $isConnected',
+  ({ isConnected, expected }) => {
+    const handler = jest.fn();
+    createConnectivityService().onChange(handler);
+
+    const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
+    listener({ isConnected });
+
+    expect(handler).toHaveBeenCalledWith(expected);
+  },
+);
+
+it('disables the reachability check', () => {
+  createConnectivityService();
+
+  const [configuration] = jest.mocked(NetInfo.configure).mock.lastCall;
+  expect(configuration.reachabilityShouldRun()).toBe(false);
+});
