@@ -3,6 +3,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { hermesRules } from './scripts/eslintHermesRules.mjs';
 import { importRules } from './scripts/eslintImportRules.mjs';
 
 const testFiles = ['**/*.test.{ts,tsx}', 'e2e/**/*.ts'];
@@ -57,4 +58,5 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   importRules,
+  hermesRules,
 );
