@@ -1065,9 +1065,9 @@ paths:
       tags: [ordering]
       summary: List one date's slots for a cart
       description: >-
-        Without `date`, the first date that has a free slot.
+        Without `date`, the first date that has a free slot. The caller's own draft takes no capacity.
       x-minimum-role: guest
-      security: []
+      security: [{}, sessionToken: []]
       parameters:
         - name: mode
           in: query

@@ -16,6 +16,7 @@ import (
 	"frischweg.de/server/internal/catalog"
 	"frischweg.de/server/internal/config"
 	"frischweg.de/server/internal/events"
+	"frischweg.de/server/internal/ordering"
 	"frischweg.de/server/internal/report"
 	"frischweg.de/server/internal/storage"
 )
@@ -31,6 +32,7 @@ type Handler struct {
 	Reports  *report.Service
 	Catalog  *catalog.Service
 	Bonus    *bonus.Service
+	Orders   *ordering.Service
 	Images   *storage.Store
 }
 
@@ -67,6 +69,7 @@ func NewRouter(handler *Handler, registerer prometheus.Registerer) (http.Handler
 		ErrorHandler: func(c *gin.Context, err error, _ int) { respondWithDecodingError(c, err) },
 	})
 	router.GET("/events", handler.openEventStream)
+	router.POST("/webhooks/paypal", handler.receivePayPalWebhook)
 	return router, nil
 }
 

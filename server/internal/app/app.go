@@ -20,6 +20,8 @@ import (
 	"frischweg.de/server/internal/database"
 	"frischweg.de/server/internal/events"
 	"frischweg.de/server/internal/mail"
+	"frischweg.de/server/internal/ordering"
+	"frischweg.de/server/internal/paypal"
 	"frischweg.de/server/internal/report"
 	"frischweg.de/server/internal/storage"
 )
@@ -37,6 +39,7 @@ type App struct {
 	Accounts *account.Service
 	Catalog  *catalog.Service
 	Bonus    *bonus.Service
+	Orders   *ordering.Service
 }
 
 // New connects to PostgreSQL and builds the services, with now as the clock of the business rules.
@@ -79,6 +82,14 @@ func (a *App) buildServices(now func() time.Time) error {
 	images := storage.NewStore(a.Config.Storage)
 	a.Catalog = &catalog.Service{DB: a.DB, Now: now, Events: a.Events, Images: images}
 	a.Bonus = &bonus.Service{DB: a.DB, Now: now, Events: a.Events, Images: images}
+	a.Orders = &ordering.Service{
+		DB:        a.DB,
+		Now:       now,
+		Events:    a.Events,
+		Catalog:   a.Catalog,
+		PayPal:    paypal.NewClient(paypal.Config(a.Config.PayPal)),
+		PublicURL: a.Config.PublicURL,
+	}
 	a.Accounts = &account.Service{DB: a.DB, Now: now, Events: a.Events, SessionSecret: []byte(a.Config.SessionSecret)}
 
 	handler, err := api.NewRouter(&api.Handler{
@@ -89,6 +100,7 @@ func (a *App) buildServices(now func() time.Time) error {
 		Reports:  &report.Service{DB: a.DB},
 		Catalog:  a.Catalog,
 		Bonus:    a.Bonus,
+		Orders:   a.Orders,
 		Images:   images,
 	}, a.Metrics)
 	a.Handler = handler

@@ -10,6 +10,11 @@ import (
 // listJobs ends with the mail, so that one pass also sends what the earlier jobs enqueue.
 func (a *App) listJobs() []jobs.Job {
 	return []jobs.Job{
+		{Name: "ReconcilePayments", Interval: 15 * time.Second, Run: a.Orders.ReconcilePayments},
+		{Name: "ExpireDrafts", Interval: 30 * time.Second, Run: a.Orders.ExpireDrafts},
+		{Name: "ReconcileRefunds", Interval: time.Minute, Run: a.Orders.ReconcileRefunds},
+		{Name: "FlagOverdueOrders", Interval: 30 * time.Second, Run: a.Orders.FlagOverdueOrders},
+		{Name: "RefundUnacceptedOrders", Interval: time.Minute, Run: a.Orders.RefundUnacceptedOrders},
 		{Name: "DeleteExpiredRows", Interval: 10 * time.Minute, Run: a.Accounts.DeleteExpiredRows},
 		{Name: "SendPendingMail", Interval: 5 * time.Second, Run: a.Mail.SendPendingMail},
 	}

@@ -29,7 +29,7 @@ type cart struct {
 }
 
 // loadCart must not run inside a transaction, because loading the menu can take a connection.
-func (s *Service) loadCart(ctx context.Context, caller model.Profile, request apitypes.QuoteRequest) (*cart, error) {
+func (s *Service) loadCart(ctx context.Context, callerID uuid.UUID, request apitypes.QuoteRequest) (*cart, error) {
 	branch, menu, err := s.findBranchWithMenu(ctx, request.BranchID)
 	if err != nil {
 		return nil, err
@@ -46,7 +46,7 @@ func (s *Service) loadCart(ctx context.Context, caller model.Profile, request ap
 	addMenuConstraints(&loaded.constraints, menu, itemIDs, componentIDs)
 
 	if request.Mode == apitypes.OrderModeDelivery && request.AddressID != nil {
-		ownAddresses := s.DB.WithContext(ctx).Where("profile_id = ?", caller.ID)
+		ownAddresses := s.DB.WithContext(ctx).Where("profile_id = ?", callerID)
 		address, err := database.FindByID[model.Address](ownAddresses, "address", *request.AddressID)
 		if err == nil {
 			loaded.address = &address

@@ -27,7 +27,7 @@ func (s *Service) CreateOrder(ctx context.Context, caller model.Profile, request
 	if caller.DisplayName == "" || caller.Email == nil {
 		return apitypes.Order{}, apperror.New(apitypes.ErrorCodeProfileIncomplete, "an order needs the profile's displayName and email")
 	}
-	cart, err := s.loadCart(ctx, caller, apitypes.QuoteRequest{
+	cart, err := s.loadCart(ctx, caller.ID, apitypes.QuoteRequest{
 		BranchID:  request.BranchID,
 		Mode:      request.Mode,
 		DueAt:     request.DueAt,

@@ -12,8 +12,8 @@ import (
 )
 
 // ListSlots returns one date's slots for the given items and components. Without params.Date it
-// selects the first date that has a free slot. caller is the zero Profile for a guest.
-func (s *Service) ListSlots(ctx context.Context, caller model.Profile, branchID uuid.UUID, params apitypes.ListSlotsParams) (apitypes.SlotList, error) {
+// selects the first date that has a free slot. caller is nil for a guest.
+func (s *Service) ListSlots(ctx context.Context, caller *model.Profile, branchID uuid.UUID, params apitypes.ListSlotsParams) (apitypes.SlotList, error) {
 	branch, menu, err := s.findBranchWithMenu(ctx, branchID)
 	if err != nil {
 		return apitypes.SlotList{}, err
@@ -27,7 +27,7 @@ func (s *Service) ListSlots(ctx context.Context, caller model.Profile, branchID 
 
 	constraints := schedule.Constraints{Branch: branch, Now: s.Now(), Mode: params.Mode}
 	addMenuConstraints(&constraints, menu, getOrZero(params.ItemIds), getOrZero(params.ComponentIds))
-	if err := countBookableSlots(s.DB.WithContext(ctx), &constraints, caller.ID); err != nil {
+	if err := countBookableSlots(s.DB.WithContext(ctx), &constraints, getCallerID(caller)); err != nil {
 		return apitypes.SlotList{}, err
 	}
 

@@ -7,13 +7,13 @@ import (
 	"frischweg.de/server/internal/model"
 )
 
-// QuoteOrder prices a cart and lists its problems. caller is the zero Profile for a guest.
-func (s *Service) QuoteOrder(ctx context.Context, caller model.Profile, request apitypes.QuoteRequest) (apitypes.Quote, error) {
-	cart, err := s.loadCart(ctx, caller, request)
+// QuoteOrder prices a cart and lists its problems. caller is nil for a guest.
+func (s *Service) QuoteOrder(ctx context.Context, caller *model.Profile, request apitypes.QuoteRequest) (apitypes.Quote, error) {
+	cart, err := s.loadCart(ctx, getCallerID(caller), request)
 	if err != nil {
 		return apitypes.Quote{}, err
 	}
-	if err := countBookableSlots(s.DB.WithContext(ctx), &cart.constraints, caller.ID); err != nil {
+	if err := countBookableSlots(s.DB.WithContext(ctx), &cart.constraints, getCallerID(caller)); err != nil {
 		return apitypes.Quote{}, err
 	}
 

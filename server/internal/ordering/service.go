@@ -68,3 +68,11 @@ func getCounterActor(caller model.Profile) apitypes.Actor {
 	}
 	return apitypes.ActorStaff
 }
+
+// getCallerID returns uuid.Nil for a guest, which matches no row.
+func getCallerID(caller *model.Profile) uuid.UUID {
+	if caller == nil {
+		return uuid.Nil
+	}
+	return caller.ID
+}
