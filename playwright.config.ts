@@ -22,7 +22,10 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--font-render-hinting=none'],
+    },
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },

@@ -1,6 +1,11 @@
 require('react-native-gesture-handler/jestSetup');
 require('@shopify/flash-list/jestSetup');
-const { configure } = require('@testing-library/react-native');
+require('@testing-library/react-native/dont-cleanup-after-each');
+const { cleanupAsync, configure } = require('@testing-library/react-native');
+
+// Responses arrive over HTTP at any moment, so React schedules updates as it does on a phone.
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+afterEach(cleanupAsync);
 
 configure({ asyncUtilTimeout: 10_000 });
 

@@ -1,4 +1,4 @@
-import { act, cleanup, render } from '@testing-library/react-native';
+import { act, cleanupAsync, render } from '@testing-library/react-native';
 import type { Profile, ProfilePatch } from '../../src/api';
 import { App } from '../../src/App';
 import type { RootState } from '../../src/store/createStore';
@@ -15,14 +15,12 @@ export let fakeApi: FakeApi;
 export let services: FakeServices;
 
 beforeEach(async () => {
-  // Responses arrive over HTTP at any moment, so React schedules their updates as it does on a phone.
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   fakeApi = await startFakeApi();
   services = createFakeServices(fakeApi.url);
 });
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   await fakeApi.close();
 });
 
@@ -60,6 +58,6 @@ export async function renderApp({
 
 /** Starts the app again with what it has persisted. */
 export async function restartApp(): Promise<void> {
-  cleanup();
+  await cleanupAsync();
   await renderApp();
 }

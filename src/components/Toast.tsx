@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import FlashMessage, {
+  hideMessage,
   showMessage,
   type MessageComponentProps,
 } from 'react-native-flash-message';
@@ -30,6 +31,8 @@ export function showErrorToast(error: unknown): void {
 }
 
 export function ToastHost(): ReactNode {
+  // FlashMessage does not clear its timer when it unmounts.
+  useLayoutEffect(() => () => hideMessage(), []);
   return <FlashMessage position="top" MessageComponent={Toast} />;
 }
 

@@ -35,7 +35,7 @@ export type ColorName = keyof typeof colors;
 
 export const gradients = {
   header: [colors.primaryFill, '#DD2476'],
-  artwork: ['#FFE3C8', colors.primaryTint, '#FFE3C8'],
+  artwork: ['#FFE5CC', '#FFECDA', '#FFF1E4', '#FFF1E4', '#FFECDA', '#FFE5CC'],
   coverShade: ['rgba(0, 0, 0, 0.45)', 'rgba(0, 0, 0, 0)'],
 } as const;
 
