@@ -54,13 +54,12 @@ var approvalTextByLanguage = map[apitypes.Language]approvalText{
 }
 
 type approvalPage struct {
-	Text        approvalText
-	Language    apitypes.Language
-	Amount      string
-	Description string
-	IsCard      bool
-	ReturnURL   string
-	CancelURL   string
+	Text      approvalText
+	Language  apitypes.Language
+	Amount    string
+	IsCard    bool
+	ReturnURL string
+	CancelURL string
 }
 
 // findApprovableOrder answers 404 and returns nil unless the order was created by this process.
@@ -87,13 +86,12 @@ func (s *Server) showApprovalPage(writer http.ResponseWriter, request *http.Requ
 	}
 	writer.Header().Set("Content-Type", "text/html; charset=utf-8")
 	if err := approvalTemplate.Execute(writer, approvalPage{
-		Text:        approvalTextByLanguage[language],
-		Language:    language,
-		Amount:      locale.Locale{Language: language}.FormatPrice(found.AmountCents),
-		Description: found.description,
-		IsCard:      found.experience.LandingPage == "GUEST_CHECKOUT",
-		ReturnURL:   found.buildReturnURL(),
-		CancelURL:   found.buildCancelURL(),
+		Text:      approvalTextByLanguage[language],
+		Language:  language,
+		Amount:    locale.Locale{Language: language}.FormatPrice(found.AmountCents),
+		IsCard:    found.experience.LandingPage == "GUEST_CHECKOUT",
+		ReturnURL: found.buildReturnURL(),
+		CancelURL: found.buildCancelURL(),
 	}); err != nil {
 		slog.Warn("fake PayPal could not write the approval page", "error", err)
 	}

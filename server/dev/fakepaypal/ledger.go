@@ -39,7 +39,6 @@ type order struct {
 	Capture     *transaction
 	Refunds     []*transaction
 
-	description          string
 	experience           experienceContext
 	isInstrumentDeclined bool
 }

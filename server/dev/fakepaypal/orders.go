@@ -26,10 +26,9 @@ type experienceContext struct {
 type orderRequest struct {
 	Intent        string `json:"intent"`
 	PurchaseUnits []struct {
-		CustomID    string    `json:"custom_id"`
-		InvoiceID   uuid.UUID `json:"invoice_id"`
-		Description string    `json:"description"`
-		Amount      struct {
+		CustomID  string    `json:"custom_id"`
+		InvoiceID uuid.UUID `json:"invoice_id"`
+		Amount    struct {
 			paypal.Money
 			Breakdown map[string]paypal.Money `json:"breakdown"`
 		} `json:"amount"`
@@ -71,7 +70,6 @@ func (s *Server) createOrder(request *http.Request, body []byte) result {
 		CustomID:    unit.CustomID,
 		InvoiceID:   unit.InvoiceID,
 		AmountCents: int(unit.Amount.Value),
-		description: unit.Description,
 		experience:  experience,
 	}
 	s.ledger.indexOrder(created)

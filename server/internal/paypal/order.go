@@ -22,8 +22,6 @@ type NewOrder struct {
 	OrderID    uuid.UUID
 	ItemsCents int
 	FeeCents   int
-	// Description is optional text for the payer, such as the branch's name.
-	Description string
 	// IsCard opens PayPal's card form instead of its login form.
 	IsCard bool
 	// Language is "de" or "en".
@@ -57,10 +55,9 @@ type orderRequest struct {
 }
 
 type purchaseUnitRequest struct {
-	CustomID    uuid.UUID           `json:"custom_id"`
-	InvoiceID   uuid.UUID           `json:"invoice_id"`
-	Description string              `json:"description,omitempty"`
-	Amount      amountWithBreakdown `json:"amount"`
+	CustomID  uuid.UUID           `json:"custom_id"`
+	InvoiceID uuid.UUID           `json:"invoice_id"`
+	Amount    amountWithBreakdown `json:"amount"`
 }
 
 type amountWithBreakdown struct {
@@ -156,9 +153,8 @@ func buildOrderRequest(order NewOrder) orderRequest {
 	request := orderRequest{
 		Intent: "CAPTURE",
 		PurchaseUnits: []purchaseUnitRequest{{
-			CustomID:    order.PaymentID,
-			InvoiceID:   order.OrderID,
-			Description: order.Description,
+			CustomID:  order.PaymentID,
+			InvoiceID: order.OrderID,
 			Amount: amountWithBreakdown{
 				Money: NewMoney(order.ItemsCents + order.FeeCents),
 				Breakdown: amountBreakdown{
