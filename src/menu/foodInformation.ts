@@ -1,0 +1,37 @@
+import { enumValues, type Allergen, type Diet, type Item } from '../api';
+
+/** The food information of an item, a component or an order line. */
+export type FoodDeclaration = Pick<Item, 'allergens' | 'additives' | 'diet'>;
+
+/** Reports whether food of `diet` suits `requiredDiet`. Vegan food is also vegetarian. */
+export function matchesDiet(diet: Diet, requiredDiet: Diet): boolean {
+  return requiredDiet === 'none' || diet === 'vegan' || diet === requiredDiet;
+}
+
+/** Returns the union over an item and its components, and the strictest diet that all of them suit. */
+export function combineFoodInformation(
+  item: FoodDeclaration,
+  components: FoodDeclaration[],
+): FoodDeclaration {
+  const parts = [item, ...components];
+  const strictDiets: Diet[] = ['vegan', 'vegetarian'];
+  return {
+    allergens: enumValues.Allergen.filter(allergen =>
+      parts.some(part => part.allergens.includes(allergen)),
+    ),
+    additives: enumValues.Additive.filter(additive =>
+      parts.some(part => part.additives.includes(additive)),
+    ),
+    diet:
+      strictDiets.find(diet =>
+        parts.every(part => matchesDiet(part.diet, diet)),
+      ) ?? 'none',
+  };
+}
+
+export function findFilteredAllergens(
+  food: Pick<FoodDeclaration, 'allergens'>,
+  allergenFilter: Allergen[],
+): Allergen[] {
+  return food.allergens.filter(allergen => allergenFilter.includes(allergen));
+}
