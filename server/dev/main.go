@@ -19,6 +19,8 @@ import (
 	"frischweg.de/server/dev/demodata"
 	"frischweg.de/server/dev/devdatabase"
 	"frischweg.de/server/dev/devserver"
+	"frischweg.de/server/internal/app"
+	"frischweg.de/server/internal/config"
 	"frischweg.de/server/internal/database"
 )
 
@@ -38,6 +40,8 @@ func run() error {
 
 	databaseURL := devdatabase.GetURL()
 	switch {
+	case flag.Arg(0) == "invite-operator":
+		return inviteOperator(ctx, databaseURL)
 	case flag.NArg() > 0:
 		return fmt.Errorf("unknown command %q; expected invite-operator or no command", flag.Arg(0))
 	case *isScratch:
@@ -45,6 +49,13 @@ func run() error {
 	default:
 		return servePersistentDatabase(ctx, databaseURL, *shouldSeed)
 	}
+}
+
+func inviteOperator(ctx context.Context, databaseURL string) error {
+	if err := devdatabase.CreateIfMissing(ctx, databaseURL); err != nil {
+		return err
+	}
+	return app.InviteOperator(ctx, config.Database{URL: databaseURL, MaxConnections: 2}, os.Stdout)
 }
 
 func serveScratchDatabase(ctx context.Context, serverURL string, shouldSeed bool) error {
@@ -89,6 +100,9 @@ func serve(ctx context.Context, settings map[string]string, shouldSeed bool) err
 	slog.SetLogLoggerLevel(server.App.Config.LogLevel)
 
 	if err := database.Migrate(ctx, server.App.DB); err != nil {
+		return err
+	}
+	if err := server.UpdateIssuerOfTestLogins(ctx); err != nil {
 		return err
 	}
 	if shouldSeed {

@@ -4,7 +4,7 @@ CREATE TABLE profiles (
     auth_issuer             text NOT NULL,
     auth_subject            text NOT NULL,
     encrypted_refresh_token bytea,
-    display_name            text NOT NULL,
+    display_name            text COLLATE "de-x-icu" NOT NULL,
     email                   text,
     town_id                 uuid REFERENCES towns,
     role                    text NOT NULL CHECK (role IN ('customer', 'staff', 'operator')),
@@ -74,8 +74,8 @@ CREATE INDEX favorites_branch_id_idx ON favorites (branch_id);
 CREATE TABLE recommendations (
     id         uuid PRIMARY KEY,
     profile_id uuid REFERENCES profiles ON DELETE SET NULL,
-    shop_name  text NOT NULL,
-    town_name  text NOT NULL,
+    shop_name  text COLLATE "de-x-icu" NOT NULL,
+    town_name  text COLLATE "de-x-icu" NOT NULL,
     note       text,
     status     text NOT NULL CHECK (status IN ('new', 'contacted', 'closed')),
     created_at timestamptz NOT NULL

@@ -9,6 +9,7 @@ import (
 
 	"github.com/alicebob/miniredis/v2"
 
+	"frischweg.de/server/dev/fakeissuer"
 	"frischweg.de/server/dev/fakepaypal"
 	"frischweg.de/server/dev/fakes3"
 	"frischweg.de/server/dev/fakesmtp"
@@ -20,6 +21,7 @@ const DataDirectorySetting = "DEV_DATA_DIRECTORY"
 
 // Fakes are the stand-ins for the external systems. They speak the real protocols.
 type Fakes struct {
+	Issuer *fakeissuer.Server
 	PayPal *fakepaypal.Server
 	SMTP   *fakesmtp.Server
 	Redis  *miniredis.Miniredis
@@ -30,6 +32,10 @@ type Fakes struct {
 
 func (f *Fakes) start(publicURL string, clock *Clock, overrides map[string]string) error {
 	var err error
+	if f.Issuer, err = fakeissuer.NewServer(publicURL); err != nil {
+		return fmt.Errorf("start fake issuer: %w", err)
+	}
+
 	f.PayPal, err = fakepaypal.NewServer(fakepaypal.Config{
 		Origin:      publicURL,
 		WebhookURL:  publicURL + "/webhooks/paypal",
@@ -62,9 +68,15 @@ func (f *Fakes) buildSettings(publicURL string) map[string]string {
 	return map[string]string{
 		"REDIS_URL": "redis://" + f.Redis.Addr(),
 
-		"GOOGLE_ISSUER_URL":    publicURL + "/dev/issuer",
-		"GOOGLE_CLIENT_ID":     "fake-google-client",
-		"GOOGLE_CLIENT_SECRET": "fake-google-secret",
+		"APPLE_ISSUER_URL":  f.Issuer.URL,
+		"APPLE_CLIENT_ID":   fakeissuer.AppleClientID,
+		"APPLE_TEAM_ID":     fakeissuer.AppleTeamID,
+		"APPLE_KEY_ID":      fakeissuer.AppleKeyID,
+		"APPLE_PRIVATE_KEY": f.Issuer.ApplePrivateKeyPEM,
+
+		"GOOGLE_ISSUER_URL":    f.Issuer.URL,
+		"GOOGLE_CLIENT_ID":     fakeissuer.ClientID,
+		"GOOGLE_CLIENT_SECRET": fakeissuer.ClientSecret,
 
 		"PAYPAL_BASE_URL":      payPal.BaseURL,
 		"PAYPAL_CLIENT_ID":     payPal.ClientID,

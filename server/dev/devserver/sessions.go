@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"frischweg.de/server/dev/fakeissuer"
 	"frischweg.de/server/internal/apitypes"
 	"frischweg.de/server/internal/database"
 	"frischweg.de/server/internal/model"
@@ -39,6 +40,13 @@ func (s *Server) CreateSession(ctx context.Context, request SessionRequest) (mod
 		return err
 	})
 	return profile, token, err
+}
+
+// UpdateIssuerOfTestLogins keeps their profiles reachable after a change of PORT, which is part of
+// the fake issuer's identifier.
+func (s *Server) UpdateIssuerOfTestLogins(ctx context.Context) error {
+	return s.App.DB.WithContext(ctx).Model(&model.Profile{}).
+		Where("auth_issuer LIKE ?", "%"+fakeissuer.PathPrefix).Update("auth_issuer", s.Fakes.Issuer.URL).Error
 }
 
 func buildProfile(request SessionRequest) model.Profile {

@@ -2,18 +2,44 @@
 package account
 
 import (
+	"strings"
 	"time"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"frischweg.de/server/internal/catalog"
+	"frischweg.de/server/internal/database"
 	"frischweg.de/server/internal/events"
+	"frischweg.de/server/internal/model"
+	"frischweg.de/server/internal/oidc"
+	"frischweg.de/server/internal/ordering"
 )
 
 // Service holds the dependencies of the account operations.
 type Service struct {
 	DB *gorm.DB
 	// Now is the clock of the business rules. Sessions and sign-in attempts expire in real time.
-	Now           func() time.Time
-	Events        *events.Broker
-	SessionSecret []byte
+	Now     func() time.Time
+	Events  *events.Broker
+	Catalog *catalog.Service
+	Orders  *ordering.Service
+
+	Providers []*oidc.Provider
+	// ReturnURLs lists the only addresses that may receive a one-time sign-in code.
+	ReturnURLs       []string
+	SessionSecret    []byte
+	EncryptionSecret []byte
+}
+
+func lockProfile(tx *gorm.DB, id uuid.UUID) (model.Profile, error) {
+	return database.FindByID[model.Profile](tx.Clauses(database.RowLock), "profile", id)
+}
+
+// trimOptional returns nil for text that is nil or blank.
+func trimOptional(text *string) *string {
+	if text == nil || strings.TrimSpace(*text) == "" {
+		return nil
+	}
+	return new(strings.TrimSpace(*text))
 }

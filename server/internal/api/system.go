@@ -4,9 +4,26 @@ import (
 	"context"
 	"fmt"
 	"time"
+
+	"frischweg.de/server/internal/apitypes"
+	"frischweg.de/server/internal/ordering"
 )
 
 const readinessTimeout = 2 * time.Second
+
+func (h *Handler) GetConfig(context.Context, GetConfigRequestObject) (GetConfigResponseObject, error) {
+	response := GetConfig200JSONResponse{
+		FeeCents:       ordering.FeeCents,
+		LegalNoticeURL: h.Config.LegalNoticeURL,
+		TermsURL:       h.Config.TermsURL,
+		PrivacyURL:     h.Config.PrivacyURL,
+		SupportEmail:   h.Config.SupportEmail,
+	}
+	for _, provider := range h.Accounts.Providers {
+		response.SignInProviders = append(response.SignInProviders, apitypes.SignInProvider{ID: provider.ID, Name: provider.Name})
+	}
+	return response, nil
+}
 
 func (h *Handler) GetHealth(context.Context, GetHealthRequestObject) (GetHealthResponseObject, error) {
 	return GetHealth204Response{}, nil

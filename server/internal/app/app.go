@@ -20,6 +20,7 @@ import (
 	"frischweg.de/server/internal/database"
 	"frischweg.de/server/internal/events"
 	"frischweg.de/server/internal/mail"
+	"frischweg.de/server/internal/oidc"
 	"frischweg.de/server/internal/ordering"
 	"frischweg.de/server/internal/paypal"
 	"frischweg.de/server/internal/report"
@@ -90,7 +91,22 @@ func (a *App) buildServices(now func() time.Time) error {
 		PayPal:    paypal.NewClient(paypal.Config(a.Config.PayPal)),
 		PublicURL: a.Config.PublicURL,
 	}
-	a.Accounts = &account.Service{DB: a.DB, Now: now, Events: a.Events, SessionSecret: []byte(a.Config.SessionSecret)}
+
+	providers, err := oidc.NewProviders(a.Config.SignIn, a.Config.PublicURL+"/auth/callback")
+	if err != nil {
+		return err
+	}
+	a.Accounts = &account.Service{
+		DB:               a.DB,
+		Now:              now,
+		Events:           a.Events,
+		Catalog:          a.Catalog,
+		Orders:           a.Orders,
+		Providers:        providers,
+		ReturnURLs:       a.Config.SignIn.ReturnURLs,
+		SessionSecret:    []byte(a.Config.SessionSecret),
+		EncryptionSecret: []byte(a.Config.EncryptionSecret),
+	}
 
 	handler, err := api.NewRouter(&api.Handler{
 		Config:   a.Config,

@@ -2,9 +2,11 @@
 package config
 
 import (
+	"cmp"
 	"errors"
 	"fmt"
 	"log/slog"
+	"reflect"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
@@ -117,10 +119,30 @@ func LoadDatabase(environment map[string]string) (Database, error) {
 
 func parseEnvironment(target any, environment map[string]string) problemList {
 	err := env.ParseWithOptions(target, env.Options{Environment: environment})
-	if aggregate, ok := errors.AsType[env.AggregateError](err); ok {
-		return aggregate.Errors
+	aggregate, ok := errors.AsType[env.AggregateError](err)
+	if !ok {
+		return problemList{err}
 	}
-	return problemList{err}
+	problems := problemList(aggregate.Errors)
+	for index, problem := range problems {
+		// A ParseError names the struct field, but the reader needs the variable.
+		if parseError, ok := errors.AsType[env.ParseError](problem); ok {
+			problems[index] = fmt.Errorf("%s is invalid: %w", findVariableName(reflect.TypeFor[Config](), parseError.Name), parseError.Err)
+		}
+	}
+	return problems
+}
+
+func findVariableName(structType reflect.Type, fieldName string) string {
+	variableName := ""
+	for field := range structType.Fields() {
+		if field.Name == fieldName {
+			variableName, _, _ = strings.Cut(field.Tag.Get("env"), ",")
+		} else if field.Type.Kind() == reflect.Struct {
+			variableName = cmp.Or(variableName, findVariableName(field.Type, fieldName))
+		}
+	}
+	return variableName
 }
 
 type problemList []error

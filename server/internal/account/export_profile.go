@@ -1,0 +1,68 @@
+package account
+
+import (
+	"context"
+	"encoding/json"
+	"errors"
+	"fmt"
+
+	"gorm.io/gorm"
+
+	"frischweg.de/server/internal/apitypes"
+	"frischweg.de/server/internal/apperror"
+	"frischweg.de/server/internal/mail"
+	"frischweg.de/server/internal/model"
+)
+
+// DataExport is everything that the database holds about a person, except credentials.
+type DataExport struct {
+	Profile          apitypes.Profile          `json:"profile"`
+	SignInIssuer     string                    `json:"signInIssuer"`
+	SignInSubject    string                    `json:"signInSubject"`
+	Addresses        []apitypes.Address        `json:"addresses"`
+	FavoriteBranches []string                  `json:"favoriteBranches"`
+	Recommendations  []apitypes.Recommendation `json:"recommendations"`
+	Orders           []apitypes.Order          `json:"orders"`
+	PointEntries     []apitypes.PointEntry     `json:"pointEntries"`
+	Vouchers         []apitypes.Redemption     `json:"vouchers"`
+}
+
+// ExportProfile adds a mail with the caller's DataExport to the outbox.
+func (s *Service) ExportProfile(ctx context.Context, caller model.Profile) error {
+	if caller.Email == nil {
+		return apperror.New(apitypes.ErrorCodeProfileIncomplete, "profile %s has no email", caller.ID)
+	}
+	export, err := s.collectData(ctx, caller)
+	if err != nil {
+		return fmt.Errorf("collect data of profile %s: %w", caller.ID, err)
+	}
+	exportJSON, err := json.MarshalIndent(export, "", "  ")
+	if err != nil {
+		return fmt.Errorf("encode data of profile %s: %w", caller.ID, err)
+	}
+	return mail.EnqueueDataExport(s.DB.WithContext(ctx), caller.ID, exportJSON)
+}
+
+func (s *Service) collectData(ctx context.Context, caller model.Profile) (DataExport, error) {
+	profile, err := s.GetProfile(ctx, caller)
+	if err != nil {
+		return DataExport{}, err
+	}
+	orders, err := s.Orders.ExportOrders(ctx, caller.ID)
+	if err != nil {
+		return DataExport{}, err
+	}
+	export := DataExport{Profile: profile, SignInIssuer: caller.AuthIssuer, SignInSubject: caller.AuthSubject, Orders: orders}
+
+	selectOwnRows := func(tableName string) *gorm.DB {
+		return s.DB.WithContext(ctx).Table(tableName).Where("profile_id = ?", caller.ID)
+	}
+	err = errors.Join(
+		selectOwnRows("addresses").Order("created_at").Find(&export.Addresses).Error,
+		selectOwnRows("recommendations").Order("created_at").Find(&export.Recommendations).Error,
+		selectOwnRows("point_entries").Order("created_at").Find(&export.PointEntries).Error,
+		selectOwnRows("redemptions").Order("created_at").Find(&export.Vouchers).Error,
+		selectOwnRows("favorites").Joins("JOIN branches ON branches.id = branch_id").Order("name").Pluck("name", &export.FavoriteBranches).Error,
+	)
+	return export, err
+}
