@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import type { Order } from '../../api';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { Thumbnail } from '../../components/Thumbnail';
+import { Touchable } from '../../components/Touchable';
+import { useNow } from '../../components/useNow';
+import { useStackNavigation } from '../../components/useStackNavigation';
+import { countDaysFromNow } from '../../i18n/berlinTime';
+import { useFormatters } from '../../i18n/formatters';
+import { useOpenOrders } from '../../store/cachedQueries';
+import { colors, durationsMs, radii, shadows, spacing } from '../../theme';
+
+/** The `bottomClearance` of a list that lies under the card. */
+export const liveOrderCardClearance = 72;
+
+/** Floats at the foot of its parent and shows the next open order. Without one it renders nothing. */
+export function LiveOrderCard(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const order = useOpenOrders().data?.data[0];
+  if (!order) {
+    return null;
+  }
+  return (
+    <Animated.View
+      entering={FadeInDown.duration(durationsMs.medium)}
+      style={styles.card}
+    >
+      <Touchable
+        onPress={() =>
+          navigation.navigate('OrderDetail', { orderId: order.id })
+        }
+      >
+        <Row gap="md" style={styles.content}>
+          <Thumbnail owner={{}} size={44} />
+          <Column fill>
+            <Text variant="label" numberOfLines={1}>
+              {t(`orders.headline.${order.status}`)}
+            </Text>
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {order.branch.name} ·{' '}
+              {t('common.orderNumber', { number: order.orderNumber })}
+            </Text>
+          </Column>
+          <DueTime order={order} />
+        </Row>
+      </Touchable>
+    </Animated.View>
+  );
+}
+
+function DueTime({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatTime } = useFormatters();
+  const isDueToday = countDaysFromNow(order.dueAt, useNow()) === 0;
+  return (
+    <Column align="center" style={styles.dueTime}>
+      <Text variant="caption" color="textInverse" maxFontSizeMultiplier={1.3}>
+        {isDueToday
+          ? t(`common.orderMode.${order.mode}`)
+          : formatDate(order.dueAt)}
+      </Text>
+      <Text variant="label" color="textInverse" maxFontSizeMultiplier={1.3}>
+        {formatTime(order.dueAt)}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.sm,
+    left: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  content: { padding: 10 },
+  dueTime: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 3,
+    borderRadius: radii.input,
+    backgroundColor: colors.primaryFill,
+  },
+});
