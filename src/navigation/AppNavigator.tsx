@@ -7,6 +7,7 @@ import {
   OnboardingNavigator,
   type OnboardingStep,
 } from './OnboardingNavigator';
+import { StaffNavigator } from './StaffNavigator';
 import type { Role } from '../api';
 
 function selectDestination(state: RootState): OnboardingStep | Role {
@@ -33,7 +34,7 @@ export function AppNavigator(): ReactNode {
     case 'customer':
       return <CustomerNavigator />;
     case 'staff':
-      return <CustomerNavigator />;
+      return <StaffNavigator />;
     case 'operator':
       return <CustomerNavigator />;
     default:

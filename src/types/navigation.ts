@@ -58,8 +58,16 @@ type CheckoutParams = {
 type CounterParams = {
   StaffTabs: NavigatorScreenParams<StaffTabParams> | undefined;
   Queue: BranchParams;
-  Handover: BranchParams;
+  QueueSearch: BranchParams;
+  ProductionList: BranchParams;
+  /** With `orderId`, it offers to hand that order over without its code. */
+  Handover: BranchParams & { orderId?: string };
   BranchControls: BranchParams;
+  OrderLimits: BranchParams;
+  OpeningHours: BranchParams;
+  /** Without `date`, the form adds hours overrides. */
+  HoursOverride: BranchParams & { date?: string };
+  AffectedOrders: BranchParams;
 };
 
 type MenuAdminParams = {

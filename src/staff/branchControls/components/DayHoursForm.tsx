@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { OpeningRanges } from '../../../api';
+import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
+import { Field } from '../../../components/Field';
+import { Row } from '../../../components/Layout';
+import { spacing } from '../../../theme';
+import {
+  areRangesValid,
+  scheduleDays,
+  toOpeningRanges,
+  toRangeInputs,
+  type RangeInput,
+  type ScheduleDay,
+} from '../openingRanges';
+import { toggleValue } from '../toggleValue';
+import { OpeningRangesField } from './OpeningRangesField';
+
+interface DayHoursValues {
+  ranges: RangeInput[];
+  days: ScheduleDay[];
+}
+
+interface DayHoursFormProps {
+  day: ScheduleDay;
+  ranges?: OpeningRanges;
+  /** `days` holds `day` and the days that the ranges are copied to. */
+  onSubmit: (days: ScheduleDay[], ranges: OpeningRanges) => void;
+}
+
+export function DayHoursForm({
+  day,
+  ranges,
+  onSubmit,
+}: DayHoursFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm<DayHoursValues>({
+    defaultValues: { ranges: toRangeInputs(ranges), days: [day] },
+  });
+  const otherDays = scheduleDays.filter(otherDay => otherDay !== day);
+  return (
+    <>
+      <Controller
+        control={control}
+        name="ranges"
+        rules={{ validate: areRangesValid }}
+        render={({ field, fieldState }) => (
+          <OpeningRangesField
+            value={field.value}
+            onChange={field.onChange}
+            shouldShowProblems={fieldState.invalid}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="days"
+        render={({ field }) => (
+          <Field label={t('branchControls.hours.copyTo')}>
+            <Row wrap style={styles.days}>
+              {otherDays.map(otherDay => (
+                <Chip
+                  key={otherDay}
+                  label={t(`branchControls.hours.shortDay.${otherDay}`)}
+                  isSelected={field.value.includes(otherDay)}
+                  onPress={() =>
+                    field.onChange(toggleValue(field.value, otherDay))
+                  }
+                />
+              ))}
+            </Row>
+          </Field>
+        )}
+      />
+      <Button
+        label={t('branchControls.hours.apply')}
+        onPress={handleSubmit(values =>
+          onSubmit(values.days, toOpeningRanges(values.ranges)),
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  days: { columnGap: spacing.sm },
+});

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { OpeningRanges } from '../../../api';
+import { Icon } from '../../../components/Icon';
+import { Column, Row } from '../../../components/Layout';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { spacing } from '../../../theme';
+import { formatOpeningRange } from '../openingRanges';
+
+interface HoursRowProps {
+  title: string;
+  ranges?: OpeningRanges;
+  onPress: () => void;
+}
+
+export function HoursRow({
+  title,
+  ranges = [],
+  onPress,
+}: HoursRowProps): ReactNode {
+  const { t } = useTranslation();
+  const isClosed = ranges.length === 0;
+  const rangeTexts = isClosed
+    ? [t('branchControls.hours.closed')]
+    : ranges.map(formatOpeningRange);
+  return (
+    <Touchable
+      aria-label={`${title}: ${rangeTexts.join(', ')}`}
+      onPress={() => onPress()}
+    >
+      <Row gap="sm" style={styles.row}>
+        <Text fill variant="label">
+          {title}
+        </Text>
+        <Column align="flex-end">
+          {rangeTexts.map(text => (
+            <Text
+              key={text}
+              color={isClosed ? 'textSecondary' : 'text'}
+              style={styles.range}
+            >
+              {text}
+            </Text>
+          ))}
+        </Column>
+        <Icon name="chevron-forward" size={18} color="textSecondary" />
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 50,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+  },
+  range: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { OpeningHours, OpeningRanges } from '../../../api';
+import { RowCard } from '../../../components/Card';
+import { Sheet } from '../../../components/Sheet';
+import { useDisclosure } from '../../../components/useDisclosure';
+import {
+  scheduleDays,
+  setRangesOfDays,
+  type ScheduleDay,
+} from '../openingRanges';
+import { DayHoursForm } from './DayHoursForm';
+import { HoursRow } from './HoursRow';
+
+interface OpeningHoursEditorProps {
+  value: OpeningHours;
+  /** Receives valid hours only, so a form needs no rule for this field. */
+  onChange: (value: OpeningHours) => void;
+}
+
+/** A card of the weekly and holiday hours. Each row opens a sheet that edits its day. */
+export function OpeningHoursEditor({
+  value,
+  onChange,
+}: OpeningHoursEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const sheet = useDisclosure<ScheduleDay>();
+
+  function applyRanges(days: ScheduleDay[], ranges: OpeningRanges): void {
+    onChange(setRangesOfDays(value, days, ranges));
+    sheet.close();
+  }
+
+  return (
+    <>
+      <RowCard>
+        {scheduleDays.map(day => (
+          <HoursRow
+            key={day}
+            title={t(`common.weekday.${day}`)}
+            ranges={value[day]}
+            onPress={() => sheet.open(day)}
+          />
+        ))}
+      </RowCard>
+      {sheet.value && (
+        <Sheet
+          isOpen={sheet.isOpen}
+          onClose={sheet.close}
+          title={t(`common.weekday.${sheet.value}`)}
+        >
+          <DayHoursForm
+            key={sheet.value}
+            day={sheet.value}
+            ranges={value[sheet.value]}
+            onSubmit={applyRanges}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
