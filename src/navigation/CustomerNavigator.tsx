@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignInScreen } from '../auth/screens/SignInScreen';
+import { BonusScreen } from '../bonus/screens/BonusScreen';
 import { ProfileScreen } from '../profile/screens/ProfileScreen';
 import type { CustomerTabParams } from '../types/navigation';
 import { accountScreens } from './accountScreens';
@@ -14,6 +15,11 @@ function CustomerTabs(): ReactNode {
   const { t } = useTranslation();
   return (
     <Tabs.Navigator screenOptions={useTabBarOptions()}>
+      <Tabs.Screen
+        name="Bonus"
+        component={BonusScreen}
+        options={createTabOptions(t('common.tabs.bonus'), 'gift')}
+      />
       <Tabs.Screen
         name="ProfileTab"
         component={ProfileScreen}

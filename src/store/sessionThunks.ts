@@ -69,3 +69,11 @@ export function signOut(): AppThunk<Promise<void>> {
     await dispatch(endSession('signed_out'));
   };
 }
+
+/** Rejects with the request's error when the server refuses the deletion. */
+export function deleteAccount(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(api.endpoints.deleteProfile.initiate()).unwrap();
+    await dispatch(endSession('signed_out'));
+  };
+}

@@ -19,7 +19,7 @@ export function DeleteButton({
   confirmMessage,
   onDelete,
   onDeleted,
-}: Deletion & { onDeleted: () => void }): ReactNode {
+}: Deletion & { onDeleted?: () => void }): ReactNode {
   const { t } = useTranslation();
   const dialog = useDisclosure();
   const [isDeleting, setIsDeleting] = useState(false);
@@ -28,7 +28,7 @@ export function DeleteButton({
     setIsDeleting(true);
     try {
       showToast(await onDelete());
-      onDeleted();
+      onDeleted?.();
     } catch (error) {
       showErrorToast(error);
     }

@@ -1,1 +1,19 @@
-export const addresses = {};
+export const addresses = {
+  title: 'Lieferadressen',
+  add: 'Adresse hinzufügen',
+  emptyTitle: 'Noch keine Adresse',
+  emptyMessage: 'Einige Läden liefern bis an deine Tür. Sag uns, wohin.',
+  newTitle: 'Neue Adresse',
+  editTitle: 'Adresse bearbeiten',
+  street: 'Straße und Hausnummer',
+  postcode: 'Postleitzahl',
+  city: 'Ort',
+  phone: 'Telefon',
+  phoneHint: 'Nur für Rückfragen bei der Lieferung.',
+  note: 'Hinweis',
+  notePlaceholder: 'z. B. 2. Stock, bei Meyer klingeln',
+  delete: 'Adresse löschen',
+  deleteTitle: 'Adresse löschen?',
+  deleteMessage: 'Laufende Bestellungen kommen trotzdem dort an.',
+  deleted: 'Adresse gelöscht',
+};

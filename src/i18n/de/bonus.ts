@@ -1,1 +1,28 @@
-export const bonus = {};
+export const bonus = {
+  balance: 'Deine Bonuspunkte',
+  rule: '1 Punkt für jeden Euro, in jedem Partnerladen.',
+  nextReward_one: 'Noch {{count}} Punkt bis „{{name}}“',
+  nextReward_other: 'Noch {{count}} Punkte bis „{{name}}“',
+  signIn: 'Anmelden und Punkte sammeln',
+  voucherHint: 'An der Theke vorzeigen',
+  rewards: 'Prämien',
+  noRewards: 'Neue Prämien sind in Arbeit. Deine Punkte bleiben dir.',
+  missingPoints_one: 'Noch {{count}} Punkt',
+  missingPoints_other: 'Noch {{count}} Punkte',
+  stock: 'Noch {{count}} da',
+  outOfStock: 'Vergriffen',
+  redeem: 'Einlösen',
+  redeemReward: '{{name}} einlösen',
+  confirmMessage:
+    'Du bekommst einen Gutschein für jeden Partnerladen. Danach hast du noch {{points}}.',
+  confirm: 'Für {{points}} einlösen',
+  redeemedTitle: 'Dein Gutschein',
+  redeemedMessage: 'Zeig diesen Code an der App-Theke eines Partnerladens.',
+  ledger: 'Verlauf',
+  emptyLedger: 'Deine ersten Punkte bekommst du mit deiner ersten Abholung.',
+  entry: {
+    order: '{{label}}',
+    redeem: '{{label}} eingelöst',
+    reversal: 'Erstattung: {{label}}',
+  },
+};

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { QueryState, Reward, RewardList } from '../../api';
+import { Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { QueryContent } from '../../components/QueryContent';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { radii, spacing } from '../../theme';
+import { RewardCard } from './RewardCard';
+
+interface RewardGridProps {
+  query: QueryState<RewardList>;
+  pointBalance: number;
+  onRedeem: (reward: Reward) => void;
+}
+
+export function RewardGrid({
+  query,
+  pointBalance,
+  onRedeem,
+}: RewardGridProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <QueryContent query={query} skeleton={<GridSkeleton />}>
+      {({ data: rewards }) =>
+        rewards.length === 0 ? (
+          <Notice tone="primary" icon="gift" message={t('bonus.noRewards')} />
+        ) : (
+          <Row wrap align="stretch" style={styles.grid}>
+            {rewards.map(reward => (
+              <View key={reward.id} style={styles.cell}>
+                <RewardCard
+                  reward={reward}
+                  pointBalance={pointBalance}
+                  onRedeem={() => onRedeem(reward)}
+                />
+              </View>
+            ))}
+          </Row>
+        )
+      }
+    </QueryContent>
+  );
+}
+
+function GridSkeleton(): ReactNode {
+  return (
+    <View style={styles.skeleton}>
+      <Skeleton>
+        <Row wrap style={styles.grid}>
+          {Array.from({ length: 4 }, (_, index) => (
+            <View key={index} style={styles.cell}>
+              <SkeletonBlock height={212} radius={radii.card} />
+            </View>
+          ))}
+        </Row>
+      </Skeleton>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { margin: -spacing.md / 2 },
+  cell: { flexDirection: 'row', width: '50%', padding: spacing.md / 2 },
+  skeleton: { margin: -spacing.lg },
+});

@@ -1,0 +1,132 @@
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  useCreateAddressMutation,
+  useDeleteAddressMutation,
+  useUpdateAddressMutation,
+  type AddressSnapshot,
+  type RequestError,
+} from '../../api';
+import { Card } from '../../components/Card';
+import { FormScreen } from '../../components/form/FormScreen';
+import { FormTextField } from '../../components/form/FormTextField';
+import {
+  validateName,
+  validateNote,
+  validatePhone,
+  validatePostcode,
+} from '../../components/form/validators';
+import { useAddresses } from '../../store/cachedQueries';
+import type { ScreenProps } from '../../types/navigation';
+
+type AddressValues = Required<AddressSnapshot>;
+
+const emptyValues: AddressValues = {
+  street: '',
+  postcode: '',
+  city: '',
+  phone: '',
+  note: '',
+};
+
+export function AddressFormScreen({
+  route,
+}: ScreenProps<'AddressForm'>): ReactNode {
+  const { t } = useTranslation();
+  const { addressId } = route.params;
+  const address = useAddresses().data?.data.find(({ id }) => id === addressId);
+  const form = useForm<AddressValues>({
+    defaultValues: { ...emptyValues, ...address },
+  });
+  const [createAddress] = useCreateAddressMutation();
+  const [updateAddress] = useUpdateAddressMutation();
+  const [deleteAddress] = useDeleteAddressMutation();
+
+  function saveAddress(
+    values: AddressValues,
+  ): Promise<{ error?: RequestError }> {
+    const fields = {
+      street: values.street.trim(),
+      postcode: values.postcode.trim(),
+      city: values.city.trim(),
+      phone: values.phone.trim(),
+      note: values.note.trim() || null,
+    };
+    return addressId
+      ? updateAddress({ id: addressId, addressPatch: fields })
+      : createAddress({ newAddress: fields });
+  }
+
+  const deletion = addressId
+    ? {
+        label: t('addresses.delete'),
+        confirmTitle: t('addresses.deleteTitle'),
+        confirmMessage: t('addresses.deleteMessage'),
+        onDelete: () =>
+          deleteAddress({ id: addressId })
+            .unwrap()
+            .then(() => t('addresses.deleted')),
+      }
+    : undefined;
+
+  return (
+    <FormScreen
+      title={t(addressId ? 'addresses.editTitle' : 'addresses.newTitle')}
+      form={form}
+      onSubmit={saveAddress}
+      deletion={deletion}
+    >
+      <Card gap="lg">
+        <FormTextField
+          form={form}
+          name="street"
+          nextField="postcode"
+          validate={validateName}
+          label={t('addresses.street')}
+          autoComplete="street-address"
+          autoCapitalize="words"
+        />
+        <FormTextField
+          form={form}
+          name="postcode"
+          nextField="city"
+          validate={validatePostcode}
+          label={t('addresses.postcode')}
+          inputMode="numeric"
+          autoComplete="postal-code"
+        />
+        <FormTextField
+          form={form}
+          name="city"
+          nextField="phone"
+          validate={validateName}
+          label={t('addresses.city')}
+          textContentType="addressCity"
+          autoCapitalize="words"
+        />
+      </Card>
+      <Card gap="lg">
+        <FormTextField
+          form={form}
+          name="phone"
+          nextField="note"
+          validate={validatePhone}
+          label={t('addresses.phone')}
+          hint={t('addresses.phoneHint')}
+          inputMode="tel"
+          autoComplete="tel"
+        />
+        <FormTextField
+          form={form}
+          name="note"
+          isOptional
+          validate={validateNote}
+          label={t('addresses.note')}
+          placeholder={t('addresses.notePlaceholder')}
+          enterKeyHint="done"
+        />
+      </Card>
+    </FormScreen>
+  );
+}
