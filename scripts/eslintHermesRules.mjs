@@ -6,6 +6,7 @@ const missingGlobals = [
   'BroadcastChannel',
   'FinalizationRegistry',
   'Iterator',
+  'ReadableStream',
   'SharedArrayBuffer',
   'Temporal',
   'WebAssembly',
@@ -50,6 +51,10 @@ export const hermesRules = {
     'no-restricted-globals': [
       'error',
       ...missingGlobals.map(name => ({ name, message })),
+      {
+        name: 'fetch',
+        message: "Expo's fetch needs ReadableStream. Use the API client.",
+      },
     ],
     'no-restricted-properties': [
       'error',
