@@ -1,9 +1,10 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 import { persistStore } from 'redux-persist';
+import { api } from '../api';
 import { useServices } from '../services/ServicesContext';
 import { createStore } from './createStore';
-import { clearApiState, restoreSession } from './sessionThunks';
+import { restoreSession } from './sessionThunks';
 
 /** Renders its children once the persisted state and the session token have been read. */
 export function StoreProvider({
@@ -25,7 +26,7 @@ export function StoreProvider({
     return () => {
       void persistor.flush();
       persistor.pause();
-      store.dispatch(clearApiState());
+      store.dispatch(api.util.resetApiState());
     };
   }, [store, services]);
 

@@ -38,14 +38,6 @@ export function renewSession(): AppThunk<Promise<void>> {
   };
 }
 
-/** Also aborts running queries, whose responses would be written to the persisted caches. */
-export function clearApiState(): AppThunk {
-  return dispatch => {
-    dispatch(api.util.getRunningQueriesThunk()).forEach(query => query.abort());
-    dispatch(api.util.resetApiState());
-  };
-}
-
 /** Removes the session and the person's data from the phone. */
 export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
@@ -53,27 +45,44 @@ export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
       return;
     }
     dispatch(sessionEnded(reason));
-    dispatch(clearApiState());
+    dispatch(api.util.resetApiState());
     dispatch(pushStatusChanged('connecting'));
     await services.tokenStorage.clearToken();
     await services.notifications.cancelAllNotifications();
   };
 }
 
-/** Signs out on the phone even when the server cannot be reached. */
-export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services }) => {
+function endSessionAfterRequest(
+  sendRequest: () => Promise<unknown>,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
     // Otherwise the server would close the socket first, which reads as an expired session.
     services.push.register(null);
-    await dispatch(api.endpoints.deleteSession.initiate());
-    await dispatch(endSession('signed_out'));
+    try {
+      await sendRequest();
+      await dispatch(endSession('signed_out'));
+    } finally {
+      services.push.register(selectToken(getState()));
+    }
   };
+}
+
+/** Signs out on the phone even when the server cannot be reached. */
+export function signOut(): AppThunk<Promise<void>> {
+  return dispatch =>
+    dispatch(
+      endSessionAfterRequest(() =>
+        dispatch(api.endpoints.deleteSession.initiate()),
+      ),
+    );
 }
 
 /** Rejects with the request's error when the server refuses the deletion. */
 export function deleteAccount(): AppThunk<Promise<void>> {
-  return async dispatch => {
-    await dispatch(api.endpoints.deleteProfile.initiate()).unwrap();
-    await dispatch(endSession('signed_out'));
-  };
+  return dispatch =>
+    dispatch(
+      endSessionAfterRequest(() =>
+        dispatch(api.endpoints.deleteProfile.initiate()).unwrap(),
+      ),
+    );
 }
