@@ -9,6 +9,7 @@ import (
 
 	"github.com/goccy/go-yaml"
 
+	"frischweg.de/server/internal/apitypes"
 	"frischweg.de/server/internal/model"
 )
 
@@ -24,6 +25,7 @@ type dataset struct {
 	butcherItems    []model.Item
 	componentGroups []model.ComponentGroup
 	rewards         []model.Reward
+	orders          []orderDefinition
 }
 
 type branchDefinition struct {
@@ -42,6 +44,24 @@ type categoryDefinition struct {
 	ItemNames []string
 }
 
+type orderDefinition struct {
+	CustomerSubject string
+	BranchName      string
+	DaysAgo         []int
+	DueHour         int
+	DueInMinutes    int
+	IsDelivery      bool
+	Actions         []apitypes.OrderAction
+	Lines           []lineDefinition
+}
+
+type lineDefinition struct {
+	Qty            int
+	ItemName       string
+	ComponentNames []string
+	Note           *string
+}
+
 func readDataset() (dataset, error) {
 	var data dataset
 	err := errors.Join(
@@ -52,6 +72,7 @@ func readDataset() (dataset, error) {
 		readDataFile("butcher_items.yaml", &data.butcherItems),
 		readDataFile("component_groups.yaml", &data.componentGroups),
 		readDataFile("rewards.yaml", &data.rewards),
+		readDataFile("orders.yaml", &data.orders),
 	)
 	return data, err
 }

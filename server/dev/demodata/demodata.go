@@ -1,4 +1,4 @@
-// Package demodata fills an empty development database with invented shops, menus and people.
+// Package demodata fills an empty development database with invented shops, people and orders.
 package demodata
 
 import (
@@ -20,6 +20,7 @@ const (
 )
 
 // Insert inserts the demo data, unless the database already has a shop or a profile.
+// It moves the server's clock temporarily, so call it before serving.
 func Insert(ctx context.Context, server *devserver.Server) error {
 	db := server.App.DB.WithContext(ctx)
 	var hasData bool
@@ -37,6 +38,9 @@ func Insert(ctx context.Context, server *devserver.Server) error {
 		if err := data.insertCatalog(tx, schedule.GetDate(server.Clock.Now())); err != nil {
 			return err
 		}
-		return insertProfiles(tx, server.Settings["GOOGLE_ISSUER_URL"])
+		if err := insertProfiles(tx, server.Settings["GOOGLE_ISSUER_URL"]); err != nil {
+			return err
+		}
+		return insertHistory(ctx, tx, server, data.orders)
 	})
 }

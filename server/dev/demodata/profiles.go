@@ -11,6 +11,9 @@ import (
 	"frischweg.de/server/internal/model"
 )
 
+// customerPhone is from a range that is reserved for fiction.
+const customerPhone = "0171 3920012"
+
 var staffByBranchName = map[string][]fakeissuer.Login{
 	bakeryName:               {fakeissuer.Staff, newPerson(apitypes.RoleStaff, "sabine", "Sabine Krüger")},
 	alwaysOpenName:           {fakeissuer.AlwaysOpenStaff},
@@ -20,6 +23,12 @@ var staffByBranchName = map[string][]fakeissuer.Login{
 	"Bergische Brotzeit":     {newPerson(apitypes.RoleStaff, "dirk", "Dirk Hasenclever")},
 	"Hofbäckerei Sonnenkorn": {newPerson(apitypes.RoleStaff, "veronika", "Veronika Pöhlmann")},
 	"Wurstküche am Tor":      {newPerson(apitypes.RoleStaff, "georg", "Georg Hübner")},
+}
+
+var otherCustomers = []fakeissuer.Login{
+	newPerson(apitypes.RoleCustomer, "felix", "Felix Brandt"),
+	newPerson(apitypes.RoleCustomer, "miriam", "Miriam Özdemir"),
+	newPerson(apitypes.RoleCustomer, "paul", "Paul Schäfer"),
 }
 
 // newPerson returns a login that the sign-in page does not offer.
@@ -35,6 +44,9 @@ func insertProfiles(tx *gorm.DB, issuerURL string) error {
 	customer := fakeissuer.Customer.NewProfile(issuerURL)
 	customer.TownID = &town.ID
 	profiles := []model.Profile{customer, fakeissuer.Operator.NewProfile(issuerURL)}
+	for _, login := range otherCustomers {
+		profiles = append(profiles, login.NewProfile(issuerURL))
+	}
 	for branchName, logins := range staffByBranchName {
 		branch, err := findByName[model.Branch](tx, branchName)
 		if err != nil {
@@ -63,7 +75,7 @@ func insertCustomerData(tx *gorm.DB, customer model.Profile) error {
 		address.ID = database.NewID()
 		address.ProfileID = customer.ID
 		address.City = "Düsseldorf"
-		address.Phone = "0171 3920012"
+		address.Phone = customerPhone
 		if err := tx.Create(&address).Error; err != nil {
 			return fmt.Errorf("insert address %q: %w", address.Street, err)
 		}

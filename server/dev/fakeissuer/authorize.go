@@ -26,7 +26,7 @@ var templateFiles embed.FS
 
 var templates = template.Must(template.ParseFS(templateFiles, "*.gohtml"))
 
-var testLogins = []Login{Customer, Staff, Operator}
+var testLogins = []Login{Customer, Staff, AlwaysOpenStaff, Operator}
 
 // grant is what an authorization code stands for.
 type grant struct {
