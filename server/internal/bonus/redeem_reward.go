@@ -26,7 +26,7 @@ func (s *Service) RedeemReward(ctx context.Context, caller model.Profile, reques
 		if err != nil {
 			return err
 		}
-		redemption, err = database.FindByID[model.Redemption](tx.Joins("Branch"), "redemption", request.ID)
+		redemption, err = database.FindByID[model.Redemption](tx.Preload("Branch"), "redemption", request.ID)
 		if apperror.HasCode(err, apitypes.ErrorCodeNotFound) {
 			redemption, err = s.issueVoucher(tx, profile, request)
 		}

@@ -85,7 +85,7 @@ func resolveBranchID(caller model.Profile, requestedID *uuid.UUID) (uuid.UUID, e
 
 func findVoucher(db *gorm.DB, typedCode string) (model.Redemption, error) {
 	var redemption model.Redemption
-	err := db.Joins("Branch").Take(&redemption, "code = ?", codes.Normalize(typedCode)).Error
+	err := db.Preload("Branch").Take(&redemption, "code = ?", codes.Normalize(typedCode)).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return model.Redemption{}, apperror.New(apitypes.ErrorCodeVoucherUnknown, "no voucher has this code")
 	}
