@@ -34,7 +34,7 @@ export function List<Entry>({
   ...props
 }: ListProps<Entry>): ReactNode {
   const paddingBottom = useBottomInset() + spacing.lg + bottomClearance;
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh, props.progressViewOffset);
   if (emptyState && props.data?.length === 0) {
     return (
       <ScrollContent

@@ -7,6 +7,7 @@ export type RefreshHandler = () => PromiseLike<unknown>;
 /** Returns a control that spins for a pull only, not for a refetch in the background. */
 export function useRefreshControl(
   onRefresh?: RefreshHandler,
+  progressViewOffset?: number,
 ): ReactElement<RefreshControlProps> | undefined {
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -21,6 +22,7 @@ export function useRefreshControl(
       <RefreshControl
         refreshing={isRefreshing}
         onRefresh={handleRefresh}
+        progressViewOffset={progressViewOffset}
         tintColor={colors.primary}
         colors={[colors.primary]}
       />

@@ -27,8 +27,10 @@ interface FormScreenProps<Values extends FieldValues> {
   title: string;
   subtitle?: string;
   form: UseFormReturn<Values>;
-  /** Sends the valid values and returns the mutation's result. */
-  onSubmit: (values: Values) => PromiseLike<{ error?: RequestError }>;
+  /** Sends the valid values and returns the mutation's result, or undefined when it sent nothing. */
+  onSubmit: (
+    values: Values,
+  ) => PromiseLike<{ error?: RequestError } | undefined>;
   submitLabel?: string;
   successMessage?: string;
   /** Leaves the screen after a save or a deletion. Goes back by default. */
@@ -71,9 +73,9 @@ export function FormScreen<Values extends FieldValues>({
   }, [outcome]);
 
   async function submitValues(values: Values): Promise<void> {
-    const { error } = await onSubmit(values);
-    setSubmitError(error);
-    if (!error) {
+    const result = await onSubmit(values);
+    setSubmitError(result?.error);
+    if (result && !result.error) {
       showToast(successMessage ?? t('common.saved'));
       setOutcome('saved');
     }
