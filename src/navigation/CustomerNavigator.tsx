@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { SignInScreen } from '../auth/screens/SignInScreen';
 import { BonusScreen } from '../bonus/screens/BonusScreen';
 import { ProfileScreen } from '../profile/screens/ProfileScreen';
+import { ShopsScreen } from '../shops/screens/ShopsScreen';
 import type { CustomerTabParams } from '../types/navigation';
 import { accountScreens } from './accountScreens';
+import { shoppingScreens } from './shoppingScreens';
 import { slideUpOptions, Stack, stackOptions } from './stack';
 import { createTabOptions, useTabBarOptions } from './tabOptions';
 
@@ -15,6 +17,11 @@ function CustomerTabs(): ReactNode {
   const { t } = useTranslation();
   return (
     <Tabs.Navigator screenOptions={useTabBarOptions()}>
+      <Tabs.Screen
+        name="Shops"
+        component={ShopsScreen}
+        options={createTabOptions(t('common.tabs.shops'), 'storefront')}
+      />
       <Tabs.Screen
         name="Bonus"
         component={BonusScreen}
@@ -38,6 +45,7 @@ export function CustomerNavigator(): ReactNode {
         component={SignInScreen}
         options={slideUpOptions}
       />
+      {shoppingScreens}
       {accountScreens}
     </Stack.Navigator>
   );

@@ -43,8 +43,10 @@ type AccountParams = {
 
 type ShoppingParams = {
   CustomerTabs: NavigatorScreenParams<CustomerTabParams> | undefined;
+  BranchMap: undefined;
   Recommend: { shopName?: string };
   Menu: BranchParams;
+  MenuSearch: { branch: { id: string; name: string } };
   /** With `lineKey`, it edits that cart line. */
   Configurator: BranchParams & { lineKey?: string };
 };

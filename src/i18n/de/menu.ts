@@ -1,6 +1,6 @@
 export const menu = {
   search: 'Im Sortiment suchen',
-  closeSearch: 'Suche beenden',
+  showAll: 'Alle Artikel zeigen',
   addItem: '{{name}} hinzufügen',
   priceNote:
     'Alle Preise inkl. MwSt., zzgl. {{fee}} Servicegebühr je Bestellung.',
@@ -9,7 +9,7 @@ export const menu = {
   emptyMessage: 'Dieser Laden hat noch keine Artikel eingestellt.',
   otherShops: 'Andere Läden ansehen',
   noMatchTitle: 'Nichts gefunden',
-  noSearchMatch: 'Kein Artikel passt zu „{{search}}“.',
+  noSearchMatch: 'Kein Artikel passt zu deiner Suche.',
   noFilterMatch: 'Kein Artikel passt zu deinem Filter.',
   snackBanner: {
     title: 'Bau dir deinen Snack',
@@ -23,6 +23,7 @@ export const menu = {
     otherBranch: 'bei {{name}}',
   },
   item: {
+    diet: { vegetarian: 'veggie', vegan: 'vegan' },
     includesVat: 'inkl. MwSt.',
     netQuantity: {
       g: '{{amount}}\u00a0g · {{price}}/kg',
@@ -30,7 +31,7 @@ export const menu = {
     },
     origin: 'Herkunft: {{country}}',
     soldOut: 'Heute ausverkauft. Für einen anderen Tag kannst du bestellen.',
-    otherDays: 'Für andere Tage bestellbar',
+    otherDays: 'für andere Tage bestellbar',
     unavailable: 'Zurzeit nicht verfügbar',
     leadTime_one: 'Bitte mindestens {{count}} Stunde vorher bestellen.',
     leadTime_other: 'Bitte mindestens {{count}} Stunden vorher bestellen.',
@@ -58,7 +59,8 @@ export const menu = {
       nuts: 'Schalenfrüchte',
       other: 'Weitere Allergene',
     },
-    reset: 'Filter zurücksetzen',
+    reset: 'Zurücksetzen',
+    edit: 'Filter ändern',
     show_zero: 'Kein Artikel passt',
     show_one: '{{count}} Artikel anzeigen',
     show_other: '{{count}} Artikel anzeigen',

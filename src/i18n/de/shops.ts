@@ -1,4 +1,69 @@
 export const shops = {
+  pickUpIn: 'Abholen in',
+  chooseTown: 'Ort wählen',
+  changeTown: 'Abholen in {{town}}, Ort ändern',
+  search: 'Bäckerei oder Metzgerei suchen',
+  category: {
+    all: 'Alle',
+    bakery: 'Bäckerei',
+    butcher: 'Metzgerei',
+    snacks: 'Snacks',
+  },
+  filter: {
+    open: 'Jetzt geöffnet',
+    favorites: 'Favoriten',
+    distance: 'Nächste zuerst',
+    locating: 'Standort wird gesucht …',
+    reset: 'Alle Läden zeigen',
+  },
+  status: {
+    open: 'Rund um die Uhr geöffnet',
+    openUntil: 'Geöffnet bis {{time}}',
+    pausedUntil: 'Bestellpause bis {{time}}',
+    closed: 'Geschlossen',
+    closedUntil: 'Geschlossen · öffnet {{time}}',
+    readyIn: 'in\u00a0{{count}}\u00a0Min.\u00a0abholbar',
+    scheduledOnly: 'nur\u00a0Vorbestellung',
+  },
+  distance: { m: '{{value}}\u00a0m', km: '{{value}}\u00a0km' },
+  noLocation:
+    'Ohne deinen Standort zeigen wir die Läden in deinem Ort nach Namen.',
+  addFavorite: '{{name}} zu Favoriten hinzufügen',
+  removeFavorite: '{{name}} aus Favoriten entfernen',
+  emptyTown: {
+    title: 'Hier gibt es noch keinen Partner',
+    message: 'Wo kaufst du am liebsten ein? Sag es uns, wir fragen dort nach.',
+  },
+  noSearchMatch: {
+    title: 'Kein Laden gefunden',
+    message: 'Dir fehlt „{{search}}“? Sag es uns, wir fragen dort nach.',
+  },
+  noFilterMatch: {
+    title: 'Kein Laden passt',
+    message: 'Mit weniger Filtern findest du mehr.',
+  },
+  noFavorites: {
+    title: 'Noch keine Favoriten',
+    message: 'Tipp auf das Herz eines Ladens, dann findest du ihn hier wieder.',
+  },
+  map: {
+    title: 'Karte',
+    hint: 'Wähl einen Laden',
+    hintDetail: 'Tipp auf eine Markierung in der Karte.',
+  },
+  recommend: {
+    title: 'Laden empfehlen',
+    prompt: 'Dein Lieblingsladen fehlt?',
+    introduction: 'Sag uns, wo du gern einkaufst. Wir fragen dort nach.',
+    shopName: 'Name des Ladens',
+    townName: 'Ort',
+    note: 'Notiz',
+    notePlaceholder:
+      'Straße, Ansprechpartner oder was du dort am liebsten kaufst',
+    submit: 'Empfehlung senden',
+    signIn: 'Zum Senden anmelden',
+    success: 'Danke! Wir fragen dort nach.',
+  },
   townPicker: {
     title: 'Wo kaufst du ein?',
     search: 'Ort suchen',

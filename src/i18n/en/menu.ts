@@ -2,7 +2,7 @@ import type { menu as de } from '../de/menu';
 
 export const menu: typeof de = {
   search: 'Search the menu',
-  closeSearch: 'Close search',
+  showAll: 'Show all items',
   addItem: 'Add {{name}}',
   priceNote: 'All prices include VAT. Each order has a {{fee}} service fee.',
   leadTime: '{{count}} h notice',
@@ -10,7 +10,7 @@ export const menu: typeof de = {
   emptyMessage: 'This shop has not listed any items yet.',
   otherShops: 'See other shops',
   noMatchTitle: 'Nothing found',
-  noSearchMatch: 'No item matches “{{search}}”.',
+  noSearchMatch: 'No item matches your search.',
   noFilterMatch: 'No item matches your filter.',
   snackBanner: {
     title: 'Build your snack',
@@ -24,6 +24,7 @@ export const menu: typeof de = {
     otherBranch: 'at {{name}}',
   },
   item: {
+    diet: { vegetarian: 'veggie', vegan: 'vegan' },
     includesVat: 'incl. VAT',
     netQuantity: {
       g: '{{amount}}\u00a0g · {{price}}/kg',
@@ -31,7 +32,7 @@ export const menu: typeof de = {
     },
     origin: 'Origin: {{country}}',
     soldOut: 'Sold out today. You can order it for another day.',
-    otherDays: 'Available for other days',
+    otherDays: 'order for another day',
     unavailable: 'Currently unavailable',
     leadTime_one: 'Please order at least {{count}} hour ahead.',
     leadTime_other: 'Please order at least {{count}} hours ahead.',
@@ -59,7 +60,8 @@ export const menu: typeof de = {
       nuts: 'Tree nuts',
       other: 'Other allergens',
     },
-    reset: 'Reset filter',
+    reset: 'Reset',
+    edit: 'Change filter',
     show_zero: 'No item matches',
     show_one: 'Show {{count}} item',
     show_other: 'Show {{count}} items',

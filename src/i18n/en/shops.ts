@@ -1,6 +1,69 @@
 import type { shops as de } from '../de/shops';
 
 export const shops: typeof de = {
+  pickUpIn: 'Pick up in',
+  chooseTown: 'Choose a town',
+  changeTown: 'Pick up in {{town}}, change town',
+  search: 'Search bakeries and butchers',
+  category: {
+    all: 'All',
+    bakery: 'Bakery',
+    butcher: 'Butcher',
+    snacks: 'Snacks',
+  },
+  filter: {
+    open: 'Open now',
+    favorites: 'Favorites',
+    distance: 'Nearest first',
+    locating: 'Finding your location…',
+    reset: 'Show all shops',
+  },
+  status: {
+    open: 'Open around the clock',
+    openUntil: 'Open until {{time}}',
+    pausedUntil: 'Orders paused until {{time}}',
+    closed: 'Closed',
+    closedUntil: 'Closed · opens {{time}}',
+    readyIn: 'ready\u00a0in\u00a0{{count}}\u00a0min',
+    scheduledOnly: 'order\u00a0for\u00a0later',
+  },
+  distance: { m: '{{value}}\u00a0m', km: '{{value}}\u00a0km' },
+  noLocation: 'Without your location, we list the shops in your town by name.',
+  addFavorite: 'Add {{name}} to favorites',
+  removeFavorite: 'Remove {{name}} from favorites',
+  emptyTown: {
+    title: 'No partner here yet',
+    message: 'Where do you like to shop? Tell us, and we’ll ask them.',
+  },
+  noSearchMatch: {
+    title: 'No shop found',
+    message: 'Missing “{{search}}”? Tell us, and we’ll ask them.',
+  },
+  noFilterMatch: {
+    title: 'No shop matches',
+    message: 'You’ll find more with fewer filters.',
+  },
+  noFavorites: {
+    title: 'No favorites yet',
+    message: 'Tap a shop’s heart to find it here again.',
+  },
+  map: {
+    title: 'Map',
+    hint: 'Choose a shop',
+    hintDetail: 'Tap a pin on the map.',
+  },
+  recommend: {
+    title: 'Recommend a shop',
+    prompt: 'Is your local shop missing?',
+    introduction: 'Tell us where you like to shop, and we’ll ask them.',
+    shopName: 'Shop name',
+    townName: 'Town',
+    note: 'Note',
+    notePlaceholder: 'Street, contact, or what you like to buy there',
+    submit: 'Send recommendation',
+    signIn: 'Sign in to send',
+    success: 'Thank you! We’ll ask them.',
+  },
   townPicker: {
     title: 'Where do you shop?',
     search: 'Search towns',

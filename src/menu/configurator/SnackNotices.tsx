@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { combineFoodInformation } from '../foodInformation';
+import { useToday } from '../useToday';
+import type { Snack } from './selections';
+
+/** Names the allergens and additives of the current selections, and what is sold out. */
+export function SnackNotices({ item, components }: Snack): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const food = combineFoodInformation(item, components);
+  const allergens = food.allergens
+    .map(allergen => t(`food.allergen.${allergen}`))
+    .join(', ');
+  const additives = food.additives
+    .map(additive => t(`food.additive.${additive}`))
+    .join(', ');
+  const soldOutNames = [item, ...components]
+    .filter(({ soldOutDate }) => soldOutDate === today)
+    .map(({ name }) => name);
+  return (
+    <>
+      <Text variant="caption" color="textSecondary" aria-live="polite">
+        {[allergens && t('menu.food.contains', { allergens }), additives]
+          .filter(Boolean)
+          .join(' · ')}
+      </Text>
+      {soldOutNames.length > 0 && (
+        <Notice
+          tone="warning"
+          message={t('configurator.soldOut', {
+            names: soldOutNames.join(', '),
+          })}
+        />
+      )}
+    </>
+  );
+}

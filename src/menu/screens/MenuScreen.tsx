@@ -1,0 +1,152 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Branch, Menu, QueryState } from '../../api';
+import { ErrorState } from '../../components/ErrorState';
+import { QueryContent } from '../../components/QueryContent';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ListSkeleton } from '../../components/Skeleton';
+import { useDisclosure } from '../../components/useDisclosure';
+import { useMenu } from '../../store/cachedQueries';
+import { colors, spacing } from '../../theme';
+import type { ScreenProps } from '../../types/navigation';
+import { BranchSheet } from '../components/BranchSheet';
+import { CategoryChips } from '../components/CategoryChips';
+import { EmptyMenu } from '../components/EmptyMenu';
+import { FoodFilterSheet } from '../components/FoodFilterSheet';
+import { MenuCover } from '../components/MenuCover';
+import { MenuList } from '../components/MenuList';
+import { HiddenItemsNotice, PriceNotice } from '../components/MenuNotices';
+import { MenuTitleBar } from '../components/MenuTitleBar';
+import { SnackBanner } from '../components/SnackBanner';
+import { useFilteredMenu } from '../useFilteredMenu';
+import { useMenuBranch } from '../useMenuBranch';
+import { useMenuHeaderLayout } from '../useMenuHeaderLayout';
+import { useMenuScroll } from '../useMenuScroll';
+
+export function MenuScreen({ route }: ScreenProps<'Menu'>): ReactNode {
+  const { t } = useTranslation();
+  const branchQuery = useMenuBranch(route.params.branchId);
+  const menuQuery = useMenu(route.params.branchId);
+  if (branchQuery.data) {
+    return <BranchMenu branch={branchQuery.data} menuQuery={menuQuery} />;
+  }
+  return (
+    <Screen>
+      <ScreenHeader title={t('common.tabs.menu')} />
+      {branchQuery.error ? (
+        <ErrorState query={branchQuery} />
+      ) : (
+        <ListSkeleton />
+      )}
+    </Screen>
+  );
+}
+
+interface BranchMenuProps {
+  branch: Branch;
+  menuQuery: QueryState<Menu>;
+}
+
+function BranchMenu({ branch, menuQuery }: BranchMenuProps): ReactNode {
+  const { categories, entries, itemCount, hiddenItemCount } = useFilteredMenu(
+    menuQuery.data,
+  );
+  const layout = useMenuHeaderLayout();
+  const {
+    listRef,
+    handleScroll,
+    scrollOffset,
+    isCollapsed,
+    isPinned,
+    activeCategoryId,
+    scrollToCategory,
+  } = useMenuScroll(entries, layout);
+  const branchSheet = useDisclosure();
+  const filterSheet = useDisclosure();
+  const hasItems = itemCount > 0;
+
+  const categoryChips = hasItems && (
+    <CategoryChips
+      categories={categories}
+      activeCategoryId={activeCategoryId}
+      onSelect={scrollToCategory}
+      onOpenFilter={filterSheet.open}
+    />
+  );
+  const listHeader = (
+    <>
+      <MenuCover
+        branch={branch}
+        height={layout.coverHeight}
+        scrollOffset={scrollOffset}
+        onOpenBranch={branchSheet.open}
+        onLayout={layout.measureCover}
+      />
+      <View
+        onLayout={layout.measureChips}
+        style={[styles.chips, isPinned && { height: layout.chipsHeight }]}
+      >
+        {!isPinned && categoryChips}
+      </View>
+      {menuQuery.data && <SnackBanner menu={menuQuery.data} />}
+      {hasItems && (
+        <HiddenItemsNotice
+          count={hiddenItemCount}
+          onOpenFilter={filterSheet.open}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen>
+      <View style={styles.overlay}>
+        <MenuTitleBar
+          branch={branch}
+          scrollOffset={scrollOffset}
+          collapseOffset={layout.collapseOffset}
+          isCollapsed={isCollapsed}
+          onLayout={layout.measureTitleBar}
+        />
+        {isPinned && categoryChips}
+      </View>
+      <MenuList
+        ref={listRef}
+        branch={branch}
+        data={entries}
+        ListHeaderComponent={listHeader}
+        ListEmptyComponent={
+          <QueryContent query={menuQuery}>
+            {() => (
+              <EmptyMenu
+                hasHiddenItems={hiddenItemCount > 0}
+                onOpenFilter={filterSheet.open}
+              />
+            )}
+          </QueryContent>
+        }
+        ListFooterComponent={hasItems ? PriceNotice : null}
+        onScroll={handleScroll}
+        onRefresh={menuQuery.refetch}
+        progressViewOffset={layout.titleBarHeight}
+      />
+      <BranchSheet
+        branch={branch}
+        isOpen={branchSheet.isOpen}
+        onClose={branchSheet.close}
+      />
+      <FoodFilterSheet
+        itemCount={itemCount}
+        isOpen={filterSheet.isOpen}
+        onClose={filterSheet.close}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', top: 0, right: 0, left: 0, zIndex: 1 },
+  chips: { minHeight: spacing.lg, backgroundColor: colors.surface },
+});
