@@ -1,6 +1,8 @@
 package ordering
 
 import (
+	"context"
+	"database/sql"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -22,6 +24,17 @@ func findOrder(db *gorm.DB, orderID uuid.UUID) (model.Order, error) {
 	}
 	err = loadDetails(db, &order)
 	return order, err
+}
+
+// reloadOrder reads the order with its details from one snapshot, so that they match each other.
+func (s *Service) reloadOrder(ctx context.Context, order *model.Order) error {
+	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		current, err := findOrder(tx, order.ID)
+		if err == nil {
+			*order = current
+		}
+		return err
+	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
 }
 
 // findOwnOrder returns one of the caller's orders, without its details.

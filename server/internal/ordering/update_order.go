@@ -43,11 +43,6 @@ func (s *Service) updateOrder(ctx context.Context, order *model.Order, apply fun
 	return nil
 }
 
-// reloadOrder reads the order with its details. The lock keeps them consistent with each other.
-func (s *Service) reloadOrder(ctx context.Context, order *model.Order) error {
-	return s.updateOrder(ctx, order, func(*orderUpdate) error { return nil })
-}
-
 // lockOrder locks the row of known and reads it again with its details. known needs only its ID.
 func (s *Service) lockOrder(tx *gorm.DB, known *model.Order) (*orderUpdate, error) {
 	lockingQuery := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate})

@@ -1,0 +1,199 @@
+package ordering_test
+
+import (
+	"slices"
+	"sync"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
+
+	"frischweg.de/server/dev/apitest"
+	"frischweg.de/server/dev/fakepaypal"
+	"frischweg.de/server/internal/apitypes"
+	"frischweg.de/server/internal/model"
+)
+
+// maxBlockedRequests leaves room in the test server's connection pool.
+const maxBlockedRequests = 6
+
+type sendFunc func() *apitest.Response
+
+// raceRequests forces the worst interleaving. It blocks writes to tableNames and starts the requests
+// in order, each once the previous one waits for a lock. Without a row lock, every request then
+// passes its checks before the first one writes. It returns the error codes, "" for a success.
+func (f *orderFixture) raceRequests(tableNames string, requests ...sendFunc) []apitypes.ErrorCode {
+	f.t.Helper()
+	blocker := f.DB.Begin()
+	defer blocker.Rollback()
+	require.NoError(f.t, blocker.Exec("LOCK TABLE "+tableNames+" IN SHARE MODE").Error)
+
+	errorCodes := make([]apitypes.ErrorCode, len(requests))
+	var group sync.WaitGroup
+	for index, send := range requests {
+		group.Go(func() { errorCodes[index] = send().ErrorCode() })
+		f.waitUntilBlocked(blocker, min(index+1, maxBlockedRequests))
+	}
+	require.NoError(f.t, blocker.Commit().Error)
+	group.Wait()
+	return errorCodes
+}
+
+func (f *orderFixture) waitUntilBlocked(blocker *gorm.DB, expectedCount int) {
+	f.t.Helper()
+	require.EventuallyWithT(f.t, func(collect *assert.CollectT) {
+		var blockedCount int
+		require.NoError(collect, blocker.Exec("SELECT pg_stat_clear_snapshot()").Error)
+		require.NoError(collect, blocker.Raw(
+			"SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+		).Scan(&blockedCount).Error)
+		assert.GreaterOrEqual(collect, blockedCount, expectedCount)
+	}, apitest.Timeout, 5*time.Millisecond)
+}
+
+func (f *orderFixture) assertOrderWasPaidOnce(orderID uuid.UUID, staffSocket *apitest.Socket) {
+	f.t.Helper()
+	assert.Equal(f.t, []apitypes.ServerEventType{apitypes.ServerEventTypeOrderReceived}, f.drainEventTypes(staffSocket))
+	assert.Equal(f.t, 1, f.countOutboxMail(model.MailKindOrderConfirmation))
+	f.assertMoneyMoved(orderID, 779, 0)
+}
+
+func prepareOrder(customer *apitest.Client, request apitypes.NewOrder) sendFunc {
+	return func() *apitest.Response { return customer.Post("/orders", request) }
+}
+
+func prepareCapture(customer *apitest.Client, paymentID uuid.UUID) sendFunc {
+	return func() *apitest.Response { return customer.CapturePayment(paymentID) }
+}
+
+func prepareAction(client *apitest.Client, orderID uuid.UUID, action string, body any) sendFunc {
+	return func() *apitest.Response { return client.PostOrderAction(orderID, action, body) }
+}
+
+func TestConcurrentOrdersDoNotExceedSlotCapacity(t *testing.T) {
+	f := newOrderFixture(t, withSlotCapacity(3))
+	var requests []sendFunc
+	for range 20 {
+		requests = append(requests, prepareOrder(f.NewCustomer(), f.newScheduledRequest("12:00")))
+	}
+
+	errorCodes := f.raceRequests("orders", requests...)
+
+	assert.ElementsMatch(t, append(slices.Repeat([]apitypes.ErrorCode{apitypes.ErrorCodeSlotFull}, 17), "", "", ""), errorCodes)
+	assert.Equal(t, 3, f.queryInteger("SELECT count(*) FROM orders"))
+}
+
+func TestConcurrentIdenticalRequestsCreateOneOrder(t *testing.T) {
+	f := newOrderFixture(t)
+	send := prepareOrder(f.customer, f.newRequest())
+
+	errorCodes := f.raceRequests("orders", send, send)
+
+	assert.Equal(t, []apitypes.ErrorCode{"", ""}, errorCodes)
+	assert.Equal(t, 1, f.queryInteger("SELECT count(*) FROM orders"))
+}
+
+func TestConcurrentCheckoutsOfOneCustomerLeaveOneDraft(t *testing.T) {
+	f := newOrderFixture(t)
+
+	errorCodes := f.raceRequests("orders", prepareOrder(f.customer, f.newRequest()), prepareOrder(f.customer, f.newRequest()))
+
+	assert.Equal(t, []apitypes.ErrorCode{"", ""}, errorCodes)
+	assert.Equal(t, 1, f.queryInteger("SELECT count(*) FROM orders WHERE status = 'draft'"))
+}
+
+func TestConcurrentCapturesOfOnePaymentPayOnce(t *testing.T) {
+	f := newOrderFixture(t)
+	socket := f.staff.OpenSocket()
+	orderID, paymentID := f.createApprovedDraft()
+	send := prepareCapture(f.customer, paymentID)
+
+	assert.Equal(t, []apitypes.ErrorCode{"", ""}, f.raceRequests("orders", send, send))
+	f.assertOrderWasPaidOnce(orderID, socket)
+}
+
+func TestConcurrentCapturesOfTwoPaymentsStartOneCapture(t *testing.T) {
+	f := newOrderFixture(t)
+	orderID, firstPaymentID := f.createApprovedDraft()
+	secondPaymentID := f.customer.CreateApprovedPayment(orderID).ID
+	f.setFaults(fakepaypal.Faults{Capture: fakepaypal.FaultPending})
+
+	errorCodes := f.raceRequests("payments", prepareCapture(f.customer, firstPaymentID), prepareCapture(f.customer, secondPaymentID))
+
+	assert.ElementsMatch(t, []apitypes.ErrorCode{"", apitypes.ErrorCodePaymentPending}, errorCodes)
+	assert.Equal(t, 1, f.queryInteger("SELECT count(*) FROM payments WHERE status = 'created'"))
+}
+
+func TestConcurrentNewDraftPreventsCaptureOfOldDraft(t *testing.T) {
+	f := newOrderFixture(t)
+	orderID, paymentID := f.createApprovedDraft()
+
+	errorCodes := f.raceRequests("orders", prepareOrder(f.customer, f.newRequest()), prepareCapture(f.customer, paymentID))
+
+	assert.Equal(t, []apitypes.ErrorCode{"", apitypes.ErrorCodeOrderExpired}, errorCodes)
+	f.assertMoneyMoved(orderID, 0, 0)
+}
+
+func TestConcurrentAcceptPreventsCancellation(t *testing.T) {
+	f := newOrderFixture(t)
+	orderID := f.createPaidOrder().ID
+
+	errorCodes := f.raceRequests("orders", prepareAction(f.staff, orderID, "accept", nil), prepareAction(f.customer, orderID, "cancel", nil))
+
+	assert.Equal(t, []apitypes.ErrorCode{"", apitypes.ErrorCodeInvalidTransition}, errorCodes)
+	f.assertMoneyMoved(orderID, 779, 0)
+}
+
+func TestConcurrentCancellationPreventsAccept(t *testing.T) {
+	f := newOrderFixture(t)
+	orderID := f.createPaidOrder().ID
+	f.setFaults(fakepaypal.Faults{Refund: fakepaypal.FaultPending})
+
+	errorCodes := f.raceRequests("orders, refunds", prepareAction(f.customer, orderID, "cancel", nil), prepareAction(f.staff, orderID, "accept", nil))
+
+	assert.Equal(t, []apitypes.ErrorCode{"", apitypes.ErrorCodeRefundPending}, errorCodes)
+}
+
+func TestConcurrentHandoversCompleteOrderOnce(t *testing.T) {
+	f := newOrderFixture(t)
+	order := f.createReadyOrder()
+	send := func() *apitest.Response { return f.postHandover(*order.PickupCode) }
+
+	assert.Equal(t, []apitypes.ErrorCode{"", apitypes.ErrorCodePickupCodeUnknown}, f.raceRequests("orders", send, send))
+	assert.Equal(t, 7, f.getPointBalance())
+}
+
+func TestConcurrentRefundReconciliationsRecordOneRefund(t *testing.T) {
+	f := newOrderFixture(t)
+	order := f.cancelWithFault(fakepaypal.FaultLostResponse)
+	send := func() *apitest.Response { return f.customer.Get("/orders/" + order.ID.String()) }
+
+	f.raceRequests("refunds", send, send)
+
+	assert.Equal(t, 1, f.countOutboxMail(model.MailKindRefund))
+	f.assertMoneyMoved(order.ID, 779, 779)
+}
+
+func TestConcurrentJobRunsMailShopOnce(t *testing.T) {
+	f := newOrderFixture(t)
+	f.Clock.Set(f.createPaidOrder().DueAt)
+	send := func() *apitest.Response { return f.Guest.Post("/dev/jobs", nil) }
+
+	f.raceRequests("orders", send, send)
+
+	assert.Equal(t, 1, f.countShopMail())
+}
+
+func TestConcurrentJobRunsRefundUnacceptedOrderOnce(t *testing.T) {
+	f := newOrderFixture(t)
+	order := f.createPaidOrder()
+	f.runJobsAt("13:14")
+	f.setClock("13:15")
+	send := func() *apitest.Response { return f.Guest.Post("/dev/jobs", nil) }
+
+	assert.Equal(t, []apitypes.ErrorCode{"", ""}, f.raceRequests("refunds", send, send))
+	f.assertMoneyMoved(order.ID, 779, 779)
+}

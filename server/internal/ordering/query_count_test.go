@@ -1,0 +1,44 @@
+package ordering_test
+
+import (
+	"slices"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"frischweg.de/server/internal/apitypes"
+)
+
+// Each count includes one query for authentication.
+
+func (f *orderFixture) newThreeLineRequest() apitypes.NewOrder {
+	return f.newRequestWithLines(2250, slices.Repeat(f.newRequest().Lines, 3)...)
+}
+
+func TestCheckoutQueryCounts(t *testing.T) {
+	f := newOrderFixture(t)
+	request := f.newThreeLineRequest()
+	f.getQuote(request) // Caches the menu.
+	var paymentID uuid.UUID
+
+	orderQueries := f.RecordQueries(func() { f.customer.CreateDraft(request) })
+	paymentQueries := f.RecordQueries(func() { paymentID = f.customer.CreateApprovedPayment(request.ID).ID })
+	captureQueries := f.RecordQueries(func() { f.customer.CapturePayment(paymentID).RequireSuccess() })
+
+	assert.Len(t, orderQueries, 6)
+	assert.Len(t, paymentQueries, 4)
+	assert.Len(t, captureQueries, 13)
+}
+
+func TestQueueQueryCount(t *testing.T) {
+	f := newOrderFixture(t)
+	for range 50 {
+		f.customer.CreatePaidOrder(f.newThreeLineRequest())
+	}
+
+	queries := f.RecordQueries(func() { require.Len(t, f.getQueue(), 50) })
+
+	assert.Len(t, queries, 5, "session, branch, orders, lines and pending refunds")
+}
