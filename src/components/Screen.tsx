@@ -2,11 +2,15 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   StatusBar,
   StyleSheet,
   type StatusBarStyle,
 } from 'react-native';
 import { colors } from '../theme';
+
+// On Android the activity resizes the whole app.
+const keyboardBehavior = Platform.OS === 'ios' ? 'padding' : undefined;
 
 interface ScreenProps {
   background?: 'background' | 'surface';
@@ -20,7 +24,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   return (
     <KeyboardAvoidingView
-      behavior="padding"
+      behavior={keyboardBehavior}
       style={[styles.screen, { backgroundColor: colors[background] }]}
     >
       {children}

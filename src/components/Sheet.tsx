@@ -100,6 +100,7 @@ export function Sheet({
       maxDynamicContentSize={windowHeight - topInset}
       animationConfigs={animationConfig}
       keyboardBlurBehavior="restore"
+      android_keyboardInputMode="adjustResize"
       handleComponent={null}
       backdropComponent={Backdrop}
       backgroundComponent={Background}

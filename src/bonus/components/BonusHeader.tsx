@@ -26,7 +26,7 @@ export function BonusHeader({ profile, rewards }: BonusHeaderProps): ReactNode {
   const nextReward = profile && findNextReward(rewards, pointBalance);
   return (
     <GradientHeader>
-      <Row gap="sm">
+      <Row gap="lg" align="flex-end">
         <Column fill gap="sm">
           <Column accessible>
             <Text variant="label" role="heading" color="textInverse">
@@ -46,17 +46,17 @@ export function BonusHeader({ profile, rewards }: BonusHeaderProps): ReactNode {
               fraction={pointBalance / nextReward.pointCost}
             />
           )}
-          <Text color="textInverse">
-            {nextReward
-              ? t('bonus.nextReward', {
-                  count: nextReward.pointCost - pointBalance,
-                  name: nextReward.name,
-                })
-              : t('bonus.rule')}
-          </Text>
         </Column>
         <Artwork source={stateIllustrations['gift-box']} style={styles.gift} />
       </Row>
+      <Text color="textInverse">
+        {nextReward
+          ? t('bonus.nextReward', {
+              count: nextReward.pointCost - pointBalance,
+              name: nextReward.name,
+            })
+          : t('bonus.rule')}
+      </Text>
       {!profile && (
         <Button
           label={t('bonus.signIn')}
@@ -70,5 +70,10 @@ export function BonusHeader({ profile, rewards }: BonusHeaderProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  gift: { width: '38%', height: 140, marginRight: -spacing.sm },
+  gift: {
+    width: '38%',
+    height: 140,
+    margin: -spacing.sm,
+    marginBottom: -spacing.xl,
+  },
 });
