@@ -96,6 +96,7 @@ func (f *Fakes) buildSettings(publicURL string) map[string]string {
 }
 
 func (f *Fakes) registerRoutes(mux *http.ServeMux) {
+	mux.Handle(fakeissuer.PathPrefix+"/", f.Issuer)
 	mux.Handle(fakepaypal.PathPrefix+"/", f.PayPal)
 	mux.Handle(fakes3.PathPrefix+"/", f.S3)
 	mux.Handle("GET /dev/mail", f.SMTP)
