@@ -44,8 +44,6 @@ export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
     if (reason === 'expired' && !selectIsSignedIn(getState())) {
       return;
     }
-    // A late response would write the person's data back into the persisted cache.
-    dispatch(api.util.getRunningQueriesThunk()).forEach(query => query.abort());
     dispatch(sessionEnded(reason));
     dispatch(api.util.resetApiState());
     dispatch(pushStatusChanged('connecting'));

@@ -1,0 +1,85 @@
+import { expect, test } from '../support/fixtures';
+import { getButton, getText, openTab, signIn } from '../support/userActions';
+
+test('profile', async ({ openApp, captureScreen, t }) => {
+  const page = await openApp();
+  await signIn(page, /Testkundin/);
+  await openTab(page, t('common.tabs.profile'));
+  await expect(getText(page, 'kundin@example.test')).toBeVisible();
+  await captureScreen(page, 'profile');
+
+  const sheetButtons = {
+    contact: t('profile.contact.edit'),
+    language: t('profile.language.title'),
+    privacy: t('profile.privacy.title'),
+    legal: t('profile.legal.title'),
+    invitation: t('profile.invitation.title'),
+  };
+  for (const [sheetName, name] of Object.entries(sheetButtons)) {
+    await page.getByRole('button', { name }).click();
+    await expect(getButton(page, t('common.close'))).toBeInViewport();
+    await captureScreen(page, `profile-${sheetName}`);
+    await getButton(page, t('common.close')).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+
+  const dialogButtons = {
+    'sign-out': t('auth.signOut'),
+    deletion: t('profile.deletion.action'),
+  };
+  for (const [dialogName, name] of Object.entries(dialogButtons)) {
+    await getButton(page, name).click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await captureScreen(page, `profile-${dialogName}`);
+    await getButton(page, t('common.cancel')).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+});
+
+test('guest', async ({ api, openApp, captureScreen, t }) => {
+  const town = await api.findTown();
+  const page = await openApp({
+    persistedState: { settings: { hasSkippedSignIn: true, townId: town.id } },
+  });
+  await openTab(page, t('common.tabs.profile'));
+  await expect(getText(page, 'Düsseldorf')).toBeVisible();
+  await captureScreen(page, 'profile-guest');
+
+  await openTab(page, t('common.tabs.bonus'));
+  await expect(getText(page, 'Becher Kaffee')).toBeVisible();
+  await captureScreen(page, 'bonus-guest');
+});
+
+test('addresses', async ({ api, openApp, captureScreen, t }) => {
+  const page = await openApp({ token: await api.createSession() });
+  await openTab(page, t('common.tabs.profile'));
+  await getButton(page, t('addresses.title')).click();
+  await expect(getText(page, t('addresses.emptyTitle'))).toBeVisible();
+  await captureScreen(page, 'addresses-empty');
+
+  await getButton(page, t('addresses.add')).click();
+  await page
+    .getByLabel(t('addresses.street'))
+    .fill('Bürgermeister-Fleischhauer-Straße 128a');
+  await page.getByLabel(t('addresses.postcode')).fill('4021');
+  await getButton(page, t('common.back')).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'addresses-discard');
+  await getButton(page, t('common.discard.cancel')).click();
+
+  await getButton(page, t('common.save')).click();
+  await expect(getText(page, t('common.validation.postcode'))).toBeVisible();
+  await captureScreen(page, 'addresses-form-invalid');
+
+  await page.getByLabel(t('addresses.postcode')).fill('40213');
+  await page
+    .getByLabel(t('addresses.city'), { exact: true })
+    .fill('Düsseldorf');
+  await page.getByLabel(t('addresses.phone')).fill('0211 123456');
+  await page
+    .getByLabel(t('addresses.note'))
+    .fill('2. Stock, bei Hoffmann klingeln');
+  await getButton(page, t('common.save')).click();
+  await expect(getButton(page, /Fleischhauer/)).toBeVisible();
+  await captureScreen(page, 'addresses');
+});

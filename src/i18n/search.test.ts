@@ -1,0 +1,19 @@
+import { matchesSearch } from './search';
+
+it.each([
+  'backerei',
+  'Baeckerei',
+  'BÄCKEREI',
+  ' muller  bäck',
+  'strasse',
+  'erteig',
+  '',
+])('finds a text by "%s"', query => {
+  expect(matchesSearch(query, 'Bäckerei Müller', 'Sauerteigstraße 1')).toBe(
+    true,
+  );
+});
+
+it('needs every word of the query', () => {
+  expect(matchesSearch('Bäckerei Meyer', 'Bäckerei Müller')).toBe(false);
+});
