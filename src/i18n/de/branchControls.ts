@@ -30,7 +30,8 @@ export const branchControls = {
   },
   hours: {
     title: 'Öffnungszeiten',
-    edit: 'Öffnungszeiten bearbeiten',
+    weekly: 'Wochenplan',
+    weeklyHint: 'Montag bis Sonntag und Feiertage',
     hint: 'Tipp auf einen Tag, um seine Zeiten zu ändern oder auf andere Tage zu übertragen.',
     open: 'Geöffnet',
     closed: 'Geschlossen',

@@ -32,7 +32,8 @@ export const branchControls: typeof de = {
   },
   hours: {
     title: 'Opening hours',
-    edit: 'Edit opening hours',
+    weekly: 'Weekly hours',
+    weeklyHint: 'Monday to Sunday and public holidays',
     hint: 'Tap a day to change its hours or to copy them to other days.',
     open: 'Open',
     closed: 'Closed',

@@ -1,3 +1,41 @@
 import type { handover as de } from '../de/handover';
 
-export const handover: typeof de = {};
+export const handover: typeof de = {
+  title: 'Handover',
+  nextCode: 'Next code',
+  enterAgain: 'Enter again',
+  pickup: {
+    tab: 'Pickup code',
+    label: 'Enter the pickup code',
+    prompt: 'Ask for the pickup code',
+    hint: 'After the sixth character you see which bag it belongs to.',
+    collected: 'Code is right · marked as collected',
+    delivered: 'Code is right · marked as delivered',
+    collectedWithoutCode: 'Marked as collected without a code',
+    notReady: 'Code is right · not marked as ready yet',
+    otherOrder: 'Careful: this code does not belong to No. {{number}}.',
+    otherDay: 'Ordered for {{time}}',
+    alreadyPaid: 'Already paid',
+    completeSteps: 'Hand over now',
+  },
+  withoutCode: {
+    open: 'Hand over without a code',
+    chooseTitle: 'Which order?',
+    noneReady: 'No order is ready right now. Tap “Ready” in the queue first.',
+    title: 'Hand over No. {{number}} without a code?',
+    message: 'Ask for the name: {{name}}. We record that no code was shown.',
+    confirm: 'Hand over',
+  },
+  voucher: {
+    tab: 'Voucher',
+    label: 'Enter the voucher code',
+    prompt: 'Ask for the voucher code',
+    hint: 'You see the reward first, and then mark it as used.',
+    valid: 'Voucher is valid',
+    validHint: 'Mark it as used and hand out the reward.',
+    markUsed: 'Mark as used',
+    used: 'Voucher marked as used',
+    usedHint: 'Hand out the reward now.',
+    alreadyUsed: 'Already used',
+  },
+};

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
-import { GradientHeader } from '../../../components/GradientHeader';
 import { Screen } from '../../../components/Screen';
-import { useBranch } from '../../../store/cachedQueries';
+import { AlertWarnings } from '../../alerts/AlertWarnings';
+import { QueueHeader } from '../components/QueueHeader';
+import { QueueOrders } from '../components/QueueOrders';
 
 export function QueueScreen({ branchId }: { branchId: string }): ReactNode {
   return (
     <Screen>
-      <GradientHeader title={useBranch(branchId).data?.name} />
+      <QueueHeader branchId={branchId} />
+      <AlertWarnings />
+      <QueueOrders branchId={branchId} />
     </Screen>
   );
 }

@@ -1,0 +1,160 @@
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  useUpdateBranchMutation,
+  type Branch,
+  type HoursOverride,
+  type LocalDate,
+} from '../../../api';
+import { Card } from '../../../components/Card';
+import { Field } from '../../../components/Field';
+import type { Deletion } from '../../../components/form/DeleteButton';
+import { FormScreen } from '../../../components/form/FormScreen';
+import type { ScreenProps } from '../../../types/navigation';
+import { useToday } from '../../useToday';
+import { BranchLoader } from '../components/BranchLoader';
+import { DateCalendar } from '../components/DateCalendar';
+import { OpeningRangesField } from '../components/OpeningRangesField';
+import { applyOverrideChange, maxOverrideCount } from '../hoursOverrides';
+import {
+  areRangesValid,
+  toOpeningRanges,
+  toRangeInputs,
+  type RangeInput,
+} from '../openingRanges';
+
+interface OverrideValues {
+  dates: LocalDate[];
+  ranges: RangeInput[];
+}
+
+export function HoursOverrideScreen({
+  route,
+}: ScreenProps<'HoursOverride'>): ReactNode {
+  const { branchId, date } = route.params;
+  const { t } = useTranslation();
+  return (
+    <BranchLoader
+      branchId={branchId}
+      title={t('branchControls.overrides.formTitle')}
+    >
+      {branch => <HoursOverrideForm branch={branch} editedDate={date} />}
+    </BranchLoader>
+  );
+}
+
+function HoursOverrideForm({
+  branch,
+  editedDate,
+}: {
+  branch: Branch;
+  editedDate?: LocalDate;
+}): ReactNode {
+  const { t } = useTranslation(undefined, {
+    keyPrefix: 'branchControls.overrides',
+  });
+  const today = useToday();
+  const [updateBranch] = useUpdateBranchMutation();
+  const editedOverride = branch.hoursOverrides.find(
+    ({ date }) => date === editedDate,
+  );
+  const form = useForm<OverrideValues>({
+    defaultValues: {
+      dates: editedDate ? [editedDate] : [],
+      ranges: toRangeInputs(editedOverride?.ranges),
+    },
+  });
+
+  function buildOverrides({ dates, ranges }: OverrideValues): HoursOverride[] {
+    const addedOverrides = dates.map(date => ({
+      date,
+      ranges: toOpeningRanges(ranges),
+    }));
+    return applyOverrideChange(
+      branch.hoursOverrides,
+      { removedDate: editedDate, addedOverrides },
+      today,
+    );
+  }
+
+  function saveOverrides(
+    values: OverrideValues,
+  ): ReturnType<typeof updateBranch> {
+    return updateBranch({
+      id: branch.id,
+      branchPatch: { hoursOverrides: buildOverrides(values) },
+    });
+  }
+
+  function validateDates(
+    dates: LocalDate[],
+    values: OverrideValues,
+  ): string | undefined {
+    if (dates.length === 0) {
+      return t('datesRequired');
+    }
+    return buildOverrides(values).length > maxOverrideCount
+      ? t('tooMany', { maximum: maxOverrideCount })
+      : undefined;
+  }
+
+  const deletion: Deletion = {
+    label: t('delete'),
+    confirmTitle: t('deleteTitle'),
+    confirmMessage: t('deleteMessage'),
+    async onDelete() {
+      await saveOverrides({ dates: [], ranges: [] }).unwrap();
+      return t('deleted');
+    },
+  };
+
+  return (
+    <FormScreen
+      title={t('formTitle')}
+      subtitle={branch.name}
+      form={form}
+      onSubmit={saveOverrides}
+      deletion={editedDate ? deletion : undefined}
+    >
+      <Card>
+        <Controller
+          control={form.control}
+          name="ranges"
+          rules={{ validate: areRangesValid }}
+          render={({ field, fieldState }) => (
+            <OpeningRangesField
+              value={field.value}
+              onChange={field.onChange}
+              shouldShowProblems={fieldState.invalid}
+            />
+          )}
+        />
+      </Card>
+      <Card>
+        <Controller
+          control={form.control}
+          name="dates"
+          rules={{ validate: validateDates }}
+          render={({ field, fieldState }) => (
+            <Field
+              label={t('dates')}
+              hint={
+                field.value.length > 0
+                  ? t('dateCount', { count: field.value.length })
+                  : t('datesHint')
+              }
+              error={fieldState.error?.message}
+            >
+              <DateCalendar
+                today={today}
+                value={field.value}
+                onChange={field.onChange}
+              />
+            </Field>
+          )}
+        />
+      </Card>
+    </FormScreen>
+  );
+}
