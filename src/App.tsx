@@ -11,6 +11,7 @@ import { ToastHost } from './components/Toast';
 import { AppNavigator } from './navigation/AppNavigator';
 import { ServicesContext } from './services/ServicesContext';
 import type { Services } from './services/types';
+import { StaffAlerts } from './staff/alerts/StaffAlerts';
 import { StoreProvider } from './store/StoreProvider';
 import { useConnectivitySync } from './store/useConnectivitySync';
 import { useSessionSync } from './store/useSessionSync';
@@ -34,6 +35,7 @@ export function App({ services }: { services: Services }): ReactNode {
                 <BottomSheetModalProvider>
                   <AppNavigator />
                 </BottomSheetModalProvider>
+                <StaffAlerts />
               </NavigationContainer>
               <ToastHost />
             </ErrorBoundary>
