@@ -38,7 +38,7 @@ CREATE UNIQUE INDEX orders_open_pickup_code_key ON orders (branch_id, pickup_cod
     WHERE status IN ('paid', 'accepted', 'ready', 'out_for_delivery');
 CREATE INDEX orders_open_profile_id_idx ON orders (profile_id)
     WHERE status IN ('paid', 'accepted', 'ready', 'out_for_delivery');
-CREATE INDEX orders_open_due_at_idx ON orders (due_at)
+CREATE INDEX orders_open_branch_id_due_at_idx ON orders (branch_id, due_at)
     WHERE status IN ('paid', 'accepted', 'ready', 'out_for_delivery');
 CREATE INDEX orders_profile_id_created_at_idx ON orders (profile_id, created_at, id) INCLUDE (paid_at);
 CREATE INDEX orders_branch_id_due_at_idx ON orders (branch_id, due_at, id);
