@@ -9,6 +9,7 @@ import {
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ToastHost } from './components/Toast';
 import { AppNavigator } from './navigation/AppNavigator';
+import { useOrderNotifications } from './orders/useOrderNotifications';
 import { ServicesContext } from './services/ServicesContext';
 import type { Services } from './services/types';
 import { StaffAlerts } from './staff/alerts/StaffAlerts';
@@ -51,5 +52,6 @@ function BackgroundSync(): ReactNode {
   useSettingsSync();
   useConnectivitySync();
   useSessionSync();
+  useOrderNotifications();
   return null;
 }

@@ -3,6 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignInScreen } from '../auth/screens/SignInScreen';
 import { BonusScreen } from '../bonus/screens/BonusScreen';
+import { PaymentMonitor } from '../cart/payment/PaymentMonitor';
+import { CartScreen } from '../cart/screens/CartScreen';
+import { PaymentScreen } from '../cart/screens/PaymentScreen';
+import { OrderDetailScreen } from '../orders/screens/OrderDetailScreen';
+import { OrdersScreen } from '../orders/screens/OrdersScreen';
+import { useOrderNotificationPress } from '../orders/useOrderNotificationPress';
 import { ProfileScreen } from '../profile/screens/ProfileScreen';
 import { ShopsScreen } from '../shops/screens/ShopsScreen';
 import type { CustomerTabParams } from '../types/navigation';
@@ -15,24 +21,33 @@ const Tabs = createBottomTabNavigator<CustomerTabParams>();
 
 function CustomerTabs(): ReactNode {
   const { t } = useTranslation();
+  useOrderNotificationPress();
   return (
-    <Tabs.Navigator screenOptions={useTabBarOptions()}>
-      <Tabs.Screen
-        name="Shops"
-        component={ShopsScreen}
-        options={createTabOptions(t('common.tabs.shops'), 'storefront')}
-      />
-      <Tabs.Screen
-        name="Bonus"
-        component={BonusScreen}
-        options={createTabOptions(t('common.tabs.bonus'), 'gift')}
-      />
-      <Tabs.Screen
-        name="ProfileTab"
-        component={ProfileScreen}
-        options={createTabOptions(t('common.tabs.profile'), 'person')}
-      />
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator screenOptions={useTabBarOptions()}>
+        <Tabs.Screen
+          name="Shops"
+          component={ShopsScreen}
+          options={createTabOptions(t('common.tabs.shops'), 'storefront')}
+        />
+        <Tabs.Screen
+          name="Orders"
+          component={OrdersScreen}
+          options={createTabOptions(t('common.tabs.orders'), 'receipt')}
+        />
+        <Tabs.Screen
+          name="Bonus"
+          component={BonusScreen}
+          options={createTabOptions(t('common.tabs.bonus'), 'gift')}
+        />
+        <Tabs.Screen
+          name="ProfileTab"
+          component={ProfileScreen}
+          options={createTabOptions(t('common.tabs.profile'), 'person')}
+        />
+      </Tabs.Navigator>
+      <PaymentMonitor />
+    </>
   );
 }
 
@@ -46,6 +61,13 @@ export function CustomerNavigator(): ReactNode {
         options={slideUpOptions}
       />
       {shoppingScreens}
+      <Stack.Screen name="Cart" component={CartScreen} />
+      <Stack.Screen
+        name="Payment"
+        component={PaymentScreen}
+        options={slideUpOptions}
+      />
+      <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
       {accountScreens}
     </Stack.Navigator>
   );

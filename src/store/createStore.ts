@@ -21,6 +21,7 @@ import {
 } from './responseCache';
 import { cartSlice } from './slices/cartSlice';
 import { connectivitySlice } from './slices/connectivitySlice';
+import { paymentSlice } from './slices/paymentSlice';
 import { selectToken, sessionSlice } from './slices/sessionSlice';
 import { settingsSlice } from './slices/settingsSlice';
 
@@ -30,6 +31,7 @@ const reducers = {
   settings: settingsSlice.reducer,
   connectivity: connectivitySlice.reducer,
   cart: cartSlice.reducer,
+  payment: paymentSlice.reducer,
   menuCache: reduceMenuCache,
   catalogCache: reduceCatalogCache,
   accountCache: reduceAccountCache,
@@ -66,6 +68,10 @@ function createRootReducer(storage: Storage): {
       ['lastResponseAtMs'],
     ),
     cart: createPersistedReducer(storage, 'cart', reducers.cart),
+    payment: createPersistedReducer(storage, 'payment', reducers.payment, [
+      'paymentMethod',
+      'attempts',
+    ]),
     menuCache: createPersistedReducer(storage, 'menuCache', reducers.menuCache),
     catalogCache: createPersistedReducer(
       storage,

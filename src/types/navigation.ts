@@ -26,6 +26,14 @@ interface BranchParams {
   branchId: string;
 }
 
+/** Repeats the API's type, because this layer may not import `api`. */
+interface PaymentApproval {
+  id: string;
+  approvalUrl: string;
+  returnUrl: string;
+  cancelUrl: string;
+}
+
 type OnboardingParams = {
   Welcome: undefined;
   LoadingProfile: undefined;
@@ -52,8 +60,9 @@ type ShoppingParams = {
 };
 
 type CheckoutParams = {
-  Cart: undefined;
-  Payment: undefined;
+  /** `missingNames` lists the lines that a reorder had to leave out. */
+  Cart: { missingNames: string[] } | undefined;
+  Payment: { orderId: string; approval: PaymentApproval; totalCents: number };
   OrderDetail: { orderId: string };
 };
 

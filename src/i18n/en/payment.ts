@@ -1,3 +1,44 @@
 import type { payment as de } from '../de/payment';
 
-export const payment: typeof de = {};
+export const payment: typeof de = {
+  title: 'Payment',
+  subtitle: '{{total}} · secured by PayPal',
+  methodLabel: 'Payment method',
+  method: {
+    paypal: 'PayPal',
+    card: 'Credit card',
+  },
+  openInBrowser: 'Open in browser',
+  backToCart: 'Back to cart',
+  cancelled: 'Payment cancelled. Your cart is still here.',
+  confirmed: 'Your payment went through. The shop has your order.',
+  loading: {
+    title: 'Opening PayPal',
+    message: 'PayPal keeps your payment details encrypted. We never see them.',
+  },
+  loadFailure: {
+    title: 'PayPal didn’t load',
+    message: 'Check your connection, or continue in your browser.',
+  },
+  browser: {
+    title: 'Continue in your browser',
+    message: 'Approve the payment there, then come back here.',
+    check: 'I have paid',
+    payInApp: 'Pay here instead',
+    unapproved: 'PayPal has not confirmed the payment yet.',
+  },
+  checking: {
+    title: 'Checking your payment',
+    capturing: 'This usually takes just a moment.',
+    delayed:
+      'Your payment is not confirmed yet. Please don’t pay again: we keep checking and will let you know.',
+    checkAgain: 'Check now',
+  },
+  failureTitle: 'Payment failed',
+  unpaid: {
+    failed: 'Your payment did not go through. Nothing was charged.',
+    expired: 'The time to pay has run out. Nothing was charged.',
+    unapplied:
+      'Your order was not placed. If you were charged, you get the money back automatically.',
+  },
+};

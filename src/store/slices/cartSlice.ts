@@ -1,5 +1,15 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { limits, type Component, type Item } from '../../api';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import {
+  api,
+  limits,
+  type Component,
+  type Item,
+  type Menu,
+  type OrderMode,
+  type Problem,
+} from '../../api';
+import { attemptPaid } from './paymentSlice';
 import { sessionEnded } from './sessionSlice';
 
 /** A line holds copies of its menu entries, so it stays readable after they are deleted. */
@@ -8,10 +18,14 @@ export interface NewCartLine {
   components: Component[];
   note: string;
   qty: number;
+  /** The unit price that the customer last chose, present while today's price differs from it. */
+  previousUnitCents?: number;
 }
 
 export interface CartLine extends NewCartLine {
   key: string;
+  /** From the latest quote. It is stored so that the line stays flagged offline. */
+  problem?: Problem;
 }
 
 export interface CartBranch {
@@ -19,12 +33,24 @@ export interface CartBranch {
   name: string;
 }
 
+export interface Fulfillment {
+  mode: OrderMode;
+  /** Absent for a pickup as soon as possible. */
+  dueAt?: string;
+  addressId?: string;
+}
+
 interface CartState {
   branch: CartBranch | null;
   lines: CartLine[];
+  fulfillment: Fulfillment;
 }
 
-const initialState: CartState = { branch: null, lines: [] };
+const initialState: CartState = {
+  branch: null,
+  lines: [],
+  fulfillment: { mode: 'pickup' },
+};
 
 /** Lines with the same key are merged. */
 export function createLineKey({
@@ -42,6 +68,46 @@ export function calculateUnitCents({
   return components.reduce(
     (sum, { priceCents }) => sum + priceCents,
     item.priceCents,
+  );
+}
+
+export function findMenuItem(menu: Menu, itemId?: string): Item | undefined {
+  return menu.categories
+    .flatMap(category => category.items)
+    .find(item => item.id === itemId);
+}
+
+export function findMenuComponent(
+  menu: Menu,
+  componentId: string,
+): Component | undefined {
+  return menu.componentGroups
+    .flatMap(group => group.components)
+    .find(component => component.id === componentId);
+}
+
+/** Sets `previousUnitCents` to `knownUnitCents`, or removes it when the line has that price. */
+export function markPriceChange<Line extends NewCartLine>(
+  line: Line,
+  knownUnitCents: number,
+): Line {
+  const markedLine: Line = { ...line, previousUnitCents: knownUnitCents };
+  if (calculateUnitCents(line) === knownUnitCents) {
+    delete markedLine.previousUnitCents;
+  }
+  return markedLine;
+}
+
+function refreshLine(line: CartLine, menu: Menu): CartLine {
+  return markPriceChange(
+    {
+      ...line,
+      item: findMenuItem(menu, line.item.id) ?? line.item,
+      components: line.components.map(
+        component => findMenuComponent(menu, component.id) ?? component,
+      ),
+    },
+    line.previousUnitCents ?? calculateUnitCents(line),
   );
 }
 
@@ -67,8 +133,9 @@ export const cartSlice = createSlice({
       state,
       { payload }: PayloadAction<{ branch: CartBranch; lines: NewCartLine[] }>,
     ) {
-      if (state.branch?.id !== payload.branch.id) {
+      if (state.branch?.id !== payload.branch.id || state.lines.length === 0) {
         state.lines = [];
+        state.fulfillment = initialState.fulfillment;
       }
       state.branch = { id: payload.branch.id, name: payload.branch.name };
       payload.lines.forEach(line =>
@@ -81,8 +148,9 @@ export const cartSlice = createSlice({
     ) {
       const lineIndex = state.lines.findIndex(({ key }) => key === payload.key);
       if (lineIndex >= 0) {
+        const { item, components, note, qty } = payload.line;
         state.lines.splice(lineIndex, 1);
-        insertLine(state.lines, payload.line, lineIndex);
+        insertLine(state.lines, { item, components, note, qty }, lineIndex);
       }
     },
     /** A `qty` of 0 removes the line. */
@@ -96,16 +164,50 @@ export const cartSlice = createSlice({
       }
       state.lines = state.lines.filter(({ qty }) => qty > 0);
     },
+    /** `payload` must come from a quote for the current lines, because it refers to them by index. */
+    problemsReceived(state, { payload }: PayloadAction<Problem[]>) {
+      state.lines.forEach((line, lineIndex) => {
+        line.problem = payload.find(problem => problem.lineIndex === lineIndex);
+      });
+    },
+    fulfillmentChanged(
+      state,
+      { payload }: PayloadAction<Partial<Fulfillment>>,
+    ) {
+      Object.assign(state.fulfillment, payload);
+    },
     cartCleared: () => initialState,
   },
   extraReducers: builder => {
-    builder.addCase(sessionEnded, (state, { payload: reason }) =>
-      reason === 'signed_out' ? initialState : state,
-    );
+    builder
+      .addCase(sessionEnded, (state, { payload: reason }) =>
+        reason === 'signed_out' ? initialState : state,
+      )
+      // Units that were added while the payment was being checked stay in the cart.
+      .addCase(attemptPaid, (state, { payload: { quantitiesByLineKey } }) => {
+        for (const line of state.lines) {
+          line.qty -= quantitiesByLineKey[line.key] ?? 0;
+        }
+        state.lines = state.lines.filter(({ qty }) => qty > 0);
+      })
+      .addMatcher(
+        api.endpoints.getMenu.matchFulfilled,
+        (state, { payload: menu }) => {
+          if (menu.branchId !== state.branch?.id) {
+            return;
+          }
+          const { lines } = current(state);
+          state.lines = copyWithStructuralSharing(
+            lines,
+            lines.map(line => refreshLine(line, menu)),
+          );
+        },
+      );
   },
   selectors: {
     selectCartBranch: state => (state.lines.length > 0 ? state.branch : null),
     selectCartLines: state => state.lines,
+    selectFulfillment: state => state.fulfillment,
     selectCartUnitCount: state =>
       state.lines.reduce((sum, { qty }) => sum + qty, 0),
     selectCartItemsCents: state =>
@@ -116,11 +218,18 @@ export const cartSlice = createSlice({
   },
 });
 
-export const { linesAdded, lineReplaced, quantityChanged, cartCleared } =
-  cartSlice.actions;
+export const {
+  linesAdded,
+  lineReplaced,
+  quantityChanged,
+  problemsReceived,
+  fulfillmentChanged,
+  cartCleared,
+} = cartSlice.actions;
 export const {
   selectCartBranch,
   selectCartLines,
+  selectFulfillment,
   selectCartUnitCount,
   selectCartItemsCents,
 } = cartSlice.selectors;

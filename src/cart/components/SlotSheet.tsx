@@ -1,0 +1,131 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { QuoteRequest, SlotList } from '../../api';
+import { Button } from '../../components/Button';
+import { getErrorText } from '../../components/errorText';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
+import { Spinner } from '../../components/Spinner';
+import { Text } from '../../components/Text';
+import { capitalizeFirstLetter, useFormatters } from '../../i18n/formatters';
+import { useAppDispatch } from '../../store/hooks';
+import { fulfillmentChanged } from '../../store/slices/cartSlice';
+import { useSlotPicker } from '../useSlotPicker';
+import { DayPicker } from './DayPicker';
+import { SlotGrid } from './SlotGrid';
+
+interface SlotSheetProps {
+  request: QuoteRequest;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function SlotSheet({
+  request,
+  isOpen,
+  onClose,
+}: SlotSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDayAndTime } = useFormatters();
+  const dispatch = useAppDispatch();
+  const { query, isStale, selectedDate, selectedSlot, setSelection } =
+    useSlotPicker(request, isOpen);
+  const freeDueAt = selectedSlot?.reason ? undefined : selectedSlot?.dueAt;
+  const hasFailed = isStale && query.error !== undefined && !query.isFetching;
+
+  function closeSheet(): void {
+    setSelection(undefined);
+    onClose();
+  }
+
+  function confirmSlot(): void {
+    dispatch(fulfillmentChanged({ dueAt: freeDueAt }));
+    closeSheet();
+  }
+
+  const footer = (
+    <>
+      {selectedSlot?.reason && (
+        <Notice tone="danger" message={t(`errors.${selectedSlot.reason}`)} />
+      )}
+      <Button
+        label={
+          freeDueAt
+            ? capitalizeFirstLetter(
+                t('cart.slots.confirm', { time: formatDayAndTime(freeDueAt) }),
+              )
+            : t('cart.slots.prompt')
+        }
+        disabled={!freeDueAt}
+        onPress={confirmSlot}
+      />
+    </>
+  );
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={closeSheet}
+      title={t(`cart.slots.title.${request.mode}`)}
+      footer={footer}
+    >
+      {query.data && (
+        <DayPicker
+          days={query.data.days}
+          selectedDate={selectedDate}
+          onSelect={date => setSelection({ date })}
+        />
+      )}
+      {hasFailed && (
+        <Notice
+          tone="danger"
+          message={getErrorText(query.error)}
+          action={{ label: t('common.retry'), onPress: query.refetch }}
+        />
+      )}
+      {!hasFailed && !query.data && (
+        <Spinner size="large" style={styles.spinner} />
+      )}
+      {!hasFailed && query.data && (
+        <>
+          <OpeningHoursText slotList={query.data} />
+          <SlotGrid
+            slots={query.data.data}
+            selectedSlot={selectedSlot}
+            disabled={isStale}
+            onSelect={({ dueAt }) => setSelection({ dueAt })}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+function OpeningHoursText({ slotList }: { slotList: SlotList }): ReactNode {
+  const { t } = useTranslation();
+  const { formatPattern } = useFormatters();
+  if (slotList.data.length === 0) {
+    return (
+      <Notice tone="neutral" icon="moon" message={t('cart.slots.empty')} />
+    );
+  }
+  const ranges = slotList.openingRanges.map(([open, close]) =>
+    t('cart.slots.range', { open, close }),
+  );
+  // A closed date can still have slots, from the previous evening's range.
+  return (
+    ranges.length > 0 && (
+      <Text color="textSecondary">
+        {t('cart.slots.openingHours', {
+          weekday: formatPattern(slotList.date, 'dddd'),
+          ranges: ranges.join(t('cart.slots.rangeSeparator')),
+        })}
+      </Text>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { height: 280 },
+});

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import type { Order, OrderStatus } from '../../api';
+import { Artwork } from '../../components/Artwork';
+import { BrandGradient } from '../../components/BrandGradient';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../i18n/formatters';
+import {
+  radii,
+  spacing,
+  stateIllustrations,
+  type StateIllustrationKey,
+} from '../../theme';
+
+/** How far the first card reaches into the gradient. */
+export const heroOverlap = 52;
+
+const narrowScreenWidth = 360;
+
+const illustrationKeys: Partial<Record<OrderStatus, StateIllustrationKey>> = {
+  draft: 'paper-bag-empty',
+  paid: 'receipt',
+  cancelled: 'counter-bell',
+  refunded: 'paper-bag-empty',
+};
+
+export function OrderHero({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDayAndTime, formatPrice } = useFormatters();
+  const isNarrow = useWindowDimensions().width < narrowScreenWidth;
+  const state =
+    order.status === 'cancelled' && order.mode === 'delivery'
+      ? 'undelivered'
+      : order.status;
+  return (
+    <BrandGradient style={styles.hero}>
+      <Row gap="sm">
+        <Column fill gap="xxs" aria-live="polite" style={styles.text}>
+          <Text
+            variant={isNarrow ? 'title' : 'display'}
+            role="heading"
+            color="textInverse"
+            maxFontSizeMultiplier={1.3}
+          >
+            {t(`orders.headline.${state}`)}
+          </Text>
+          <Text color="textInverse">
+            {t(`orders.subline.${state}`, {
+              mode: t(`common.orderMode.${order.mode}`),
+              time: formatDayAndTime(order.dueAt),
+              amount: formatPrice(order.refundedCents),
+            })}
+          </Text>
+        </Column>
+        <Artwork
+          source={
+            stateIllustrations[illustrationKeys[order.status] ?? 'paper-bag']
+          }
+          style={styles.artwork}
+        />
+      </Row>
+    </BrandGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: heroOverlap,
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
+  },
+  text: { paddingBottom: spacing.lg },
+  artwork: {
+    width: 116,
+    height: 116,
+    alignSelf: 'flex-end',
+    marginBottom: -spacing.lg,
+  },
+});

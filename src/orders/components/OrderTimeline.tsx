@@ -1,0 +1,124 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Order } from '../../api';
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../i18n/formatters';
+import { colors, radii, spacing } from '../../theme';
+import {
+  isAbortedStatus,
+  listTimelineSteps,
+  type TimelineStep,
+} from '../orderState';
+
+/** Four labels share one row, so they cannot grow as far as other text. */
+const maxLabelScale = 1.2;
+
+export function OrderTimeline({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const steps = listTimelineSteps(order);
+  return (
+    <Row align="flex-start" style={styles.timeline}>
+      {steps.map((step, stepIndex) => {
+        const label = t(`common.orderStatus.${step.status}`);
+        const time = step.reachedAt && formatTime(step.reachedAt);
+        return (
+          <Column
+            key={step.status}
+            accessible
+            role="group"
+            aria-label={`${label}: ${time ?? t('orders.detail.stepAhead')}`}
+            style={styles.step}
+          >
+            <Row style={styles.track}>
+              <Connector target={stepIndex > 0 ? step : undefined} />
+              <StepMarker step={step} number={stepIndex + 1} />
+              <Connector target={steps[stepIndex + 1]} />
+            </Row>
+            <Text
+              variant={time ? 'captionStrong' : 'caption'}
+              color={time ? 'text' : 'textSecondary'}
+              align="center"
+              maxFontSizeMultiplier={maxLabelScale}
+            >
+              {label}
+            </Text>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={maxLabelScale}
+            >
+              {time}
+            </Text>
+          </Column>
+        );
+      })}
+    </Row>
+  );
+}
+
+/** Half of the line that leads to `target`. Without a target it only takes up the space. */
+function Connector({ target }: { target?: TimelineStep }): ReactNode {
+  return (
+    <View
+      style={[
+        styles.connector,
+        target && (target.reachedAt ? styles.reached : styles.ahead),
+      ]}
+    />
+  );
+}
+
+function StepMarker({
+  step,
+  number,
+}: {
+  step: TimelineStep;
+  number: number;
+}): ReactNode {
+  if (!step.reachedAt) {
+    return (
+      <View style={[styles.marker, styles.ahead]}>
+        <Text
+          variant="captionStrong"
+          color="textSecondary"
+          allowFontScaling={false}
+        >
+          {number}
+        </Text>
+      </View>
+    );
+  }
+  const isAborted = isAbortedStatus(step.status);
+  const abortedIcon = step.status === 'refunded' ? 'arrow-undo' : 'close';
+  return (
+    <View style={[styles.marker, isAborted ? styles.aborted : styles.reached]}>
+      <Icon
+        name={isAborted ? abortedIcon : 'checkmark'}
+        size={18}
+        color="textInverse"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  timeline: { paddingHorizontal: spacing.xs, paddingVertical: spacing.lg },
+  step: { flexGrow: 1, flexShrink: 1, minWidth: '21%' },
+  track: { marginBottom: spacing.xs },
+  connector: { flex: 1, height: 2 },
+  marker: {
+    width: 30,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+  },
+  reached: { backgroundColor: colors.primary },
+  ahead: { backgroundColor: colors.border },
+  aborted: { backgroundColor: colors.textSecondary },
+});

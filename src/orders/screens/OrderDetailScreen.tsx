@@ -1,0 +1,118 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Order } from '../../api';
+import { BackButton } from '../../components/BackButton';
+import { BrandGradient } from '../../components/BrandGradient';
+import { GradientHeader } from '../../components/GradientHeader';
+import { Column } from '../../components/Layout';
+import { QueryContent } from '../../components/QueryContent';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { Text } from '../../components/Text';
+import type { RefreshHandler } from '../../components/useRefreshControl';
+import { colors, minTouchSize, spacing } from '../../theme';
+import type { ScreenProps } from '../../types/navigation';
+import { CancelOrderButton } from '../components/CancelOrderButton';
+import { OrderBranchCard } from '../components/OrderBranchCard';
+import { heroOverlap, OrderHero } from '../components/OrderHero';
+import { OrderNotices } from '../components/OrderNotices';
+import { OrderStatusCard } from '../components/OrderStatusCard';
+import { OrderSummary } from '../components/OrderSummary';
+import { ReorderButton } from '../components/ReorderButton';
+import { isOpenOrder } from '../orderState';
+import { useOrderDetail } from '../useOrderDetail';
+
+export function OrderDetailScreen({
+  route,
+}: ScreenProps<'OrderDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useOrderDetail(route.params.orderId);
+  const number = query.data?.orderNumber;
+  return (
+    <Screen>
+      <GradientHeader
+        leading={<BackButton variant="onHeader" />}
+        title={
+          <Text
+            variant="label"
+            role="heading"
+            color="textInverse"
+            align="center"
+            style={styles.title}
+          >
+            {number
+              ? t('orders.detail.numberedTitle', { number })
+              : t('orders.detail.title')}
+          </Text>
+        }
+        style={query.data && styles.joinedHeader}
+      />
+      <QueryContent query={query}>
+        {order => (
+          <OrderContent
+            key={order.id}
+            order={order}
+            onRefresh={query.refetch}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function OrderContent({
+  order,
+  onRefresh,
+}: {
+  order: Order;
+  onRefresh: RefreshHandler;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column fill>
+      <BrandGradient style={styles.overscrollFill} />
+      <ScrollContent
+        onRefresh={onRefresh}
+        contentContainerStyle={styles.content}
+      >
+        <OrderHero order={order} />
+        <Column gap="md" style={styles.cards}>
+          <OrderStatusCard order={order} />
+          <OrderNotices order={order} />
+          {order.isAcceptanceLate && <CancelOrderButton order={order} />}
+          <OrderBranchCard order={order} />
+          <OrderSummary order={order} />
+          {!order.isAcceptanceLate && <CancelOrderButton order={order} />}
+          {!isOpenOrder(order) && (
+            <ReorderButton order={order} label={t('orders.reorder.label')} />
+          )}
+        </Column>
+      </ScrollContent>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { marginRight: minTouchSize + spacing.sm },
+  joinedHeader: {
+    paddingBottom: spacing.xs,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
+  // On iOS a pull moves the content down, which would open a gap in the gradient.
+  overscrollFill: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    left: 0,
+    height: '45%',
+  },
+  content: {
+    gap: 0,
+    paddingTop: 0,
+    paddingHorizontal: 0,
+    backgroundColor: colors.background,
+  },
+  cards: { marginTop: -heroOverlap, paddingHorizontal: spacing.lg },
+});
