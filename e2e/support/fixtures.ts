@@ -111,6 +111,8 @@ export const test = base.extend<Fixtures>({
       await page.screenshot({
         path: `build/screenshots/${locale}/${name}.png`,
         animations: 'disabled',
+        // A phone draws notifications outside the app.
+        style: '#notifications { display: none !important; }',
       });
       expect.soft(await findSeriousViolations(page), name).toEqual([]);
     }),

@@ -8,7 +8,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { useStackNavigation } from '../../../components/useStackNavigation';
 import { capitalizeFirstLetter, useFormatters } from '../../../i18n/formatters';
 import { spacing } from '../../../theme';
-import { useToday } from '../../useToday';
+import { useToday } from '../../../menu/useToday';
 import { HoursRow } from './HoursRow';
 
 export function OrderLimitsSection({ branch }: { branch: Branch }): ReactNode {

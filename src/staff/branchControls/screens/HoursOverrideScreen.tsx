@@ -12,7 +12,7 @@ import { Field } from '../../../components/Field';
 import type { Deletion } from '../../../components/form/DeleteButton';
 import { FormScreen } from '../../../components/form/FormScreen';
 import type { ScreenProps } from '../../../types/navigation';
-import { useToday } from '../../useToday';
+import { useToday } from '../../../menu/useToday';
 import { BranchLoader } from '../components/BranchLoader';
 import { DateCalendar } from '../components/DateCalendar';
 import { OpeningRangesField } from '../components/OpeningRangesField';

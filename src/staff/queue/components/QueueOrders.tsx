@@ -5,7 +5,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { QueryContent } from '../../../components/QueryContent';
 import { useStackNavigation } from '../../../components/useStackNavigation';
 import { useAlertPress } from '../../alerts/useAlertPress';
-import { useToday } from '../../useToday';
+import { useToday } from '../../../menu/useToday';
 import { groupOrders, queueFilters, type QueueFilter } from '../queueRules';
 import { useQueue } from '../useQueue';
 import { OrderCardList } from './OrderCardList';

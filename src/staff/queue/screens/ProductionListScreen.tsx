@@ -8,7 +8,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { capitalizeFirstLetter, useFormatters } from '../../../i18n/formatters';
 import { useBranch } from '../../../store/cachedQueries';
 import type { ScreenProps } from '../../../types/navigation';
-import { useToday } from '../../useToday';
+import { useToday } from '../../../menu/useToday';
 import { ProductionTotals } from '../components/ProductionTotals';
 import { listProductionDates } from '../productionRules';
 import { useQueue } from '../useQueue';
