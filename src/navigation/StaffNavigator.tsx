@@ -1,12 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MenuAdminScreen } from '../staff/menuAdmin/screens/MenuAdminScreen';
 import { QueueScreen } from '../staff/queue/screens/QueueScreen';
 import { selectStaffBranchId } from '../staff/selectStaffBranchId';
 import { useAppSelector } from '../store/hooks';
 import type { StaffTabParams } from '../types/navigation';
 import { accountScreens } from './accountScreens';
 import { counterScreens } from './counterScreens';
+import { menuAdminScreens } from './menuAdminScreens';
 import { Stack, stackOptions } from './stack';
 import { createTabOptions, useTabBarOptions } from './tabOptions';
 
@@ -27,6 +29,12 @@ function StaffTabs(): ReactNode {
       >
         {() => <QueueScreen branchId={branchId} />}
       </Tabs.Screen>
+      <Tabs.Screen
+        name="MenuTab"
+        options={createTabOptions(t('common.tabs.menu'), 'restaurant')}
+      >
+        {() => <MenuAdminScreen branchId={branchId} />}
+      </Tabs.Screen>
     </Tabs.Navigator>
   );
 }
@@ -36,6 +44,7 @@ export function StaffNavigator(): ReactNode {
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="StaffTabs" component={StaffTabs} />
       {counterScreens}
+      {menuAdminScreens}
       {accountScreens}
     </Stack.Navigator>
   );

@@ -2,6 +2,13 @@ import type {
   NavigatorScreenParams,
   RouteProp,
 } from '@react-navigation/native';
+import type {
+  Category,
+  Component,
+  ComponentGroup,
+  Item,
+  MenuSort,
+} from '../api';
 
 export type CustomerTabParams = {
   Shops: undefined;
@@ -81,8 +88,18 @@ type CounterParams = {
   AffectedOrders: BranchParams;
 };
 
+/** A form receives the record that it starts from. Without one, it creates a record. */
 type MenuAdminParams = {
-  MenuAdmin: BranchParams;
+  MenuAdmin: BranchParams & { branchName: string };
+  CategoryForm: BranchParams & { category?: Category };
+  ItemForm: BranchParams & {
+    item?: Item;
+    categoryId?: string;
+    isConfigurable?: boolean;
+  };
+  ComponentGroupForm: BranchParams & { group?: ComponentGroup };
+  ComponentForm: BranchParams & { component?: Component; groupId?: string };
+  MenuSort: BranchParams & { kind: MenuSort['kind']; parentId?: string };
 };
 
 type OperatorParams = {

@@ -18,10 +18,10 @@ import { getErrorText } from '../errorText';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
-import { ScrollContent } from '../ScrollContent';
 import { showToast } from '../Toast';
 import { useDisclosure } from '../useDisclosure';
 import { DeleteButton, type Deletion } from './DeleteButton';
+import { FormContent } from './FormContent';
 
 interface FormScreenProps<Values extends FieldValues> {
   title: string;
@@ -95,12 +95,12 @@ export function FormScreen<Values extends FieldValues>({
   return (
     <Screen>
       <ScreenHeader title={title} subtitle={subtitle} />
-      <ScrollContent>
+      <FormContent>
         {children}
         {deletion && (
           <DeleteButton {...deletion} onDeleted={() => setOutcome('deleted')} />
         )}
-      </ScrollContent>
+      </FormContent>
       <DockedBar>
         {submitError && (
           <Notice tone="danger" message={getErrorText(submitError)} />

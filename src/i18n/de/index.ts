@@ -7,6 +7,7 @@ import { common } from './common';
 import { configurator } from './configurator';
 import { errors } from './errors';
 import { food } from './food';
+import { forms } from './forms';
 import { handover } from './handover';
 import { menu } from './menu';
 import { menuAdmin } from './menuAdmin';
@@ -29,6 +30,7 @@ export const de = {
   configurator,
   errors,
   food,
+  forms,
   handover,
   menu,
   menuAdmin,

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Row } from '../../../components/Layout';
+import { Text } from '../../../components/Text';
+
+interface EditableSectionHeaderProps {
+  name: string;
+  detail?: string;
+  onEdit: () => void;
+}
+
+export function EditableSectionHeader({
+  name,
+  detail,
+  onEdit,
+}: EditableSectionHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      <Text fill variant="heading" role="heading">
+        {name}
+        {detail !== undefined && <Text color="textSecondary"> · {detail}</Text>}
+      </Text>
+      <Button
+        label={t('common.edit')}
+        accessibilityLabel={t('menuAdmin.editSection', { name })}
+        variant="link"
+        size="medium"
+        onPress={onEdit}
+        style={styles.button}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { paddingRight: 0 },
+});

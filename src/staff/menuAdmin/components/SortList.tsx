@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardSegment } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Layout';
+import { List } from '../../../components/List';
+import { ListRow } from '../../../components/ListRow';
+import { NumberCircle } from '../../../components/NumberCircle';
+import { moveEntry, type SortEntry } from '../sorting';
+
+interface SortListProps {
+  entries: SortEntry[];
+  onChange: (entries: SortEntry[]) => void;
+}
+
+export function SortList({ entries, onChange }: SortListProps): ReactNode {
+  const { t } = useTranslation();
+  const lastIndex = entries.length - 1;
+  return (
+    <List
+      data={entries}
+      keyExtractor={entry => entry.id}
+      renderItem={({ item: entry, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === lastIndex}>
+          <ListRow
+            title={entry.name}
+            leading={<NumberCircle value={index + 1} />}
+            trailing={
+              <Row>
+                <IconButton
+                  icon="arrow-up"
+                  variant="muted"
+                  label={t('menuAdmin.sort.moveUp', { name: entry.name })}
+                  disabled={index === 0}
+                  onPress={() => onChange(moveEntry(entries, entry, index - 1))}
+                />
+                <IconButton
+                  icon="arrow-down"
+                  variant="muted"
+                  label={t('menuAdmin.sort.moveDown', { name: entry.name })}
+                  disabled={index === lastIndex}
+                  onPress={() => onChange(moveEntry(entries, entry, index + 1))}
+                />
+              </Row>
+            }
+          />
+        </CardSegment>
+      )}
+    />
+  );
+}

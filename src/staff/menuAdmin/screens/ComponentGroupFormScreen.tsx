@@ -1,0 +1,136 @@
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  useCreateComponentGroupMutation,
+  useDeleteComponentGroupMutation,
+  useUpdateComponentGroupMutation,
+  type ComponentGroup,
+} from '../../../api';
+import { Card } from '../../../components/Card';
+import { Chip } from '../../../components/Chip';
+import { Field } from '../../../components/Field';
+import { createDeletion } from '../../../components/form/createDeletion';
+import { FormScreen } from '../../../components/form/FormScreen';
+import { FormTextField } from '../../../components/form/FormTextField';
+import type { MutationResult } from '../../../components/form/types';
+import { validateName } from '../../../components/form/validators';
+import { Row } from '../../../components/Layout';
+import { spacing } from '../../../theme';
+import type { ScreenProps } from '../../../types/navigation';
+import {
+  PickLimitsSection,
+  type PickLimits,
+} from '../components/PickLimitsSection';
+import { SortCard } from '../components/SortCard';
+
+type GroupValues = Pick<ComponentGroup, 'name' | 'minPick' | 'maxPick'>;
+
+const templates = [
+  { key: 'bread', minPick: 1, maxPick: 1 },
+  { key: 'spread', minPick: 0, maxPick: 1 },
+  { key: 'filling', minPick: 1, maxPick: 2 },
+  { key: 'extras', minPick: 0, maxPick: 4 },
+] as const;
+
+export function ComponentGroupFormScreen({
+  route,
+}: ScreenProps<'ComponentGroupForm'>): ReactNode {
+  const { t } = useTranslation();
+  const { branchId, group } = route.params;
+  const form = useForm<GroupValues>({
+    defaultValues: {
+      name: group?.name ?? '',
+      minPick: group?.minPick ?? 0,
+      maxPick: group?.maxPick ?? 1,
+    },
+  });
+  const [name, minPick, maxPick] = useWatch({
+    control: form.control,
+    name: ['name', 'minPick', 'maxPick'],
+  });
+  const [createGroup] = useCreateComponentGroupMutation();
+  const [updateGroup] = useUpdateComponentGroupMutation();
+  const [deleteGroup] = useDeleteComponentGroupMutation();
+  const componentCount = group?.components.length ?? 0;
+
+  function setPickLimits(pickLimits: PickLimits): void {
+    form.setValue('minPick', pickLimits.minPick, { shouldDirty: true });
+    form.setValue('maxPick', pickLimits.maxPick, { shouldDirty: true });
+  }
+
+  function applyTemplate(template: GroupValues): void {
+    form.setValue('name', template.name, {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+    setPickLimits(template);
+  }
+
+  function saveGroup(values: GroupValues): Promise<MutationResult> {
+    const fields = { ...values, name: values.name.trim() };
+    return group
+      ? updateGroup({ id: group.id, componentGroupPatch: fields })
+      : createGroup({ newComponentGroup: { ...fields, branchId } });
+  }
+
+  return (
+    <FormScreen
+      title={t(
+        group ? 'menuAdmin.group.editTitle' : 'menuAdmin.group.newTitle',
+      )}
+      form={form}
+      onSubmit={saveGroup}
+      deletion={createDeletion(group, deleteGroup, {
+        label: t('menuAdmin.group.delete'),
+        confirmMessage: t('menuAdmin.group.deleteMessage', {
+          count: componentCount,
+        }),
+      })}
+    >
+      <Card gap="md">
+        <FormTextField
+          form={form}
+          name="name"
+          validate={validateName}
+          label={t('forms.name')}
+          hint={t('menuAdmin.snack.groupHint')}
+          enterKeyHint="done"
+        />
+        {!group && (
+          <Field label={t('menuAdmin.group.templatesLabel')}>
+            <Row wrap style={styles.templates}>
+              {templates.map(({ key, ...pickLimits }) => {
+                const label = t(`menuAdmin.group.templates.${key}`);
+                return (
+                  <Chip
+                    key={key}
+                    role="radio"
+                    label={label}
+                    isSelected={name === label}
+                    onPress={() =>
+                      applyTemplate({ name: label, ...pickLimits })
+                    }
+                  />
+                );
+              })}
+            </Row>
+          </Field>
+        )}
+      </Card>
+      <PickLimitsSection
+        minPick={minPick}
+        maxPick={maxPick}
+        onChange={setPickLimits}
+      />
+      {componentCount > 1 && (
+        <SortCard branchId={branchId} kind="components" parentId={group?.id} />
+      )}
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  templates: { columnGap: spacing.sm },
+});
