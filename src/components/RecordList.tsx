@@ -32,9 +32,14 @@ interface RecordListProps<Entry> {
   sections: RecordSection<Entry>[];
   renderRow: (entry: Entry) => ReactNode;
   /** The search that `sections` result from. */
-  search: string;
+  search?: string;
+  /** Its action is `addAction` by default. */
   emptyState?: ComponentProps<typeof EmptyState>;
-  addAction?: ButtonProps;
+  addAction?: {
+    label: string;
+    accessibilityLabel: string;
+    onPress: () => void;
+  };
   onRefresh: RefreshHandler;
   onEndReached?: () => void;
   ListHeaderComponent?: ReactElement;
@@ -67,7 +72,7 @@ function flattenSection<Entry extends { id: string }>({
 export function RecordList<Entry extends { id: string }>({
   sections,
   renderRow,
-  search,
+  search = '',
   emptyState,
   addAction,
   ...listProps
@@ -75,6 +80,11 @@ export function RecordList<Entry extends { id: string }>({
   const { t } = useTranslation();
   const entries = sections.flatMap(flattenSection);
   const isSearching = search.trim() !== '';
+  const firstRecordAction: ButtonProps | undefined = addAction && {
+    label: addAction.accessibilityLabel,
+    icon: 'add',
+    onPress: addAction.onPress,
+  };
 
   function renderEntry(entry: ListEntry<Entry>): ReactElement {
     switch (entry.type) {
@@ -112,7 +122,12 @@ export function RecordList<Entry extends { id: string }>({
               message={t('forms.noResultsMessage')}
             />
           ) : (
-            emptyState && <EmptyState {...emptyState} />
+            emptyState && (
+              <EmptyState
+                {...emptyState}
+                action={emptyState.action ?? firstRecordAction}
+              />
+            )
           )
         }
         {...listProps}

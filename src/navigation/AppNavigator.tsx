@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { Role } from '../api';
 import type { RootState } from '../store/createStore';
 import { useAppSelector } from '../store/hooks';
 import { selectTownId } from '../store/selectors';
@@ -7,8 +8,8 @@ import {
   OnboardingNavigator,
   type OnboardingStep,
 } from './OnboardingNavigator';
+import { OperatorNavigator } from './OperatorNavigator';
 import { StaffNavigator } from './StaffNavigator';
-import type { Role } from '../api';
 
 function selectDestination(state: RootState): OnboardingStep | Role {
   const { session, settings } = state;
@@ -36,7 +37,7 @@ export function AppNavigator(): ReactNode {
     case 'staff':
       return <StaffNavigator />;
     case 'operator':
-      return <CustomerNavigator />;
+      return <OperatorNavigator />;
     default:
       return <OnboardingNavigator step={destination} />;
   }

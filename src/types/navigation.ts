@@ -3,11 +3,16 @@ import type {
   RouteProp,
 } from '@react-navigation/native';
 import type {
+  Branch,
   Category,
   Component,
   ComponentGroup,
   Item,
   MenuSort,
+  Recommendation,
+  Reward,
+  Shop,
+  Town,
 } from '../api';
 
 export type CustomerTabParams = {
@@ -104,6 +109,18 @@ type MenuAdminParams = {
 
 type OperatorParams = {
   OperatorTabs: NavigatorScreenParams<OperatorTabParams> | undefined;
+  TownForm: { town?: Town };
+  ShopForm: { shop?: Shop };
+  BranchForm: { branch?: Branch };
+  BranchDetail: BranchParams;
+  CopyMenu: BranchParams & { branchName: string };
+  /** Without `branchId`, it lists the operators. */
+  Team: { branchId?: string; branchName?: string };
+  RewardForm: { reward?: Reward };
+  RecommendationForm: { recommendation?: Recommendation };
+  Support: undefined;
+  OrderHistory: { orderId: string };
+  Settlement: undefined;
 };
 
 /** The screens of all stacks. Each role's navigator registers the ones that the role can reach. */

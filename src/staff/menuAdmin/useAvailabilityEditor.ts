@@ -5,8 +5,8 @@ import {
   useUpdateItemMutation,
 } from '../../api';
 import { showErrorToast } from '../../components/Toast';
+import { useToday } from '../../menu/useToday';
 import { useAppDispatch } from '../../store/hooks';
-import { useToday } from '../useToday';
 import {
   createAvailabilityPatch,
   findProduct,

@@ -1,0 +1,143 @@
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  enumValues,
+  useCreateShopMutation,
+  useDeleteShopMutation,
+  useUpdateShopMutation,
+} from '../../../api';
+import { Card } from '../../../components/Card';
+import { createDeletion } from '../../../components/form/createDeletion';
+import { FormScreen } from '../../../components/form/FormScreen';
+import { FormSection } from '../../../components/form/FormSection';
+import { FormSegmentedField } from '../../../components/form/FormSegmentedField';
+import { FormTextField } from '../../../components/form/FormTextField';
+import { FormToggleField } from '../../../components/form/FormToggleField';
+import type { MutationResult } from '../../../components/form/types';
+import {
+  validateEmail,
+  validateName,
+  validatePostcode,
+} from '../../../components/form/validators';
+import type { ScreenProps } from '../../../types/navigation';
+import {
+  toShopFields,
+  toShopValues,
+  validateVatId,
+  type ShopValues,
+} from '../shopValues';
+
+export function ShopFormScreen({ route }: ScreenProps<'ShopForm'>): ReactNode {
+  const { t } = useTranslation();
+  const { shop } = route.params;
+  const form = useForm({ defaultValues: toShopValues(shop) });
+  const [createShop] = useCreateShopMutation();
+  const [updateShop] = useUpdateShopMutation();
+  const [deleteShop] = useDeleteShopMutation();
+
+  function saveShop(values: ShopValues): Promise<MutationResult> {
+    const fields = toShopFields(values);
+    return shop
+      ? updateShop({ id: shop.id, shopPatch: fields })
+      : createShop({ newShop: fields });
+  }
+
+  return (
+    <FormScreen
+      title={t(shop ? 'operator.shop.editTitle' : 'operator.shop.newTitle')}
+      form={form}
+      onSubmit={saveShop}
+      deletion={createDeletion(shop, deleteShop, {
+        label: t('operator.shop.delete'),
+        confirmMessage: t('operator.shop.deleteMessage'),
+      })}
+    >
+      <Card gap="lg">
+        <FormSegmentedField
+          form={form}
+          name="shopType"
+          label={t('operator.shop.type')}
+          options={enumValues.ShopType.map(value => ({
+            value,
+            label: t(`common.shopType.${value}`),
+          }))}
+        />
+        <FormTextField
+          form={form}
+          name="name"
+          nextField="email"
+          validate={validateName}
+          label={t('forms.name')}
+          autoCapitalize="words"
+        />
+        <FormTextField
+          form={form}
+          name="email"
+          nextField="legalName"
+          validate={validateEmail}
+          label={t('operator.shop.email')}
+          hint={t('operator.shop.emailHint')}
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      </Card>
+      <FormSection
+        title={t('operator.shop.sellerTitle')}
+        description={t('operator.shop.sellerHint')}
+      >
+        <FormTextField
+          form={form}
+          name="legalName"
+          nextField="street"
+          validate={validateName}
+          label={t('operator.shop.legalName')}
+          autoCapitalize="words"
+        />
+        <FormTextField
+          form={form}
+          name="street"
+          nextField="postcode"
+          validate={validateName}
+          label={t('addresses.street')}
+          autoCapitalize="words"
+        />
+        <FormTextField
+          form={form}
+          name="postcode"
+          nextField="city"
+          validate={validatePostcode}
+          label={t('addresses.postcode')}
+          inputMode="numeric"
+        />
+        <FormTextField
+          form={form}
+          name="city"
+          nextField="vatId"
+          validate={validateName}
+          label={t('addresses.city')}
+          autoCapitalize="words"
+        />
+        <FormTextField
+          form={form}
+          name="vatId"
+          isOptional
+          validate={validateVatId}
+          label={t('operator.shop.vatId')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          enterKeyHint="done"
+        />
+      </FormSection>
+      <Card>
+        <FormToggleField
+          form={form}
+          name="active"
+          label={t('operator.active')}
+          hint={t('operator.shop.activeHint')}
+        />
+      </Card>
+    </FormScreen>
+  );
+}

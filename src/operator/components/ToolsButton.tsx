@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIncidentsInfiniteQuery } from '../../api';
+import { ActionSheet } from '../../components/ActionSheet';
+import { CountBadge, countBadgeStyles } from '../../components/CountBadge';
+import { IconButton } from '../../components/IconButton';
+import { useDisclosure } from '../../components/useDisclosure';
+import { usePagination } from '../../components/usePagination';
+import { useStackNavigation } from '../../components/useStackNavigation';
+
+/** Opens support, the settlement and the operator team, and counts the open incidents. */
+export function ToolsButton(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const sheet = useDisclosure();
+  const incidentCount = usePagination(useIncidentsInfiniteQuery()).entries
+    .length;
+  const hasIncidents = incidentCount > 0;
+  const title = t('operator.tools');
+  const incidentText = t('support.incidentCount', { count: incidentCount });
+
+  return (
+    <View>
+      <IconButton
+        icon="briefcase-outline"
+        variant="onHeader"
+        label={hasIncidents ? `${title}, ${incidentText}` : title}
+        onPress={sheet.open}
+      />
+      {hasIncidents && (
+        <CountBadge
+          count={incidentCount}
+          variant="light"
+          style={countBadgeStyles.corner}
+        />
+      )}
+      <ActionSheet
+        sheet={sheet}
+        title={title}
+        actions={[
+          {
+            icon: 'help-buoy-outline',
+            title: t('support.title'),
+            subtitle: hasIncidents ? incidentText : t('support.summary'),
+            onPress: () => navigation.navigate('Support'),
+          },
+          {
+            icon: 'stats-chart-outline',
+            title: t('settlement.title'),
+            subtitle: t('settlement.summary'),
+            onPress: () => navigation.navigate('Settlement'),
+          },
+          {
+            icon: 'people-outline',
+            title: t('operator.team.operator.title'),
+            subtitle: t('operator.team.summary'),
+            onPress: () => navigation.navigate('Team', {}),
+          },
+        ]}
+      />
+    </View>
+  );
+}

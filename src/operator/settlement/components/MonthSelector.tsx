@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Month } from '../../../api';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Layout';
+import { Text } from '../../../components/Text';
+import { toBerlinTime } from '../../../i18n/berlinTime';
+import { useFormatters } from '../../../i18n/formatters';
+import { colors, radii } from '../../../theme';
+
+export function toMonth(input: number | Month, monthOffset = 0): Month {
+  return toBerlinTime(input).add(monthOffset, 'months').format('YYYY-MM');
+}
+
+interface MonthSelectorProps {
+  month: Month;
+  maxMonth: Month;
+  onChange: (month: Month) => void;
+}
+
+export function MonthSelector({
+  month,
+  maxMonth,
+  onChange,
+}: MonthSelectorProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatPattern } = useFormatters();
+  return (
+    <Row style={styles.frame}>
+      <IconButton
+        icon="chevron-back"
+        label={t('settlement.previousMonth')}
+        onPress={() => onChange(toMonth(month, -1))}
+      />
+      <Text fill variant="label" align="center" aria-live="polite">
+        {formatPattern(month, 'MMMM YYYY')}
+      </Text>
+      <IconButton
+        icon="chevron-forward"
+        label={t('settlement.nextMonth')}
+        disabled={month >= maxMonth}
+        onPress={() => onChange(toMonth(month, 1))}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: radii.input, backgroundColor: colors.surface },
+});

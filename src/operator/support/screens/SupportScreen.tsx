@@ -1,0 +1,115 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  useIncidentsInfiniteQuery,
+  useOrderSummariesInfiniteQuery,
+  type Incident,
+  type PagedQueryState,
+} from '../../../api';
+import { QueryContent } from '../../../components/QueryContent';
+import { ListToolbar, RecordList } from '../../../components/RecordList';
+import { Screen } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { SearchField } from '../../../components/SearchField';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { useDebouncedValue } from '../../../components/useDebouncedValue';
+import { usePagination } from '../../../components/usePagination';
+import { OrderSummaryRow } from '../components/OrderSummaryRow';
+
+export function SupportScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [segment, setSegment] = useState<'orders' | 'incidents'>('orders');
+  const [search, setSearch] = useState('');
+  const debouncedSearch = useDebouncedValue(search.trim());
+  const incidentsQuery = useIncidentsInfiniteQuery();
+  const hasIncidents = Boolean(incidentsQuery.data?.pages[0]?.data.length);
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('support.title')} />
+      <ListToolbar>
+        <SegmentedControl
+          options={[
+            { value: 'orders', label: t('common.tabs.orders') },
+            {
+              value: 'incidents',
+              label: t('support.incidents'),
+              icon: hasIncidents ? 'warning' : undefined,
+            },
+          ]}
+          value={segment}
+          onChange={setSegment}
+        />
+        {segment === 'orders' && (
+          <SearchField
+            placeholder={t('support.search')}
+            variant="muted"
+            value={search}
+            onChangeText={setSearch}
+          />
+        )}
+      </ListToolbar>
+      {segment === 'orders' ? (
+        <OrderResults search={debouncedSearch} />
+      ) : (
+        <IncidentResults query={incidentsQuery} />
+      )}
+    </Screen>
+  );
+}
+
+function OrderResults({ search }: { search: string }): ReactNode {
+  const { t } = useTranslation();
+  const query = useOrderSummariesInfiniteQuery({ search });
+  const { entries, listProps } = usePagination(query);
+  return (
+    <QueryContent query={{ ...query, data: query.currentData }}>
+      {() => (
+        <RecordList
+          sections={[{ id: 'orders', entries }]}
+          search={search}
+          renderRow={order => <OrderSummaryRow order={order} />}
+          onRefresh={query.refetch}
+          emptyState={{
+            illustration: 'receipt',
+            title: t('support.noOrdersTitle'),
+            message: t('support.noOrdersMessage'),
+          }}
+          {...listProps}
+        />
+      )}
+    </QueryContent>
+  );
+}
+
+function IncidentResults({
+  query,
+}: {
+  query: PagedQueryState<Incident>;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { entries: incidents, listProps } = usePagination(query);
+  const entries = incidents.map(incident => ({
+    id: `${incident.kind}:${incident.order.id}:${incident.since}`,
+    incident,
+  }));
+  return (
+    <QueryContent query={query}>
+      {() => (
+        <RecordList
+          sections={[{ id: 'incidents', entries }]}
+          renderRow={({ incident }) => (
+            <OrderSummaryRow order={incident.order} incident={incident} />
+          )}
+          onRefresh={query.refetch}
+          emptyState={{
+            illustration: 'paper-bag',
+            title: t('support.noIncidentsTitle'),
+            message: t('support.noIncidentsMessage'),
+          }}
+          {...listProps}
+        />
+      )}
+    </QueryContent>
+  );
+}
