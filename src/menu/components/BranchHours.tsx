@@ -22,7 +22,7 @@ export function BranchHours({ branch }: { branch: Branch }): ReactNode {
   );
   return (
     <Column gap="md">
-      <Column gap="xs">
+      <Column gap="sm">
         <Text variant="label" role="heading">
           {t('menu.branch.hours')}
         </Text>
@@ -37,7 +37,7 @@ export function BranchHours({ branch }: { branch: Branch }): ReactNode {
         ))}
       </Column>
       {upcomingOverrides.length > 0 && (
-        <Column gap="xs">
+        <Column gap="sm">
           <Text variant="label" role="heading">
             {t('menu.branch.specialHours')}
           </Text>

@@ -12,6 +12,9 @@ import { selectSettings } from '../../store/slices/settingsSlice';
 import { colors, spacing, type ColorName } from '../../theme';
 import { findFilteredAllergens, matchesDiet } from '../foodInformation';
 
+const imageHeightFraction = 0.42;
+const maxImageHeight = 60;
+
 interface ComponentTileProps {
   component: Component;
   width: number;
@@ -44,7 +47,10 @@ export function ComponentTile({
       <OwnerImage
         owner={component}
         isDimmed={!available}
-        style={styles.image}
+        style={[
+          styles.image,
+          { height: Math.min(width * imageHeightFraction, maxImageHeight) },
+        ]}
       />
       <Text
         variant="bodyStrong"
@@ -115,7 +121,6 @@ function Caption({
 const styles = StyleSheet.create({
   tile: { justifyContent: 'flex-start', paddingHorizontal: 0 },
   image: {
-    height: 50,
     marginHorizontal: spacing.xs,
     backgroundColor: colors.transparent,
   },

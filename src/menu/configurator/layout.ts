@@ -7,7 +7,7 @@ const maxRiseFraction = 0.17;
 const maxColumnCount = 3;
 const minTileWidth = 84;
 /** The average width of a character of a tile's label, with a share of its padding. */
-const characterWidth = 8.1;
+const characterWidth = 8.6;
 
 interface StackLayout {
   layerWidth: number;

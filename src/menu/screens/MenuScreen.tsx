@@ -68,12 +68,14 @@ function BranchMenu({ branch, menuQuery }: BranchMenuProps): ReactNode {
   const hasItems = itemCount > 0;
 
   const categoryChips = hasItems && (
-    <CategoryChips
-      categories={categories}
-      activeCategoryId={activeCategoryId}
-      onSelect={scrollToCategory}
-      onOpenFilter={filterSheet.open}
-    />
+    <View onLayout={layout.measureChips}>
+      <CategoryChips
+        categories={categories}
+        activeCategoryId={activeCategoryId}
+        onSelect={scrollToCategory}
+        onOpenFilter={filterSheet.open}
+      />
+    </View>
   );
   const listHeader = (
     <>
@@ -84,10 +86,7 @@ function BranchMenu({ branch, menuQuery }: BranchMenuProps): ReactNode {
         onOpenBranch={branchSheet.open}
         onLayout={layout.measureCover}
       />
-      <View
-        onLayout={layout.measureChips}
-        style={[styles.chips, isPinned && { height: layout.chipsHeight }]}
-      >
+      <View style={[styles.chips, isPinned && { height: layout.chipsHeight }]}>
         {!isPinned && categoryChips}
       </View>
       {menuQuery.data && <SnackBanner menu={menuQuery.data} />}

@@ -56,6 +56,9 @@ export function BranchList({
     filter,
   );
 
+  // Leaves more room for search results above the keyboard.
+  const areCategoriesHidden = filter.search !== '' && filter.category === 'all';
+
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
   }, [filter.search, townId]);
@@ -75,11 +78,15 @@ export function BranchList({
         )}
         ListHeaderComponent={
           <>
-            <ShopCategories
-              value={filter.category}
-              onChange={category => onFilterChange({ category })}
-              scrollOffset={scrollOffset}
-            />
+            {areCategoriesHidden ? (
+              <View style={styles.headerOverlap} />
+            ) : (
+              <ShopCategories
+                value={filter.category}
+                onChange={category => onFilterChange({ category })}
+                scrollOffset={scrollOffset}
+              />
+            )}
             {query.data && (
               <BranchFilterChips
                 filter={filter}
@@ -115,5 +122,6 @@ export function BranchList({
 const styles = StyleSheet.create({
   // Starts under the header's rounded corners.
   container: { flex: 1, marginTop: -radii.sheet },
+  headerOverlap: { height: radii.sheet },
   content: { paddingTop: 0, paddingHorizontal: 0 },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { Branch } from '../../api';
 import { DockedBar } from '../../components/DockedBar';
 import { ListRow } from '../../components/ListRow';
@@ -11,10 +12,11 @@ import { Thumbnail } from '../../components/Thumbnail';
 import { useStackNavigation } from '../../components/useStackNavigation';
 import { useServices } from '../../services/ServicesContext';
 import type { MapMarker } from '../../services/types';
+import { spacing } from '../../theme';
 import { BranchStatusText } from '../components/BranchStatusText';
 import { useTownBranches, useTownName } from '../useTown';
 
-const thumbnailSize = 68;
+const thumbnailSize = 56;
 
 function createMarker({ id, name, lat, lng }: Branch): MapMarker {
   return { id, title: name, lat, lng };
@@ -40,9 +42,11 @@ export function BranchMapScreen(): ReactNode {
               />
             )}
             <DockedBar>
-              <SelectedBranch
-                branch={branches.find(({ id }) => id === selectedId)}
-              />
+              <View style={styles.selection}>
+                <SelectedBranch
+                  branch={branches.find(({ id }) => id === selectedId)}
+                />
+              </View>
             </DockedBar>
           </>
         )}
@@ -84,3 +88,11 @@ function SelectedBranch({ branch }: { branch?: Branch }): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  selection: {
+    minHeight: 84,
+    justifyContent: 'center',
+    marginHorizontal: -spacing.md,
+  },
+});

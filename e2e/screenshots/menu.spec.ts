@@ -1,0 +1,100 @@
+import { expect, test } from '../support/fixtures';
+import { failRequests, holdRequests } from '../support/network';
+import { createGuestOptions, getCheckbox, getRow } from '../support/shopping';
+import { getButton, getText } from '../support/userActions';
+
+test.use({ now: '2027-03-09T06:42:00+01:00' });
+
+test('menu', async ({ api, context, openApp, captureScreen, t }) => {
+  const page = await openApp(await createGuestOptions(api));
+  await getRow(page, 'Backstube Morgenrot').click();
+  await getButton(page, t('menu.addItem', { name: 'Kaiserbrötchen' })).click();
+  await captureScreen(page, 'menu');
+
+  await page.getByRole('radio', { name: 'Brot', exact: true }).click();
+  await expect(getRow(page, 'Roggenmischbrot')).toBeInViewport();
+  await captureScreen(page, 'menu-collapsed');
+
+  await getRow(page, 'Roggenmischbrot').click();
+  await expect(getButton(page, t('common.close'))).toBeInViewport();
+  await captureScreen(page, 'menu-item');
+  await getButton(page, t('common.close')).click();
+
+  await getButton(page, t('menu.filter.open', { count: 0 })).click();
+  await expect(getButton(page, t('common.close'))).toBeInViewport();
+  await page.getByRole('radio', { name: t('menu.filter.diet.vegan') }).click();
+  await getCheckbox(page, t('food.allergen.rye')).click();
+  await captureScreen(page, 'menu-filter');
+  await getButton(page, t('common.close')).click();
+
+  await getButton(page, t('menu.search')).click();
+  await page.getByRole('searchbox').fill('broetchen');
+  await expect(getRow(page, 'Laugenbrezel')).toBeHidden();
+  await captureScreen(page, 'menu-search');
+  await getRow(page, 'Körnerbrötchen').click();
+  await expect(getButton(page, t('common.close'))).toBeInViewport();
+  await captureScreen(page, 'menu-item-sold-out');
+  await getButton(page, t('common.close')).click();
+  await page.getByRole('searchbox').fill('Schinken');
+  await expect(getText(page, t('menu.noMatchTitle'))).toBeVisible();
+  await captureScreen(page, 'menu-search-empty');
+
+  await getButton(page, t('common.back')).click();
+  await page.getByRole('radio', { name: 'Brötchen' }).click();
+  await expect(getRow(page, 'Kaiserbrötchen')).toBeInViewport();
+  await context.setOffline(true);
+  await expect(page.getByRole('alert')).toContainText(t('common.offline'));
+  await captureScreen(page, 'menu-offline');
+});
+
+test('menu of a closed branch', async ({ api, openApp, captureScreen, t }) => {
+  const page = await openApp(await createGuestOptions(api));
+  const restoreRequests = await failRequests(page, /\/menu$/);
+  const releaseRequests = await holdRequests(page, /\/menu$/);
+  await page.getByRole('radio', { name: t('shops.category.butcher') }).click();
+  await getRow(page, 'Metzgerei Eichenhof').click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'menu-loading');
+
+  releaseRequests();
+  await expect(getButton(page, t('common.retry'))).toBeVisible();
+  await captureScreen(page, 'menu-error');
+
+  await restoreRequests();
+  await getButton(page, t('common.retry')).click();
+  await expect(getRow(page, 'Leberkäsebrötchen')).toBeVisible();
+  await captureScreen(page, 'menu-closed');
+
+  await getButton(page, t('menu.branch.open')).click();
+  await expect(getButton(page, t('common.close'))).toBeInViewport();
+  await captureScreen(page, 'menu-branch');
+});
+
+test('configurator', async ({ api, openApp, captureScreen, t }) => {
+  const page = await openApp(await createGuestOptions(api));
+  await getRow(page, 'Backstube Morgenrot').click();
+  await getRow(page, t('menu.snackBanner.title')).click();
+  await expect(getButton(page, t('configurator.next'))).toBeInViewport();
+  await captureScreen(page, 'configurator-start');
+
+  await getCheckbox(page, 'Körnerbrötchen').click();
+  await getButton(page, t('configurator.next')).click();
+  await getCheckbox(page, 'Butter').click();
+  await page.getByRole('tab', { name: 'Extras' }).click();
+  await getCheckbox(page, 'Salat').click();
+  await captureScreen(page, 'configurator-incomplete');
+
+  await getButton(page, t('configurator.choose')).click();
+  await getCheckbox(page, 'Kochschinken').click();
+  await getCheckbox(page, 'Gouda').click();
+  await captureScreen(page, 'configurator');
+
+  await getRow(page, t('configurator.price')).click();
+  await expect(getText(page, t('configurator.basePrice'))).toBeInViewport();
+  await captureScreen(page, 'configurator-summary');
+
+  await getRow(page, t('configurator.price')).click();
+  await getCheckbox(page, 'Salami').click();
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+  await captureScreen(page, 'configurator-maximum');
+});

@@ -1,0 +1,160 @@
+import { act, screen } from '@testing-library/react-native';
+import {
+  branch,
+  items,
+  menu,
+  shop,
+} from '../../../dev/fakeApi/fixtures/catalog';
+import { fakeApi, services } from '../../../dev/testing/renderApp';
+import {
+  openMenu,
+  expectCartLines,
+} from '../../../dev/testing/shoppingActions';
+import { fillField, pressButton } from '../../../dev/testing/userActions';
+import { toBerlinDate } from '../../i18n/berlinTime';
+
+function setMenuItems(...menuItems) {
+  fakeApi.setResponse('GET /branches/:id/menu', {
+    ...menu,
+    categories: [{ ...menu.categories[0], items: menuItems }],
+  });
+}
+
+async function addLoafWithNote() {
+  await pressButton('Roggenmischbrot');
+  await fillField('Your request', ' sliced ');
+  await pressButton('Add · €4.20');
+}
+
+it('sums the added items in the cart bar', async () => {
+  await openMenu();
+
+  await pressButton('Add Kaiserbrötchen');
+  await pressButton('Kaiserbrötchen: one more');
+  await pressButton('Add Roggenmischbrot');
+
+  expect(screen.getByText('€5.30')).toBeOnTheScreen();
+});
+
+it('hides the cart bar when the last unit is removed', async () => {
+  await openMenu();
+  await pressButton('Add Kaiserbrötchen');
+
+  await pressButton('Kaiserbrötchen: one less');
+
+  expect(screen.queryByText('Cart')).toBeNull();
+});
+
+it('adds an item with its trimmed note', async () => {
+  await openMenu();
+
+  await addLoafWithNote();
+
+  await expectCartLines([{ item: items.loaf, note: 'sliced', qty: 1 }]);
+});
+
+it('removes a unit without a note first', async () => {
+  await openMenu();
+  await pressButton('Add Roggenmischbrot');
+  await addLoafWithNote();
+
+  await pressButton('Roggenmischbrot: one less');
+
+  await expectCartLines([{ note: 'sliced' }]);
+});
+
+it('shows the price per kilogram', async () => {
+  await openMenu();
+
+  expect(await screen.findByText('750 g · €5.60/kg')).toBeOnTheScreen();
+});
+
+it('names the country of origin in the item sheet', async () => {
+  setMenuItems({ ...items.loaf, countryOfOrigin: 'Deutschland' });
+  await openMenu();
+
+  await pressButton('Roggenmischbrot');
+
+  expect(await screen.findByText('Origin: Deutschland')).toBeOnTheScreen();
+});
+
+it('offers no Add button for an unavailable item', async () => {
+  setMenuItems({ ...items.roll, available: false });
+
+  await openMenu();
+
+  await screen.findByText('Currently unavailable');
+  expect(screen.queryByLabelText('Add Kaiserbrötchen')).toBeNull();
+});
+
+it('offers an item that is sold out today for another day', async () => {
+  setMenuItems({ ...items.roll, soldOutDate: toBerlinDate(Date.now()) });
+
+  await openMenu();
+
+  await screen.findByText('Sold out today · order for another day');
+  expect(screen.getByLabelText('Add Kaiserbrötchen')).toBeEnabled();
+});
+
+it('ignores a soldOutDate in the past', async () => {
+  setMenuItems({ ...items.roll, soldOutDate: '2020-01-01' });
+
+  await openMenu();
+
+  await screen.findByText('Kaiserbrötchen');
+  expect(screen.queryByText('Sold out today')).toBeNull();
+});
+
+it('disables adding while offline', async () => {
+  await openMenu();
+  await screen.findByText('Kaiserbrötchen');
+
+  act(() => services.setConnected(false));
+
+  await screen.findByText(/You are offline/);
+  expect(screen.getByLabelText('Add Kaiserbrötchen')).toBeDisabled();
+});
+
+it('counts the items that the stored filter hides', async () => {
+  await openMenu({ settings: { allergenFilter: ['wheat'] } });
+
+  expect(
+    await screen.findByText('Your filter hides 2 items.'),
+  ).toBeOnTheScreen();
+});
+
+it('offers to change a filter that hides every item', async () => {
+  await openMenu({ settings: { allergenFilter: ['wheat', 'rye'] } });
+
+  await pressButton('Change filter');
+  await pressButton('Reset');
+
+  expect(await screen.findByText('Show 3 items')).toBeOnTheScreen();
+});
+
+it('explains an empty menu', async () => {
+  setMenuItems();
+
+  await openMenu();
+
+  expect(
+    await screen.findByText('This shop has not listed any items yet.'),
+  ).toBeOnTheScreen();
+});
+
+it('shows an error for a branch that no longer exists', async () => {
+  fakeApi.setError('GET /branches/:id', 404, 'not_found');
+
+  await openMenu();
+
+  await screen.findByText('That didn’t work');
+  expect(screen.queryByText(branch.name)).toBeNull();
+});
+
+it('names the seller in the branch sheet', async () => {
+  await openMenu();
+
+  await pressButton('About this shop');
+
+  expect(await screen.findByText(shop.legalName)).toBeOnTheScreen();
+});

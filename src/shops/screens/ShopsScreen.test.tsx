@@ -1,0 +1,84 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildProfile } from '../../../dev/fakeApi/fixtures/account';
+import { branch } from '../../../dev/fakeApi/fixtures/catalog';
+import { fakeApi, renderApp, services } from '../../../dev/testing/renderApp';
+import { renderShops } from '../../../dev/testing/shoppingActions';
+import { pressButton, pressControl } from '../../../dev/testing/userActions';
+
+const addFavoriteLabel = `Add ${branch.name} to favorites`;
+const removeFavoriteLabel = `Remove ${branch.name} from favorites`;
+
+async function renderWithFavorite() {
+  fakeApi.setResponse('GET /favorites', { data: [branch] });
+  await renderApp({ profile: buildProfile() });
+}
+
+it('opens Sign-in when a guest adds a favorite', async () => {
+  await renderShops();
+
+  await pressButton(addFavoriteLabel);
+
+  expect(await screen.findByText('Sign in with Google')).toBeOnTheScreen();
+});
+
+it('changes a favorite before the server responds', async () => {
+  fakeApi.setResponse('DELETE /favorites/:id', () => new Promise(() => {}));
+  await renderWithFavorite();
+
+  await pressButton(removeFavoriteLabel);
+
+  expect(await screen.findByLabelText(addFavoriteLabel)).toBeOnTheScreen();
+});
+
+it('restores a favorite when the request fails', async () => {
+  await renderWithFavorite();
+  await screen.findByLabelText(removeFavoriteLabel);
+  fakeApi.setReachable(false);
+
+  await pressButton(removeFavoriteLabel);
+
+  await screen.findByText(/can’t be reached/);
+  expect(await screen.findByLabelText(removeFavoriteLabel)).toBeOnTheScreen();
+});
+
+it('requests the position only when distance order is chosen', async () => {
+  await renderShops();
+  await screen.findByText(branch.name);
+  expect(services.location.getPosition).not.toHaveBeenCalled();
+
+  await pressControl('checkbox', 'Nearest first');
+
+  await waitFor(() =>
+    expect(services.location.getPosition).toHaveBeenCalledTimes(1),
+  );
+});
+
+it('offers no map in a build without one', async () => {
+  services.BranchMap = null;
+
+  await renderShops();
+
+  await screen.findByText(branch.name);
+  expect(screen.queryByRole('button', { name: 'Map' })).toBeNull();
+});
+
+it('opens the menu of a branch that is selected on the map', async () => {
+  await renderShops();
+  await pressButton('Map');
+  await pressControl('radio', branch.name);
+
+  await pressButton(branch.name);
+
+  expect(await screen.findByText('Kaiserbrötchen')).toBeOnTheScreen();
+});
+
+it('lists the branches on a retry after a failure', async () => {
+  fakeApi.setError('GET /branches', 500, 'internal_error');
+  await renderShops();
+  await screen.findByText('That didn’t work');
+  fakeApi.setResponse('GET /branches', { data: [branch] });
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText(branch.name)).toBeOnTheScreen();
+});
