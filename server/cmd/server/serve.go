@@ -11,6 +11,7 @@ import (
 
 	"golang.org/x/sync/errgroup"
 
+	"frischweg.de/server/internal/api"
 	"frischweg.de/server/internal/app"
 	"frischweg.de/server/internal/config"
 	"frischweg.de/server/internal/database"
@@ -21,7 +22,8 @@ func serve(ctx context.Context, environment map[string]string) error {
 	if err != nil {
 		return err
 	}
-	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: cfg.LogLevel})))
+	jsonHandler := slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: cfg.LogLevel})
+	slog.SetDefault(slog.New(api.RequestIDLogHandler{Handler: jsonHandler}))
 
 	application, err := app.New(ctx, cfg, func() time.Time { return time.Now().UTC() })
 	if err != nil {

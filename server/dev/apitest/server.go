@@ -8,6 +8,7 @@
 package apitest
 
 import (
+	"context"
 	"log/slog"
 	"net/http/httptest"
 	"testing"
@@ -59,7 +60,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 		applyOption(settings)
 	}
 	if settings["DATABASE_URL"] == "" {
-		settings["DATABASE_URL"] = CreateDatabase(t).URL
+		settings["DATABASE_URL"] = createDatabase(t, devdatabase.CreateScratch)
 	}
 
 	httpServer := httptest.NewUnstartedServer(nil)
@@ -78,13 +79,18 @@ func NewServer(t testing.TB, options ...Option) *Server {
 	return server
 }
 
-// CreateDatabase creates a migrated database, and drops it when the test ends.
-func CreateDatabase(t testing.TB) devdatabase.Scratch {
+// CreateEmptyDatabase returns the URL of a database without tables, and drops it when the test ends.
+func CreateEmptyDatabase(t testing.TB) string {
 	t.Helper()
-	scratch, err := devdatabase.CreateScratch(t.Context(), devdatabase.GetURL())
+	return createDatabase(t, devdatabase.CreateEmptyScratch)
+}
+
+func createDatabase(t testing.TB, createScratch func(context.Context, string) (devdatabase.Scratch, error)) string {
+	t.Helper()
+	scratch, err := createScratch(t.Context(), devdatabase.GetURL())
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, scratch.Drop(t.Context())) })
-	return scratch
+	return scratch.URL
 }
 
 // NewCustomer signs in a new customer who has a name and an email address.
@@ -119,4 +125,12 @@ func (s *Server) SignIn(request devserver.SessionRequest) *Client {
 func (s *Server) RunJobs() {
 	s.t.Helper()
 	require.NoError(s.t, s.App.RunJobsOnce(s.t.Context()))
+}
+
+// WithTest returns a view of the server that reports failures to the subtest t.
+func (s *Server) WithTest(t testing.TB) *Server {
+	t.Helper()
+	server := *s
+	server.t, server.Guest = t, s.Guest.WithTest(t)
+	return &server
 }

@@ -16,7 +16,7 @@ import (
 const (
 	SignInState        = "app-state"
 	SignInCodeVerifier = "app-code-verifier-with-at-least-43-characters"
-	SignInReturnURL    = "frischweg://sign-in"
+	SignInReturnURL    = "de.frischweg.app://sign-in"
 )
 
 var hiddenInputPattern = regexp.MustCompile(`<input type="hidden" name="([^"]*)" value="([^"]*)">`)

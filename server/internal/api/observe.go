@@ -1,6 +1,7 @@
 package api
 
 import (
+	"context"
 	"fmt"
 	"log/slog"
 	"net/http"
@@ -38,6 +39,7 @@ func observeRequests(registerer prometheus.Registerer) gin.HandlerFunc {
 		startedAt := time.Now()
 		requestID := uuid.NewString()
 		c.Header(requestIDHeader, requestID)
+		c.Request = c.Request.WithContext(context.WithValue(c.Request.Context(), requestIDKey{}, requestID))
 		c.Next()
 
 		route := "unmatched"
@@ -46,14 +48,13 @@ func observeRequests(registerer prometheus.Registerer) gin.HandlerFunc {
 		}
 		duration := time.Since(startedAt)
 		durations.WithLabelValues(route, strconv.Itoa(c.Writer.Status())).Observe(duration.Seconds())
-		logRequest(c, requestID, route, duration)
+		logRequest(c, route, duration)
 	}
 }
 
-func logRequest(c *gin.Context, requestID, route string, duration time.Duration) {
+func logRequest(c *gin.Context, route string, duration time.Duration) {
 	level := slog.LevelInfo
 	attributes := []slog.Attr{
-		slog.String("request_id", requestID),
 		slog.String("route", route),
 		slog.Int("status", c.Writer.Status()),
 		slog.Int64("duration_ms", duration.Milliseconds()),

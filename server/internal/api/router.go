@@ -23,8 +23,6 @@ import (
 
 // Handler implements the operations of openapi.yaml.
 type Handler struct {
-	StrictServerInterface
-
 	Config   config.Config
 	DB       *gorm.DB
 	Events   *events.Broker

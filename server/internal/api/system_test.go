@@ -38,3 +38,9 @@ func TestAuthenticationTakesOneQuery(t *testing.T) {
 
 	assert.Len(t, queries, 1)
 }
+
+func TestConfigListsConfiguredProviders(t *testing.T) {
+	config := apitest.Decode[apitypes.Config](apitest.NewServer(t).Guest.Get("/config"))
+
+	assert.Equal(t, []apitypes.SignInProvider{{ID: "apple", Name: "Apple"}, {ID: "google", Name: "Google"}}, config.SignInProviders)
+}
