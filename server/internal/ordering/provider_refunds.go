@@ -40,6 +40,9 @@ func (u *orderUpdate) importProviderRefunds(payment *model.Payment, capture payp
 }
 
 func (u *orderUpdate) importProviderRefund(payment *model.Payment, providerRefund paypal.Refund) error {
+	if own := findFailedLineRefund(u.order, payment, providerRefund); own != nil {
+		return u.applyRefundOutcome(own, providerRefund)
+	}
 	amountCents := min(providerRefund.AmountCents, calculateRefundableCents(payment))
 	if amountCents == 0 {
 		return nil
@@ -55,4 +58,18 @@ func (u *orderUpdate) importProviderRefund(payment *model.Payment, providerRefun
 		return err
 	}
 	return u.applyRefundOutcome(findPendingRefund(u.order), providerRefund)
+}
+
+// findFailedLineRefund returns the line refund that providerRefund completed after another call for
+// it was refused, or nil. Unless its units count as refunded, staff would refund them again.
+func findFailedLineRefund(order *model.Order, payment *model.Payment, providerRefund paypal.Refund) *model.Refund {
+	own := findRefund(order, providerRefund.CustomID)
+	if own == nil || own.Status != apitypes.RefundStatusFailed || own.OrderLineID == nil || own.PayPalRefundID != nil {
+		return nil
+	}
+	line := findLine(order, *own.OrderLineID)
+	if line.RefundedQty+own.Qty > line.Qty || own.AmountCents >= calculateRefundableCents(payment) {
+		return nil
+	}
+	return own
 }
