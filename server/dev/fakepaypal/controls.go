@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"frischweg.de/server/internal/model"
 	"frischweg.de/server/internal/paypal"
 )
 
@@ -95,39 +94,4 @@ func (s *Server) addProviderRefund(providerRefund ProviderRefund) ([]event, erro
 		return s.selectEvents(captured, refundEvent), nil
 	}
 	return nil, fmt.Errorf("order %s has no completed capture", providerRefund.OrderID)
-}
-
-// RegisterPayment adds a completed payment and its completed refunds to the ledger. It is for rows
-// that were inserted without a PayPal call, such as demo data.
-func (s *Server) RegisterPayment(payment model.Payment, refunds ...model.Refund) {
-	registered := &order{
-		ID:          payment.PayPalOrderID,
-		Status:      statusCompleted,
-		CustomID:    payment.ID.String(),
-		InvoiceID:   payment.OrderID,
-		AmountCents: payment.AmountCents,
-		Capture: &transaction{
-			ID:             *payment.PayPalCaptureID,
-			Status:         statusCompleted,
-			IdempotencyKey: payment.IdempotencyKey.String(),
-			CustomID:       payment.ID.String(),
-			AmountCents:    payment.CapturedCents,
-			FeeCents:       payment.ProviderFeeCents,
-			UpdatedAt:      *payment.CompletedAt,
-		},
-	}
-	for _, refund := range refunds {
-		registered.Refunds = append(registered.Refunds, &transaction{
-			ID:             *refund.PayPalRefundID,
-			Status:         statusCompleted,
-			IdempotencyKey: refund.IdempotencyKey.String(),
-			CustomID:       refund.ID.String(),
-			AmountCents:    refund.AmountCents,
-			FeeCents:       refund.ProviderFeeCents,
-			UpdatedAt:      *refund.CompletedAt,
-		})
-	}
-	s.mutex.Lock()
-	defer s.mutex.Unlock()
-	s.ledger.saveOrder(registered)
 }

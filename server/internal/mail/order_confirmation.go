@@ -3,7 +3,6 @@ package mail
 import (
 	"fmt"
 
-	"frischweg.de/server/internal/apitypes"
 	"frischweg.de/server/internal/model"
 )
 
@@ -38,18 +37,12 @@ func buildOrderConfirmation(to recipient, order model.Order) document {
 
 func buildReceipt(to recipient, order model.Order) *bill {
 	var lines []field
-	split := model.AmountSplit{ServiceFeeCents: order.FeeCents}
 	for _, line := range order.Lines {
 		lines = append(lines, buildBillLine(to, line, line.Qty))
-		if line.VatPercent == apitypes.VatPercentReduced {
-			split.ReducedVatCents += line.Qty * line.UnitCents
-		} else {
-			split.StandardVatCents += line.Qty * line.UnitCents
-		}
 	}
 	return &bill{
 		Lines: append(lines, buildServiceFeeLine(to, order.FeeCents)),
 		Total: field{Label: to.Translate("Gesamt", "Total"), Value: to.FormatPrice(order.TotalCents)},
-		Taxes: buildTaxes(to, split),
+		Taxes: buildTaxes(to, order.SplitTotal()),
 	}
 }

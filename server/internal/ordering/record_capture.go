@@ -58,7 +58,7 @@ func (u *orderUpdate) completePayment(payment *model.Payment, capture paypal.Cap
 		change.to, change.cause = cancelled, apitypes.OrderEventCauseLateCapture
 	default:
 		payment.IsApplied = true
-		payment.AmountSplit = splitOrderTotal(u.order)
+		payment.AmountSplit = u.order.SplitTotal()
 	}
 
 	payment.Status = apitypes.PaymentStatusCompleted

@@ -44,18 +44,6 @@ func calculateRefundableCents(payment *model.Payment) int {
 	return payment.CapturedCents - payment.RefundedCents
 }
 
-func splitOrderTotal(order *model.Order) model.AmountSplit {
-	split := model.AmountSplit{ServiceFeeCents: order.FeeCents}
-	for _, line := range order.Lines {
-		if line.VatPercent == apitypes.VatPercentReduced {
-			split.ReducedVatCents += line.Qty * line.UnitCents
-		} else {
-			split.StandardVatCents += line.Qty * line.UnitCents
-		}
-	}
-	return split
-}
-
 // splitRefund takes the refund's amount from what earlier refunds left of its payment: first from
 // the items, starting with the VAT rate of the refunded line, and last from the service fee.
 func splitRefund(order *model.Order, refund model.Refund) model.AmountSplit {
