@@ -12,6 +12,7 @@ import type {
 } from '../../src/api/generated';
 import { test as base } from './fixtures';
 import type { TestApi } from './TestApi';
+import { getButton, openTab } from './userActions';
 
 /** A demo branch with one staff member and one customer. */
 class Counter {
@@ -117,4 +118,10 @@ export function getOrderCard(
 /** Types into the six squares, which are the only text field of Handover. */
 export async function typeCode(page: Page, code = ''): Promise<void> {
   await page.getByRole('textbox').pressSequentially(code);
+}
+
+/** Opens the detail of the customer's only order. */
+export async function openCustomerOrder(page: Page): Promise<void> {
+  await openTab(page, 'Orders');
+  await getButton(page, /^Pickup code/).click();
 }

@@ -14,9 +14,11 @@ export interface SheetAction {
 }
 
 interface ActionSheetProps {
-  sheet: Disclosure;
+  sheet: Pick<Disclosure, 'isOpen' | 'close'>;
   title: string;
   actions: SheetAction[];
+  /** Shown above the actions. */
+  children?: ReactNode;
 }
 
 /** A menu of actions that closes when one is chosen. */
@@ -24,13 +26,15 @@ export function ActionSheet({
   sheet,
   title,
   actions,
+  children,
 }: ActionSheetProps): ReactNode {
   return (
     <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title={title}>
+      {children}
       <View style={styles.rows}>
-        {actions.map(action => (
+        {actions.map((action, index) => (
           <ListRow
-            key={action.title}
+            key={index}
             {...action}
             onPress={() => {
               sheet.close();

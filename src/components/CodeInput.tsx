@@ -86,5 +86,10 @@ export function CodeInput({
 
 const styles = StyleSheet.create({
   // iOS sends no touches to a view with an opacity below 0.01.
-  input: { opacity: 0.02, color: colors.transparent },
+  input: {
+    opacity: 0.02,
+    color: colors.transparent,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
 });

@@ -55,7 +55,7 @@ export const branchControls = {
     },
     problem: {
       time: 'Gib eine Uhrzeit wie 6.30 ein.',
-      overlap: 'Liegt in einer anderen Zeit.',
+      overlap: 'Die Zeiten überschneiden sich.',
     },
   },
   overrides: {
@@ -83,7 +83,7 @@ export const branchControls = {
     notice_other:
       '{{count}} bezahlte Bestellungen passen nicht mehr zu Zeiten oder Sortiment.',
     show: 'Ansehen',
-    hint: 'Diese Bestellungen bleiben bestehen. Bereite sie trotzdem vor, erstatte fehlende Artikel oder lehn sie ab.',
+    hint: 'Sie bleiben bestehen. Bereite sie trotzdem vor, erstatte fehlende Artikel oder lehn sie ab.',
     emptyTitle: 'Alles passt',
     emptyMessage: 'Keine offene Bestellung ist von einer Änderung betroffen.',
     closed: 'Liegt außerhalb der Öffnungszeiten',

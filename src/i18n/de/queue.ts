@@ -17,7 +17,7 @@ export const queue = {
     today: 'Heute ist nichts offen',
     tomorrow: 'Noch nichts für morgen',
     later: 'Noch nichts für später',
-    message: 'Neue Bestellungen erscheinen hier von selbst.',
+    message: 'Neue Bestellungen erscheinen hier, sobald sie bezahlt sind.',
     showFinished: 'Erledigte ansehen',
     showToday: 'Heute anzeigen',
   },
@@ -85,8 +85,7 @@ export const queue = {
     title: 'Bestellung suchen',
     placeholder: 'Nummer oder Name',
     emptyTitle: 'Nichts gefunden',
-    emptyMessage:
-      'Die Suche umfasst offene und abgeschlossene Bestellungen der letzten 30 Tage.',
+    emptyMessage: 'Die Suche umfasst alle Bestellungen der letzten 30 Tage.',
     showAll: 'Alle anzeigen',
   },
   production: {

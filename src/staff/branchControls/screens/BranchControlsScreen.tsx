@@ -8,7 +8,10 @@ import { colors, spacing } from '../../../theme';
 import type { ScreenProps } from '../../../types/navigation';
 import { AffectedOrdersNotice } from '../components/AffectedOrdersNotice';
 import { BranchLoader } from '../components/BranchLoader';
-import { HoursSection, OrderLimitsSection } from '../components/BranchSettings';
+import {
+  HoursSection,
+  OrderLimitsSection,
+} from '../components/SettingsSections';
 import { PauseCard } from '../components/PauseCard';
 
 export function BranchControlsScreen({

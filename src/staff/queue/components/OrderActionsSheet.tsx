@@ -1,14 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { StaffOrder } from '../../../api';
+import { ActionSheet } from '../../../components/ActionSheet';
 import { Divider } from '../../../components/Divider';
 import type { IconName } from '../../../components/Icon';
-import { IconCircle } from '../../../components/IconCircle';
 import { Column } from '../../../components/Layout';
-import { ListRow } from '../../../components/ListRow';
-import { Sheet } from '../../../components/Sheet';
-import { spacing } from '../../../theme';
 import { formatOrderTitle } from '../orderText';
 import { listSecondaryActions, type SecondaryAction } from '../queueRules';
 import type { OrderDisclosure } from '../useOrderDisclosure';
@@ -30,41 +26,27 @@ export function OrderActionsSheet({
   onSelect,
 }: OrderActionsSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { isOpen, close, value: order } = disclosure;
+  const order = disclosure.value;
   if (!order) {
     return null;
   }
   return (
-    <Sheet isOpen={isOpen} onClose={close} title={formatOrderTitle(order)}>
+    <ActionSheet
+      sheet={disclosure}
+      title={formatOrderTitle(order)}
+      actions={listSecondaryActions(order).map(action => ({
+        icon: actionIcons[action],
+        title: t(`queue.action.${action}`),
+        subtitle: t(`queue.actionHint.${action}`),
+        onPress: () => onSelect(action, order),
+      }))}
+    >
       <Column gap="xs">
         {order.lines.map(line => (
           <OrderLineText key={line.id} line={line} />
         ))}
       </Column>
       <Divider />
-      <Column style={styles.actions}>
-        {listSecondaryActions(order).map(action => (
-          <ListRow
-            key={action}
-            title={t(`queue.action.${action}`)}
-            subtitle={t(`queue.actionHint.${action}`)}
-            leading={
-              <IconCircle
-                icon={actionIcons[action]}
-                tone={action === 'reject' ? 'danger' : 'primary'}
-              />
-            }
-            onPress={() => {
-              close();
-              onSelect(action, order);
-            }}
-          />
-        ))}
-      </Column>
-    </Sheet>
+    </ActionSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { marginHorizontal: -spacing.md },
-});

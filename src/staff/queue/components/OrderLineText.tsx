@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
   note: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
+    marginVertical: spacing.xxs,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xxs,
     borderRadius: spacing.sm,

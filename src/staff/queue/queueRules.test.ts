@@ -1,0 +1,99 @@
+import {
+  buildOrderLine,
+  buildStaffOrder,
+} from '../../../dev/fakeApi/fixtures/orders';
+import { i18n } from '../../i18n';
+import { formatMinutesUntil } from './orderText';
+import { listProductionDates } from './productionRules';
+import {
+  findNextStep,
+  getMaxRefundQty,
+  groupOrders,
+  isUnanswered,
+  normalizeOrderSearch,
+} from './queueRules';
+
+beforeAll(() => i18n.changeLanguage('en'));
+
+// The clocks change on 28 March 2027, so that date has 23 hours.
+const today = '2027-03-27';
+
+it.each([
+  ['2027-03-25T08:00:00+01:00', 'today'],
+  ['2027-03-27T23:59:00+01:00', 'today'],
+  ['2027-03-28T00:00:00+01:00', 'tomorrow'],
+  ['2027-03-28T23:59:00+02:00', 'tomorrow'],
+  ['2027-03-29T00:00:00+02:00', 'later'],
+])('groups an order due at %s under %s', (dueAt, expectedGroup) => {
+  const order = buildStaffOrder({ dueAt, allowedActions: ['ready'] });
+
+  expect(groupOrders([order], today)).toEqual({
+    new: [],
+    today: [],
+    tomorrow: [],
+    later: [],
+    [expectedGroup]: [order],
+  });
+});
+
+it('lists an unanswered order of a later day as new', () => {
+  const order = buildStaffOrder({ dueAt: '2027-04-02T08:00:00+02:00' });
+
+  expect(groupOrders([order], today).new).toEqual([order]);
+});
+
+it('treats a paid order with a pending refund as answered', () => {
+  const order = buildStaffOrder({ isRefundPending: true, allowedActions: [] });
+
+  expect(isUnanswered(order)).toBe(false);
+});
+
+it('takes the next step from allowedActions', () => {
+  const order = buildStaffOrder({ allowedActions: ['reject', 'dispatch'] });
+
+  expect(findNextStep(order)).toBe('dispatch');
+});
+
+it('limits a refund to the units left in the line', () => {
+  const line = buildOrderLine({ qty: 3, refundedQty: 1 });
+  const order = buildStaffOrder({ lines: [line, buildOrderLine()] });
+
+  expect(getMaxRefundQty(order, line)).toBe(2);
+});
+
+it('keeps one unit of an order out of a line refund', () => {
+  const line = buildOrderLine({ qty: 3 });
+
+  expect(getMaxRefundQty(buildStaffOrder({ lines: [line] }), line)).toBe(2);
+});
+
+it.each([
+  [' Nr. 14 ', '14'],
+  ['no14', '14'],
+  ['Nora', 'Nora'],
+])('normalizes the search %j to %j', (text, expected) => {
+  expect(normalizeOrderSearch(text)).toBe(expected);
+});
+
+it.each([
+  ['2027-03-27T09:03:00Z', 'in 3 min'],
+  ['2027-03-27T09:00:00Z', 'now'],
+  ['2027-03-27T08:48:00Z', '12 min ago'],
+  ['2027-03-27T10:01:00Z', undefined],
+])('formats the due time %s at 09:00:20 as %s', (dueAt, expected) => {
+  expect(formatMinutesUntil(dueAt, Date.parse('2027-03-27T09:00:20Z'))).toBe(
+    expected,
+  );
+});
+
+it('offers a production list for today, tomorrow and each later date with an order', () => {
+  const orders = ['2027-04-01T22:30:00Z', '2027-04-02T06:00:00Z'].map(dueAt =>
+    buildStaffOrder({ dueAt }),
+  );
+
+  expect(listProductionDates(orders, today)).toEqual([
+    '2027-03-27',
+    '2027-03-28',
+    '2027-04-02',
+  ]);
+});
