@@ -93,7 +93,7 @@ it('changes only the components of an edited cart line', async () => {
     cart: { branch, lines: [{ ...line, key: createLineKey(line) }] },
   });
   await pressButton('Cart, 2 items');
-  await pressButton('Adjust');
+  await pressButton('Dein Snack: Change');
 
   await pressControl('tab', 'Belag');
   await pressControl('checkbox', 'Gouda');
