@@ -1,0 +1,77 @@
+import { getOrderCard, test, typeCode } from '../support/counter';
+import { expect } from '../support/fixtures';
+import { getButton, getText, openTab } from '../support/userActions';
+
+test('the right code collects the order, notifies the customer and adds points to the ledger', async ({
+  counter,
+  openApp,
+}) => {
+  const order = await counter.createOrder();
+  const customer = await openApp({ token: counter.customerToken });
+  await openTab(customer, 'Bonus');
+  const staff = await openApp({ token: counter.staffToken });
+  const card = getOrderCard(staff, order);
+
+  await getButton(card, 'Accept').click();
+  await getButton(card, 'Ready').click();
+  await getButton(card, 'Handed over').click();
+  await typeCode(staff, order.pickupCode);
+
+  await expect(customer.locator('#notifications')).toContainText(
+    `Order No. ${order.orderNumber}: Collected`,
+  );
+  await expect(getText(customer, '+ 7')).toBeVisible();
+  expect(await counter.getOrder(order)).toMatchObject({ status: 'collected' });
+});
+
+test('a wrong code shows an error and leaves the status unchanged', async ({
+  counter,
+  openApp,
+}) => {
+  const order = await counter.createOrder();
+  const staff = await openApp({ token: counter.staffToken });
+
+  await getButton(staff, 'Enter code').click();
+  // No pickup code contains a zero.
+  await typeCode(staff, 'ABC000');
+
+  await expect(staff.getByRole('alert')).toHaveText(/no open order/i);
+  expect(await counter.getOrder(order)).toMatchObject({ status: 'paid' });
+});
+
+test('the right code on an order that is not ready needs one confirmation', async ({
+  counter,
+  openApp,
+}) => {
+  const order = await counter.createOrder();
+  const staff = await openApp({ token: counter.staffToken });
+  await getButton(staff, 'Enter code').click();
+  await typeCode(staff, order.pickupCode?.toLowerCase());
+  await expect(getText(staff, /not marked as ready yet/)).toBeVisible();
+  expect(await counter.getOrder(order)).toMatchObject({ status: 'paid' });
+
+  await getButton(staff, 'Hand over now').click();
+
+  await expect(getText(staff, /marked as collected/)).toBeVisible();
+  expect(await counter.getOrder(order)).toMatchObject({ status: 'collected' });
+});
+
+test('a second use of a voucher names the time and branch of the first', async ({
+  counter,
+  openApp,
+}) => {
+  const voucher = await counter.createVoucher();
+  const staff = await openApp({ token: counter.staffToken });
+  await getButton(staff, 'Enter code').click();
+  await staff.getByRole('radio', { name: 'Voucher' }).click();
+  await typeCode(staff, voucher.code);
+  await getButton(staff, 'Mark as used').click();
+  await getButton(staff, 'Next code').click();
+
+  await typeCode(staff, voucher.code);
+
+  await expect(getText(staff, 'Already used')).toBeVisible();
+  await expect(
+    getText(staff, 'Today, 10:00 · Backstube Morgenrot'),
+  ).toBeVisible();
+});
