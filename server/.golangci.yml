@@ -41,7 +41,7 @@ linters:
             - pkg: github.com/gin-gonic/gin
               desc: Gin belongs to the api package
     exhaustive:
-      explicit-exhaustive-switch: true
+      explicit-exhaustive: true
     gocyclo:
       min-complexity: 20
     nolintlint:

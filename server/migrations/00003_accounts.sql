@@ -13,6 +13,7 @@ CREATE TABLE profiles (
     push_enabled            boolean NOT NULL,
     language                text NOT NULL CHECK (language IN ('de', 'en')),
     created_at              timestamptz NOT NULL,
+    exported_at             timestamptz,
     CONSTRAINT profiles_identity_key UNIQUE (auth_issuer, auth_subject),
     CONSTRAINT profiles_staff_branch_check CHECK ((role = 'staff') = (branch_id IS NOT NULL))
 );

@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"time"
 
 	"gorm.io/gorm"
 
@@ -13,6 +14,9 @@ import (
 	"frischweg.de/server/internal/mail"
 	"frischweg.de/server/internal/model"
 )
+
+// minExportInterval keeps a profile from flooding its email address, which is not verified.
+const minExportInterval = 5 * time.Minute
 
 // DataExport is everything that the database holds about a person, except credentials.
 type DataExport struct {
@@ -40,7 +44,23 @@ func (s *Service) ExportProfile(ctx context.Context, caller model.Profile) error
 	if err != nil {
 		return fmt.Errorf("encode data of profile %s: %w", caller.ID, err)
 	}
-	return mail.EnqueueDataExport(s.DB.WithContext(ctx), caller.ID, exportJSON)
+	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := recordExport(tx, caller, s.Now()); err != nil {
+			return err
+		}
+		return mail.EnqueueDataExport(tx, caller.ID, exportJSON)
+	})
+}
+
+func recordExport(tx *gorm.DB, profile model.Profile, now time.Time) error {
+	result := tx.Model(&profile).Where("exported_at IS NULL OR exported_at <= ?", now.Add(-minExportInterval)).Update("exported_at", now)
+	if result.Error != nil {
+		return fmt.Errorf("record export of profile %s: %w", profile.ID, result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return apperror.New(apitypes.ErrorCodeRateLimited, "a profile may request one export in %s", minExportInterval)
+	}
+	return nil
 }
 
 func (s *Service) collectData(ctx context.Context, caller model.Profile) (DataExport, error) {

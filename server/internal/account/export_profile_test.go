@@ -3,6 +3,7 @@ package account_test
 import (
 	"encoding/json"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -51,6 +52,17 @@ func TestExportOmitsDataOfOtherProfiles(t *testing.T) {
 	for _, list := range []any{export.Addresses, export.Recommendations, export.FavoriteBranches, export.PointEntries, export.Orders, export.Vouchers} {
 		assert.Empty(t, list)
 	}
+}
+
+func TestProfileMayExportOnceInFiveMinutes(t *testing.T) {
+	server := apitest.NewServer(t)
+	customer, otherCustomer := server.NewCustomer(), server.NewCustomer()
+	customer.Post("/profile/export", nil).RequireSuccess()
+
+	customer.Post("/profile/export", nil).RequireError(apitypes.ErrorCodeRateLimited)
+	otherCustomer.Post("/profile/export", nil).RequireSuccess()
+	server.Clock.Advance(5 * time.Minute)
+	customer.Post("/profile/export", nil).RequireSuccess()
 }
 
 func TestExportRequiresEmail(t *testing.T) {

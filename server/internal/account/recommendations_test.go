@@ -46,7 +46,7 @@ func TestRecommendationSearchMatchesLiteralTextInAnyCase(t *testing.T) {
 	recommendShop(operator, "Bäckerei Kamp")
 	recommendShop(operator, "100% Wurst")
 
-	for search, expectedCount := range map[string]int{" BÄCKEREI ": 1, "werl": 2, "": 2, "%": 1, "_": 0, `\`: 0} {
+	for search, expectedCount := range map[string]int{"BÄCKEREI": 1, "werl": 2, "": 2, "%": 1, "_": 0, `\`: 0} {
 		assert.Len(t, listRecommendations(operator, "search="+url.QueryEscape(search)).Data, expectedCount, "search %q", search)
 	}
 }

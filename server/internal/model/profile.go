@@ -25,6 +25,8 @@ type Profile struct {
 	PushEnabled  bool
 	Language     apitypes.Language
 	CreatedAt    time.Time
+	// ExportedAt is the time of the latest data export.
+	ExportedAt *time.Time
 }
 
 // NewProfile returns a customer with the default settings.
