@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Badge } from './Badge';
 import { RowCard } from './Card';
 import { IconCircle } from './IconCircle';
 import { Column } from './Layout';
@@ -42,7 +43,7 @@ export function ChecklistCard({
           <ListRow
             key={step.title}
             title={step.title}
-            value={t('forms.stepDone')}
+            trailing={<Badge tone="success" label={t('forms.stepDone')} />}
             isDimmed
             leading={<IconCircle icon="checkmark" tone="success" size={32} />}
           />

@@ -1,4 +1,11 @@
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import {
+  useEffect,
+  useRef,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
@@ -78,6 +85,7 @@ export function RecordList<Entry extends { id: string }>({
   ...listProps
 }: RecordListProps<Entry>): ReactNode {
   const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<ListEntry<Entry>>>(null);
   const entries = sections.flatMap(flattenSection);
   const isSearching = search.trim() !== '';
   const firstRecordAction: ButtonProps | undefined = addAction && {
@@ -85,6 +93,10 @@ export function RecordList<Entry extends { id: string }>({
     icon: 'add',
     onPress: addAction.onPress,
   };
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [search]);
 
   function renderEntry(entry: ListEntry<Entry>): ReactElement {
     switch (entry.type) {
@@ -104,8 +116,7 @@ export function RecordList<Entry extends { id: string }>({
   return (
     <Column fill>
       <List
-        // A new search starts at the top.
-        key={search}
+        ref={listRef}
         data={entries}
         keyExtractor={entry => entry.key}
         getItemType={entry => entry.type}

@@ -2,18 +2,6 @@ import type {
   NavigatorScreenParams,
   RouteProp,
 } from '@react-navigation/native';
-import type {
-  Branch,
-  Category,
-  Component,
-  ComponentGroup,
-  Item,
-  MenuSort,
-  Recommendation,
-  Reward,
-  Shop,
-  Town,
-} from '../api';
 
 export type CustomerTabParams = {
   Shops: undefined;
@@ -93,31 +81,38 @@ type CounterParams = {
   AffectedOrders: BranchParams;
 };
 
-/** A form receives the record that it starts from. Without one, it creates a record. */
+/** Without the id of its record, a form creates one. */
 type MenuAdminParams = {
   MenuAdmin: BranchParams & { branchName: string };
-  CategoryForm: BranchParams & { category?: Category };
+  CategoryForm: BranchParams & { categoryId?: string };
   ItemForm: BranchParams & {
-    item?: Item;
+    itemId?: string;
     categoryId?: string;
     isConfigurable?: boolean;
   };
-  ComponentGroupForm: BranchParams & { group?: ComponentGroup };
-  ComponentForm: BranchParams & { component?: Component; groupId?: string };
-  MenuSort: BranchParams & { kind: MenuSort['kind']; parentId?: string };
+  ComponentGroupForm: BranchParams & { groupId?: string };
+  ComponentForm: BranchParams & { componentId?: string; groupId?: string };
+  MenuSort: BranchParams & {
+    kind: 'categories' | 'items' | 'component_groups' | 'components';
+    parentId?: string;
+  };
 };
 
 type OperatorParams = {
   OperatorTabs: NavigatorScreenParams<OperatorTabParams> | undefined;
-  TownForm: { town?: Town };
-  ShopForm: { shop?: Shop };
-  BranchForm: { branch?: Branch };
+  TownForm: { townId?: string };
+  ShopForm: { shopId?: string };
+  BranchForm: { branchId?: string };
   BranchDetail: BranchParams;
   CopyMenu: BranchParams & { branchName: string };
   /** Without `branchId`, it lists the operators. */
   Team: { branchId?: string; branchName?: string };
-  RewardForm: { reward?: Reward };
-  RecommendationForm: { recommendation?: Recommendation };
+  RewardForm: { rewardId?: string };
+  /** `filter` selects the list that holds the recommendation. */
+  RecommendationForm: {
+    recommendationId?: string;
+    filter: { status?: 'new' | 'contacted' | 'closed'; search: string };
+  };
   Support: undefined;
   OrderHistory: { orderId: string };
   Settlement: undefined;

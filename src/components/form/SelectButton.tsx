@@ -42,7 +42,8 @@ export function SelectButton({
 
 const styles = StyleSheet.create({
   frame: {
-    padding: spacing.md,
+    paddingVertical: spacing.md,
+    paddingHorizontal: 14,
     borderRadius: radii.input,
     borderWidth: 1,
     borderColor: colors.inputBorder,

@@ -6,6 +6,7 @@ export const menuAdmin = {
     components: 'Zutat suchen',
   },
   actions: 'Sortiment gliedern',
+  templatesLabel: 'Oder nimm eine Vorlage',
   editSection: '{{name}} bearbeiten',
   emptyTitle: 'Noch kein Sortiment',
   emptyMessage: 'Fang mit einer Kategorie an, zum Beispiel „Brötchen“.',
@@ -21,7 +22,16 @@ export const menuAdmin = {
   category: {
     newTitle: 'Neue Kategorie',
     editTitle: 'Kategorie bearbeiten',
-    nameHint: 'Zum Beispiel Brötchen, Kuchen oder Aufschnitt.',
+    nameHint: 'Unter dieser Überschrift stehen die Artikel.',
+    templates: {
+      rolls: 'Brötchen',
+      bread: 'Brot',
+      cakes: 'Kuchen',
+      snacks: 'Snacks',
+      sausages: 'Wurst',
+      meat: 'Fleisch',
+      drinks: 'Getränke',
+    },
     delete: 'Kategorie löschen',
     deleteMessage_zero: 'Die Kategorie ist leer.',
     deleteMessage_one:
@@ -72,7 +82,6 @@ export const menuAdmin = {
       'Die Zutat darin wird mitgelöscht. Bestehende Bestellungen bleiben erhalten.',
     deleteMessage_other:
       'Die {{count}} Zutaten darin werden mitgelöscht. Bestehende Bestellungen bleiben erhalten.',
-    templatesLabel: 'Oder nimm eine Vorlage',
     templates: {
       bread: 'Brot',
       spread: 'Aufstrich',

@@ -25,8 +25,7 @@ export const settlement = {
   netReceipts: 'Eingang',
   includedServiceFees: 'Darin Servicegebühren',
   mail: 'CSV per E-Mail senden',
-  mailed: 'Die CSV ist unterwegs an {{email}}.',
-  emailMissing: 'Trag zuerst im Profil deine E-Mail-Adresse ein.',
+  mailed: 'Die CSV ist unterwegs in dein Postfach.',
   chart: {
     title: 'Umsatz pro Tag',
     bestDay: 'bester Tag',

@@ -8,6 +8,7 @@ export const menuAdmin: typeof de = {
     components: 'Search components',
   },
   actions: 'Organise the menu',
+  templatesLabel: 'Or use a template',
   editSection: 'Edit {{name}}',
   emptyTitle: 'No menu yet',
   emptyMessage: 'Start with a category, such as “Rolls”.',
@@ -23,7 +24,16 @@ export const menuAdmin: typeof de = {
   category: {
     newTitle: 'New category',
     editTitle: 'Edit category',
-    nameHint: 'For example rolls, cakes or cold cuts.',
+    nameHint: 'The items are listed under this heading.',
+    templates: {
+      rolls: 'Rolls',
+      bread: 'Bread',
+      cakes: 'Cakes',
+      snacks: 'Snacks',
+      sausages: 'Sausages',
+      meat: 'Meat',
+      drinks: 'Drinks',
+    },
     delete: 'Delete category',
     deleteMessage_zero: 'The category is empty.',
     deleteMessage_one: 'Its item is deleted too. Existing orders are kept.',
@@ -73,7 +83,6 @@ export const menuAdmin: typeof de = {
       'Its component is deleted too. Existing orders are kept.',
     deleteMessage_other:
       'Its {{count}} components are deleted too. Existing orders are kept.',
-    templatesLabel: 'Or use a template',
     templates: {
       bread: 'Bread',
       spread: 'Spread',

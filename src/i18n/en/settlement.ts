@@ -26,8 +26,7 @@ export const settlement: typeof de = {
   netReceipts: 'Net receipts',
   includedServiceFees: 'Service fees included',
   mail: 'Email the CSV',
-  mailed: 'The CSV is on its way to {{email}}.',
-  emailMissing: 'First add your email address in Profile.',
+  mailed: 'The CSV is on its way to your inbox.',
   chart: {
     title: 'Sales by day',
     bestDay: 'best day',

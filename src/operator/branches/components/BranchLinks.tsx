@@ -61,7 +61,9 @@ export function BranchLinks({ branch, overview }: BranchLinksProps): ReactNode {
         icon="business-outline"
         title={t('operator.shop.label')}
         subtitle={branch.shop.legalName}
-        onPress={() => navigation.navigate('ShopForm', { shop: branch.shop })}
+        onPress={() =>
+          navigation.navigate('ShopForm', { shopId: branch.shopId })
+        }
       />
     </RowCard>
   );

@@ -30,9 +30,12 @@ export function BranchSetupCard({
       navigation.navigate('OpeningHours', { branchId: branch.id }),
     menu: () => navigation.navigate('MenuAdmin', params),
     staff: () => navigation.navigate('Team', params),
-    delivery_postcodes: () => navigation.navigate('BranchForm', { branch }),
-    branch_active: () => navigation.navigate('BranchForm', { branch }),
-    shop_active: () => navigation.navigate('ShopForm', { shop: branch.shop }),
+    delivery_postcodes: () =>
+      navigation.navigate('BranchForm', { branchId: branch.id }),
+    branch_active: () =>
+      navigation.navigate('BranchForm', { branchId: branch.id }),
+    shop_active: () =>
+      navigation.navigate('ShopForm', { shopId: branch.shopId }),
     town_active: () => navigation.popTo('OperatorTabs', { screen: 'Towns' }),
   };
   const steps = [...new Set([...basicSteps, ...missingSteps])].map(step => ({

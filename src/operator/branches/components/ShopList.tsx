@@ -21,7 +21,7 @@ export function ShopList({ search }: { search: string }): ReactNode {
   const shopsQuery = useListShopsQuery();
 
   function openForm(shop?: Shop): void {
-    navigation.navigate('ShopForm', { shop });
+    navigation.navigate('ShopForm', { shopId: shop?.id });
   }
 
   return (

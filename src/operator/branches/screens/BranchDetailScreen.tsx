@@ -70,7 +70,9 @@ function BranchSummary({ branch }: { branch: Branch }): ReactNode {
           icon="create-outline"
           variant="tint"
           size="medium"
-          onPress={() => navigation.navigate('BranchForm', { branch })}
+          onPress={() =>
+            navigation.navigate('BranchForm', { branchId: branch.id })
+          }
           style={styles.button}
         />
         <Button

@@ -1,15 +1,19 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   useCreateBranchMutation,
   useDeleteBranchMutation,
+  useGetBranchQuery,
   useUpdateBranchMutation,
+  type Branch,
 } from '../../../api';
 import { Card } from '../../../components/Card';
 import { createDeletion } from '../../../components/form/createDeletion';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { FormToggleField } from '../../../components/form/FormToggleField';
+import { RecordLoader } from '../../../components/form/RecordLoader';
 import type { MutationResult } from '../../../components/form/types';
 import { useStackNavigation } from '../../../components/useStackNavigation';
 import type { ScreenProps } from '../../../types/navigation';
@@ -28,9 +32,22 @@ import {
 export function BranchFormScreen({
   route,
 }: ScreenProps<'BranchForm'>): ReactNode {
+  const { branchId } = route.params;
+  const query = useGetBranchQuery(branchId ? { id: branchId } : skipToken);
+  return (
+    <RecordLoader
+      id={branchId}
+      query={query}
+      records={query.data && [query.data]}
+    >
+      {branch => <BranchForm branch={branch} />}
+    </RecordLoader>
+  );
+}
+
+function BranchForm({ branch }: { branch?: Branch }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { branch } = route.params;
   const form = useForm({ defaultValues: toBranchValues(branch) });
   const [createdBranchId, setCreatedBranchId] = useState<string>();
   const [createBranch] = useCreateBranchMutation();

@@ -5,7 +5,9 @@ import {
   enumValues,
   useCreateShopMutation,
   useDeleteShopMutation,
+  useListShopsQuery,
   useUpdateShopMutation,
+  type Shop,
 } from '../../../api';
 import { Card } from '../../../components/Card';
 import { createDeletion } from '../../../components/form/createDeletion';
@@ -14,6 +16,7 @@ import { FormSection } from '../../../components/form/FormSection';
 import { FormSegmentedField } from '../../../components/form/FormSegmentedField';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { FormToggleField } from '../../../components/form/FormToggleField';
+import { RecordLoader } from '../../../components/form/RecordLoader';
 import type { MutationResult } from '../../../components/form/types';
 import {
   validateEmail,
@@ -29,8 +32,20 @@ import {
 } from '../shopValues';
 
 export function ShopFormScreen({ route }: ScreenProps<'ShopForm'>): ReactNode {
+  const query = useListShopsQuery();
+  return (
+    <RecordLoader
+      id={route.params.shopId}
+      query={query}
+      records={query.data?.data}
+    >
+      {shop => <ShopForm shop={shop} />}
+    </RecordLoader>
+  );
+}
+
+function ShopForm({ shop }: { shop?: Shop }): ReactNode {
   const { t } = useTranslation();
-  const { shop } = route.params;
   const form = useForm({ defaultValues: toShopValues(shop) });
   const [createShop] = useCreateShopMutation();
   const [updateShop] = useUpdateShopMutation();

@@ -5,6 +5,7 @@ import {
   enumValues,
   useCreateRecommendationMutation,
   useDeleteRecommendationMutation,
+  useRecommendationsInfiniteQuery,
   useUpdateRecommendationMutation,
   type Recommendation,
 } from '../../../api';
@@ -13,11 +14,13 @@ import { createDeletion } from '../../../components/form/createDeletion';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { FormSegmentedField } from '../../../components/form/FormSegmentedField';
 import { FormTextField } from '../../../components/form/FormTextField';
+import { RecordLoader } from '../../../components/form/RecordLoader';
 import type { MutationResult } from '../../../components/form/types';
 import {
   validateDescription,
   validateName,
 } from '../../../components/form/validators';
+import { usePagination } from '../../../components/usePagination';
 import type { ScreenProps } from '../../../types/navigation';
 
 type RecommendationValues = Required<Omit<Recommendation, 'id' | 'createdAt'>>;
@@ -25,8 +28,25 @@ type RecommendationValues = Required<Omit<Recommendation, 'id' | 'createdAt'>>;
 export function RecommendationFormScreen({
   route,
 }: ScreenProps<'RecommendationForm'>): ReactNode {
+  const query = useRecommendationsInfiniteQuery(route.params.filter);
+  const { entries } = usePagination(query);
+  return (
+    <RecordLoader
+      id={route.params.recommendationId}
+      query={query}
+      records={entries}
+    >
+      {recommendation => <RecommendationForm recommendation={recommendation} />}
+    </RecordLoader>
+  );
+}
+
+function RecommendationForm({
+  recommendation,
+}: {
+  recommendation?: Recommendation;
+}): ReactNode {
   const { t } = useTranslation();
-  const { recommendation } = route.params;
   const form = useForm<RecommendationValues>({
     defaultValues: {
       shopName: '',

@@ -34,11 +34,13 @@ export function RecommendationsScreen(): ReactNode {
   const [status, setStatus] = useState<RecommendationStatus>();
   const [search, setSearch] = useState('');
   const debouncedSearch = useDebouncedValue(search.trim());
-  const query = useRecommendationsInfiniteQuery({
-    status,
-    search: debouncedSearch,
-  });
+  const filter = { status, search: debouncedSearch };
+  const query = useRecommendationsInfiniteQuery(filter);
   const { entries, listProps } = usePagination(query);
+
+  function openForm(recommendationId?: string): void {
+    navigation.navigate('RecommendationForm', { recommendationId, filter });
+  }
 
   return (
     <Screen>
@@ -65,13 +67,16 @@ export function RecommendationsScreen(): ReactNode {
             sections={[{ id: 'recommendations', entries }]}
             search={debouncedSearch}
             renderRow={recommendation => (
-              <RecommendationRow recommendation={recommendation} />
+              <RecommendationRow
+                recommendation={recommendation}
+                onPress={() => openForm(recommendation.id)}
+              />
             )}
             onRefresh={query.refetch}
             addAction={{
               label: t('operator.recommendation.label'),
               accessibilityLabel: t('operator.recommendation.newTitle'),
-              onPress: () => navigation.navigate('RecommendationForm', {}),
+              onPress: openForm,
             }}
             emptyState={{
               illustration: 'storefront',
@@ -92,12 +97,13 @@ export function RecommendationsScreen(): ReactNode {
 
 function RecommendationRow({
   recommendation,
+  onPress,
 }: {
   recommendation: Recommendation;
+  onPress: () => void;
 }): ReactNode {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
-  const navigation = useStackNavigation();
   const { shopName, townName, note, status, createdAt } = recommendation;
   return (
     <ListRow
@@ -115,9 +121,7 @@ function RecommendationRow({
           ) : null}
         </Column>
       }
-      onPress={() =>
-        navigation.navigate('RecommendationForm', { recommendation })
-      }
+      onPress={onPress}
     />
   );
 }

@@ -5,6 +5,7 @@ import {
   limits,
   useCreateRewardMutation,
   useDeleteRewardMutation,
+  useListAllRewardsQuery,
   useUpdateRewardMutation,
   type NewReward,
   type Reward,
@@ -24,6 +25,7 @@ import {
   parseInteger,
   parseValidPrice,
 } from '../../../components/form/parseInput';
+import { RecordLoader } from '../../../components/form/RecordLoader';
 import type { MutationResult } from '../../../components/form/types';
 import {
   createIntegerValidator,
@@ -73,8 +75,20 @@ function toRewardFields(values: RewardValues): NewReward {
 export function RewardFormScreen({
   route,
 }: ScreenProps<'RewardForm'>): ReactNode {
+  const query = useListAllRewardsQuery();
+  return (
+    <RecordLoader
+      id={route.params.rewardId}
+      query={query}
+      records={query.data?.data}
+    >
+      {reward => <RewardForm reward={reward} />}
+    </RecordLoader>
+  );
+}
+
+function RewardForm({ reward }: { reward?: Reward }): ReactNode {
   const { t } = useTranslation();
-  const { reward } = route.params;
   const form = useForm({ defaultValues: toRewardValues(reward) });
   const [createReward] = useCreateRewardMutation();
   const [updateReward] = useUpdateRewardMutation();

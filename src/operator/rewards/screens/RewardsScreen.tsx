@@ -86,7 +86,7 @@ function RewardRow({ reward }: { reward: Reward }): ReactNode {
           )}
         </RowDetails>
       }
-      onPress={() => navigation.navigate('RewardForm', { reward })}
+      onPress={() => navigation.navigate('RewardForm', { rewardId: reward.id })}
     />
   );
 }

@@ -5,8 +5,10 @@ import {
   enumValues,
   useCreateTownMutation,
   useDeleteTownMutation,
+  useListAllTownsQuery,
   useUpdateTownMutation,
   type NewTown,
+  type Town,
 } from '../../../api';
 import { Card } from '../../../components/Card';
 import { createDeletion } from '../../../components/form/createDeletion';
@@ -14,6 +16,7 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { FormSelectField } from '../../../components/form/FormSelectField';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { FormToggleField } from '../../../components/form/FormToggleField';
+import { RecordLoader } from '../../../components/form/RecordLoader';
 import type { MutationResult } from '../../../components/form/types';
 import { validateName } from '../../../components/form/validators';
 import type { ScreenProps } from '../../../types/navigation';
@@ -21,8 +24,20 @@ import type { ScreenProps } from '../../../types/navigation';
 type TownValues = Required<NewTown>;
 
 export function TownFormScreen({ route }: ScreenProps<'TownForm'>): ReactNode {
+  const query = useListAllTownsQuery();
+  return (
+    <RecordLoader
+      id={route.params.townId}
+      query={query}
+      records={query.data?.data}
+    >
+      {town => <TownForm town={town} />}
+    </RecordLoader>
+  );
+}
+
+function TownForm({ town }: { town?: Town }): ReactNode {
   const { t } = useTranslation();
-  const { town } = route.params;
   const form = useForm<TownValues>({
     defaultValues: {
       name: town?.name ?? '',

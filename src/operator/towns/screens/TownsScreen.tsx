@@ -23,7 +23,7 @@ export function TownsScreen(): ReactNode {
   }
 
   function openForm(town?: Town): void {
-    navigation.navigate('TownForm', { town });
+    navigation.navigate('TownForm', { townId: town?.id });
   }
 
   return (

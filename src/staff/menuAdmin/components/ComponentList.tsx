@@ -12,6 +12,7 @@ import { matchesSearch } from '../../../i18n/search';
 import { findSnackItem } from '../../../menu/menuEntries';
 import { spacing } from '../../../theme';
 import { hasEnoughComponents } from '../snackSetup';
+import { AddSectionButton } from './AddSectionButton';
 import { EditableSectionHeader } from './EditableSectionHeader';
 import type { ProductListProps } from './ItemList';
 import { ProductRow } from './ProductRow';
@@ -54,7 +55,10 @@ export function ComponentList({
         name={group.name}
         detail={formatPickLimits(group)}
         onEdit={() =>
-          navigation.navigate('ComponentGroupForm', { branchId, group })
+          navigation.navigate('ComponentGroupForm', {
+            branchId,
+            groupId: group.id,
+          })
         }
       />
     ),
@@ -91,6 +95,14 @@ export function ComponentList({
       )}
       onRefresh={onRefresh}
       ListHeaderComponent={search ? undefined : header}
+      ListFooterComponent={
+        <AddSectionButton
+          label={t('menuAdmin.group.newTitle')}
+          onPress={() =>
+            navigation.navigate('ComponentGroupForm', { branchId })
+          }
+        />
+      }
       addAction={{
         label: t('menuAdmin.component.add'),
         accessibilityLabel: t('menuAdmin.component.newTitle'),

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
+import { spacing } from '../../../theme';
 
 interface EditableSectionHeaderProps {
   name: string;
@@ -19,7 +20,7 @@ export function EditableSectionHeader({
   const { t } = useTranslation();
   return (
     <Row>
-      <Text fill variant="heading" role="heading">
+      <Text fill variant="heading" role="heading" style={styles.title}>
         {name}
         {detail !== undefined && <Text color="textSecondary"> · {detail}</Text>}
       </Text>
@@ -36,5 +37,6 @@ export function EditableSectionHeader({
 }
 
 const styles = StyleSheet.create({
+  title: { paddingVertical: spacing.sm },
   button: { paddingRight: 0 },
 });

@@ -1,12 +1,14 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Menu } from '../../../api';
+import type { ButtonProps } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
 import { RecordList } from '../../../components/RecordList';
 import type { RefreshHandler } from '../../../components/useRefreshControl';
 import { useStackNavigation } from '../../../components/useStackNavigation';
 import { searchCategories } from '../../../menu/menuEntries';
 import type { AvailabilityEditor } from '../useAvailabilityEditor';
+import { AddSectionButton } from './AddSectionButton';
 import { EditableSectionHeader } from './EditableSectionHeader';
 import { ProductRow } from './ProductRow';
 
@@ -39,7 +41,10 @@ export function ItemList({
       <EditableSectionHeader
         name={category.name}
         onEdit={() =>
-          navigation.navigate('CategoryForm', { branchId, category })
+          navigation.navigate('CategoryForm', {
+            branchId,
+            categoryId: category.id,
+          })
         }
       />
     ),
@@ -54,6 +59,12 @@ export function ItemList({
     ),
   }));
 
+  const addCategoryAction: ButtonProps = {
+    label: t('menuAdmin.category.newTitle'),
+    icon: 'add',
+    onPress: () => navigation.navigate('CategoryForm', { branchId }),
+  };
+
   return (
     <RecordList
       sections={sections}
@@ -62,6 +73,7 @@ export function ItemList({
         <ProductRow branchId={branchId} product={item} editor={editor} />
       )}
       onRefresh={onRefresh}
+      ListFooterComponent={<AddSectionButton {...addCategoryAction} />}
       addAction={{
         label: t('menuAdmin.item.add'),
         accessibilityLabel: t('menuAdmin.item.newTitle'),
@@ -71,11 +83,7 @@ export function ItemList({
         illustration: 'paper-bag-empty',
         title: t('menuAdmin.emptyTitle'),
         message: t('menuAdmin.emptyMessage'),
-        action: {
-          label: t('menuAdmin.category.newTitle'),
-          icon: 'add',
-          onPress: () => navigation.navigate('CategoryForm', { branchId }),
-        },
+        action: addCategoryAction,
       }}
     />
   );

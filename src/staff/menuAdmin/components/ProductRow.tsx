@@ -33,9 +33,12 @@ export function ProductRow({
 
   function openForm(): void {
     if (isItem(product)) {
-      navigation.navigate('ItemForm', { branchId, item: product });
+      navigation.navigate('ItemForm', { branchId, itemId: product.id });
     } else {
-      navigation.navigate('ComponentForm', { branchId, component: product });
+      navigation.navigate('ComponentForm', {
+        branchId,
+        componentId: product.id,
+      });
     }
   }
 

@@ -5,6 +5,7 @@ import {
   useCreateComponentMutation,
   useDeleteComponentMutation,
   useUpdateComponentMutation,
+  type Component,
 } from '../../../api';
 import { Card } from '../../../components/Card';
 import { createDeletion } from '../../../components/form/createDeletion';
@@ -16,6 +17,7 @@ import { FormSelectField } from '../../../components/form/FormSelectField';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { IllustrationGrid } from '../../../components/form/IllustrationGrid';
 import { parseValidPrice } from '../../../components/form/parseInput';
+import { RecordLoader } from '../../../components/form/RecordLoader';
 import type { MutationResult } from '../../../components/form/types';
 import {
   validateName,
@@ -23,7 +25,7 @@ import {
 } from '../../../components/form/validators';
 import { useMenu } from '../../../store/cachedQueries';
 import { fillingIllustrations, rollTopIllustrations } from '../../../theme';
-import type { ScreenProps } from '../../../types/navigation';
+import type { ScreenProps, StackParams } from '../../../types/navigation';
 import { FoodSection } from '../components/FoodSection';
 import {
   toFoodDeclaration,
@@ -43,8 +45,24 @@ const layerIllustrations = { ...rollTopIllustrations, ...fillingIllustrations };
 export function ComponentFormScreen({
   route,
 }: ScreenProps<'ComponentForm'>): ReactNode {
+  const query = useMenu(route.params.branchId);
+  return (
+    <RecordLoader
+      id={route.params.componentId}
+      query={query}
+      records={query.data?.componentGroups.flatMap(group => group.components)}
+    >
+      {component => <ComponentForm {...route.params} component={component} />}
+    </RecordLoader>
+  );
+}
+
+function ComponentForm({
+  branchId,
+  groupId = '',
+  component,
+}: StackParams['ComponentForm'] & { component?: Component }): ReactNode {
   const { t } = useTranslation();
-  const { branchId, component, groupId = '' } = route.params;
   const groups = useMenu(branchId).data?.componentGroups;
   const form = useForm<ComponentValues>({
     defaultValues: {

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   useCreateComponentGroupMutation,
   useDeleteComponentGroupMutation,
@@ -9,21 +8,20 @@ import {
   type ComponentGroup,
 } from '../../../api';
 import { Card } from '../../../components/Card';
-import { Chip } from '../../../components/Chip';
-import { Field } from '../../../components/Field';
 import { createDeletion } from '../../../components/form/createDeletion';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { FormTextField } from '../../../components/form/FormTextField';
+import { RecordLoader } from '../../../components/form/RecordLoader';
 import type { MutationResult } from '../../../components/form/types';
 import { validateName } from '../../../components/form/validators';
-import { Row } from '../../../components/Layout';
-import { spacing } from '../../../theme';
-import type { ScreenProps } from '../../../types/navigation';
+import { useMenu } from '../../../store/cachedQueries';
+import type { ScreenProps, StackParams } from '../../../types/navigation';
 import {
   PickLimitsSection,
   type PickLimits,
 } from '../components/PickLimitsSection';
 import { SortCard } from '../components/SortCard';
+import { TemplateChips } from '../components/TemplateChips';
 
 type GroupValues = Pick<ComponentGroup, 'name' | 'minPick' | 'maxPick'>;
 
@@ -37,8 +35,23 @@ const templates = [
 export function ComponentGroupFormScreen({
   route,
 }: ScreenProps<'ComponentGroupForm'>): ReactNode {
+  const query = useMenu(route.params.branchId);
+  return (
+    <RecordLoader
+      id={route.params.groupId}
+      query={query}
+      records={query.data?.componentGroups}
+    >
+      {group => <ComponentGroupForm {...route.params} group={group} />}
+    </RecordLoader>
+  );
+}
+
+function ComponentGroupForm({
+  branchId,
+  group,
+}: StackParams['ComponentGroupForm'] & { group?: ComponentGroup }): ReactNode {
   const { t } = useTranslation();
-  const { branchId, group } = route.params;
   const form = useForm<GroupValues>({
     defaultValues: {
       name: group?.name ?? '',
@@ -99,24 +112,14 @@ export function ComponentGroupFormScreen({
           enterKeyHint="done"
         />
         {!group && (
-          <Field label={t('menuAdmin.group.templatesLabel')}>
-            <Row wrap style={styles.templates}>
-              {templates.map(({ key, ...pickLimits }) => {
-                const label = t(`menuAdmin.group.templates.${key}`);
-                return (
-                  <Chip
-                    key={key}
-                    role="radio"
-                    label={label}
-                    isSelected={name === label}
-                    onPress={() =>
-                      applyTemplate({ name: label, ...pickLimits })
-                    }
-                  />
-                );
-              })}
-            </Row>
-          </Field>
+          <TemplateChips
+            templates={templates.map(({ key, ...pickLimits }) => ({
+              name: t(`menuAdmin.group.templates.${key}`),
+              ...pickLimits,
+            }))}
+            selectedName={name}
+            onSelect={applyTemplate}
+          />
         )}
       </Card>
       <PickLimitsSection
@@ -130,7 +133,3 @@ export function ComponentGroupFormScreen({
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  templates: { columnGap: spacing.sm },
-});

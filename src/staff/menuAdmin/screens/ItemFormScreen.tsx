@@ -6,6 +6,7 @@ import {
   useCreateItemMutation,
   useDeleteItemMutation,
   useUpdateItemMutation,
+  type Item,
 } from '../../../api';
 import { Card } from '../../../components/Card';
 import { createDeletion } from '../../../components/form/createDeletion';
@@ -15,6 +16,7 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { FormSegmentedField } from '../../../components/form/FormSegmentedField';
 import { FormSelectField } from '../../../components/form/FormSelectField';
 import { FormTextField } from '../../../components/form/FormTextField';
+import { RecordLoader } from '../../../components/form/RecordLoader';
 import type { MutationResult } from '../../../components/form/types';
 import {
   validateDescription,
@@ -23,19 +25,31 @@ import {
 } from '../../../components/form/validators';
 import { Notice } from '../../../components/Notice';
 import { useMenu } from '../../../store/cachedQueries';
-import type { ScreenProps } from '../../../types/navigation';
+import type { ScreenProps, StackParams } from '../../../types/navigation';
 import { FoodSection } from '../components/FoodSection';
 import { ItemDetailsSection } from '../components/ItemDetailsSection';
 import { toItemFields, toItemValues, type ItemValues } from '../itemValues';
 
 export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>): ReactNode {
+  const query = useMenu(route.params.branchId);
+  return (
+    <RecordLoader
+      id={route.params.itemId}
+      query={query}
+      records={query.data?.categories.flatMap(category => category.items)}
+    >
+      {item => <ItemForm {...route.params} item={item} />}
+    </RecordLoader>
+  );
+}
+
+function ItemForm({
+  branchId,
+  categoryId,
+  item,
+  isConfigurable = item?.isConfigurable,
+}: StackParams['ItemForm'] & { item?: Item }): ReactNode {
   const { t } = useTranslation();
-  const {
-    branchId,
-    item,
-    categoryId,
-    isConfigurable = item?.isConfigurable,
-  } = route.params;
   const categories = useMenu(branchId).data?.categories;
   const form = useForm({ defaultValues: toItemValues(item, categoryId) });
   const [createItem] = useCreateItemMutation();
