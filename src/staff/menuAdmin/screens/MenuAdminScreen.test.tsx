@@ -1,0 +1,136 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  buildItem,
+  components,
+  menu,
+} from '../../../../dev/fakeApi/fixtures/catalog';
+import type { Route } from '../../../../dev/fakeApi/server';
+import { openMenuAdmin } from '../../../../dev/testing/openMenuAdmin';
+import { fakeApi } from '../../../../dev/testing/renderApp';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../../../dev/testing/userActions';
+import { i18n } from '../../../i18n';
+
+const rollSwitch = 'Kaiserbrötchen available';
+
+function listBodies(route: Route) {
+  return fakeApi.getRequests(route).map(request => request.body);
+}
+
+it('shows a sell-out before the server answers', async () => {
+  fakeApi.setResponse('PATCH /items/:id', () => new Promise(() => {}));
+  await openMenuAdmin();
+
+  await pressControl('switch', rollSwitch);
+
+  expect(screen.getByRole('switch', { name: rollSwitch })).not.toBeChecked();
+  expect(screen.getByText('Sold out today')).toBeOnTheScreen();
+});
+
+it('turns the switch back on when the change fails', async () => {
+  fakeApi.setError('PATCH /items/:id', 404, 'not_found');
+  await openMenuAdmin();
+
+  await pressControl('switch', rollSwitch);
+
+  await screen.findByText(i18n.t('errors.not_found'));
+  expect(
+    await screen.findByRole('switch', { name: rollSwitch, checked: true }),
+  ).toBeOnTheScreen();
+});
+
+it('extends the sell-out of a component until further notice', async () => {
+  fakeApi.setResponse('PATCH /components/:id', components.gouda);
+  await openMenuAdmin();
+  await pressControl('radio', 'Components');
+
+  await pressControl('switch', 'Gouda available');
+  await pressControl('radio', 'Until further notice');
+
+  await waitFor(() =>
+    expect(listBodies('PATCH /components/:id')[1]).toEqual({
+      available: false,
+      soldOutDate: null,
+    }),
+  );
+});
+
+it('finds an item whose umlaut is typed as two letters', async () => {
+  await openMenuAdmin();
+  await screen.findByText('Laugenbrezel');
+
+  await fillField('Search items', 'broetchen');
+
+  expect(await screen.findByText('Kaiserbrötchen')).toBeOnTheScreen();
+  expect(screen.queryByText('Laugenbrezel')).toBeNull();
+});
+
+it('renders only the visible rows of 1,200 items', async () => {
+  const manyItems = Array.from({ length: 1200 }, (_, index) =>
+    buildItem({ id: `item-${index}`, name: `Item ${index}`, priceCents: 100 }),
+  );
+  fakeApi.setResponse('GET /branches/:id/menu', {
+    ...menu,
+    categories: [{ ...menu.categories[0], items: manyItems }],
+  });
+
+  await openMenuAdmin();
+
+  expect((await screen.findAllByRole('switch')).length).toBeLessThan(50);
+});
+
+it('saves the order after a move', async () => {
+  fakeApi.setResponse('PUT /branches/:id/menu/sort');
+  await openMenuAdmin();
+  await pressButton('Organise the menu');
+  await pressButton(/Reorder groups/);
+
+  await pressButton('Move Belag up');
+
+  await waitFor(() =>
+    expect(listBodies('PUT /branches/:id/menu/sort')).toEqual([
+      { kind: 'component_groups', ids: ['group-filling', 'group-bread'] },
+    ]),
+  );
+});
+
+it('warns that deleting a category deletes its items', async () => {
+  await openMenuAdmin();
+  await pressButton('Edit Backwaren');
+
+  await pressButton('Delete category');
+
+  expect(screen.getByText(/Its 4 items are deleted too/)).toBeOnTheScreen();
+});
+
+it('names the group that blocks the configurator', async () => {
+  fakeApi.setResponse('GET /branches/:id/menu', {
+    ...menu,
+    componentGroups: [{ ...menu.componentGroups[0], components: [] }],
+  });
+  await openMenuAdmin();
+
+  await pressControl('radio', 'Components');
+
+  expect(
+    await screen.findByText('“Brot” needs at least one available component.'),
+  ).toBeOnTheScreen();
+});
+
+it('raises maxPick together with minPick', async () => {
+  fakeApi.setResponse('PATCH /component-groups/:id', menu.componentGroups[0]);
+  await openMenuAdmin();
+  await pressControl('radio', 'Components');
+  await pressButton('Edit Brot');
+
+  await pressButton('At least: one more');
+  await pressButton('Save');
+
+  await screen.findByText('Saved');
+  expect(listBodies('PATCH /component-groups/:id')).toEqual([
+    { name: 'Brot', minPick: 2, maxPick: 2 },
+  ]);
+});
