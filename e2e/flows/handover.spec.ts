@@ -47,7 +47,7 @@ test('the right code on an order that is not ready needs one confirmation', asyn
   const staff = await openApp({ token: counter.staffToken });
   await getButton(staff, 'Enter code').click();
   await typeCode(staff, order.pickupCode?.toLowerCase());
-  await expect(getText(staff, /not marked as ready yet/)).toBeVisible();
+  await expect(getText(staff, /not ready yet/)).toBeVisible();
   expect(await counter.getOrder(order)).toMatchObject({ status: 'paid' });
 
   await getButton(staff, 'Hand over now').click();

@@ -1,7 +1,7 @@
 import { getOrderCard, test, typeCode } from '../support/counter';
 import { expect } from '../support/fixtures';
 import { failRequests, holdRequests } from '../support/network';
-import { getButton, getText } from '../support/userActions';
+import { getButton, getText, openTab } from '../support/userActions';
 
 const getRow = (page, name) => page.getByRole('button', { name });
 
@@ -24,6 +24,8 @@ test('queue and its sheets', async ({ counter, openApp, captureScreen, t }) => {
   await captureScreen(page, 'queue-actions');
 
   await getRow(page, t('queue.action.refund_line')).click();
+  await expect(getRow(page, t('queue.action.refund_line'))).toBeHidden();
+  await expect(getButton(page, t('queue.missingItem.choose'))).toBeInViewport();
   await page.getByRole('radio', { name: /Dein Snack/ }).click();
   await expect(getRow(page, '€')).toBeInViewport();
   await captureScreen(page, 'queue-missing-item');
@@ -117,6 +119,26 @@ test('queue states', async ({
   await page.reload();
   await expect(getButton(page, t('common.retry'))).toBeVisible();
   await captureScreen(page, 'queue-error');
+});
+
+test('queue opened by the operator', async ({
+  api,
+  openApp,
+  captureScreen,
+  t,
+}) => {
+  const page = await openApp({
+    token: await api.createSession({ role: 'operator' }),
+  });
+  await openTab(page, t('common.tabs.branches'));
+  await getText(page, 'Backstube Morgenrot').click();
+  await getText(page, t('operator.branch.queueSummary')).click();
+  await expect(getButton(page, t('queue.action.collect'))).toBeVisible();
+  await captureScreen(page, 'queue-operator');
+
+  await getButton(page, t('queue.action.collect')).click();
+  await expect(getText(page, t('handover.pickup.prompt'))).toBeVisible();
+  await captureScreen(page, 'handover-from-card');
 });
 
 test('search and production list', async ({

@@ -20,7 +20,7 @@ export interface TimelineStep {
   reachedAt?: string;
 }
 
-export function isOpenOrder({ status }: Order): boolean {
+export function isOpenOrder({ status }: Pick<Order, 'status'>): boolean {
   return openStatuses.includes(status);
 }
 

@@ -10,7 +10,7 @@ export const handover = {
     collected: 'Code stimmt · als abgeholt gebucht',
     delivered: 'Code stimmt · als geliefert gebucht',
     collectedWithoutCode: 'Ohne Code als abgeholt gebucht',
-    notReady: 'Code stimmt · noch nicht als bereit gebucht',
+    notReady: 'Code stimmt · noch nicht bereit',
     otherOrder: 'Achtung: Der Code gehört nicht zu Nr. {{number}}.',
     otherDay: 'Bestellt für {{time}}',
     alreadyPaid: 'Bereits bezahlt',

@@ -17,7 +17,7 @@ export const queue = {
     today: 'Heute ist nichts offen',
     tomorrow: 'Noch nichts für morgen',
     later: 'Noch nichts für später',
-    message: 'Neue Bestellungen erscheinen hier, sobald sie bezahlt sind.',
+    message: 'Neue Bestellungen erscheinen hier.',
     showFinished: 'Erledigte ansehen',
     showToday: 'Heute anzeigen',
   },

@@ -12,7 +12,7 @@ export const handover: typeof de = {
     collected: 'Code is right · marked as collected',
     delivered: 'Code is right · marked as delivered',
     collectedWithoutCode: 'Marked as collected without a code',
-    notReady: 'Code is right · not marked as ready yet',
+    notReady: 'Code is right · not ready yet',
     otherOrder: 'Careful: this code does not belong to No. {{number}}.',
     otherDay: 'Ordered for {{time}}',
     alreadyPaid: 'Already paid',

@@ -19,7 +19,7 @@ export const queue: typeof de = {
     today: 'Nothing open today',
     tomorrow: 'Nothing for tomorrow yet',
     later: 'Nothing for later yet',
-    message: 'New orders appear here as soon as they are paid.',
+    message: 'New orders appear here.',
     showFinished: 'View finished orders',
     showToday: 'Show today',
   },

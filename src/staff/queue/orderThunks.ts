@@ -1,8 +1,8 @@
 import { api, type RequestError, type StaffOrder } from '../../api';
 import { showToast } from '../../components/Toast';
 import { i18n } from '../../i18n';
+import { isOpenOrder } from '../../orders/orderState';
 import type { AppThunk } from '../../store/createStore';
-import { isOpenOrder } from './queueRules';
 
 const statusEndpoints = {
   accept: api.endpoints.acceptOrder,

@@ -40,12 +40,6 @@ export function isPacked({ status }: StaffOrder): boolean {
   return status === 'ready' || status === 'out_for_delivery';
 }
 
-export function isOpenOrder(order: StaffOrder): boolean {
-  return (
-    order.status === 'paid' || order.status === 'accepted' || isPacked(order)
-  );
-}
-
 export function getRemainingQty(line: OrderLine): number {
   return line.qty - line.refundedQty;
 }

@@ -1,6 +1,6 @@
 import { useCallback, useRef } from 'react';
 
-export const doubleTapIntervalMs = 400;
+const doubleTapIntervalMs = 400;
 
 /**
  * Returns a function that reports whether a tap is the second of a double tap. All cards of a list

@@ -1,6 +1,6 @@
 import { useGetQueueQuery, type QueryState, type StaffOrder } from '../../api';
 
-export const queuePollingIntervalMs = 30_000;
+const queuePollingIntervalMs = 30_000;
 
 /** Returns the branch's open orders by due time. Polling covers a lost event. */
 export function useQueue(branchId: string): QueryState<StaffOrder[]> {

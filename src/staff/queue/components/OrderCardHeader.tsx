@@ -9,13 +9,14 @@ import { OrderStatusBadge } from '../../../components/OrderStatusBadge';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../components/useNow';
 import { useFormatters } from '../../../i18n/formatters';
+import { isOpenOrder } from '../../../orders/orderState';
 import { spacing } from '../../../theme';
 import {
   formatCustomerName,
   formatMinutesUntil,
   formatOrderNumber,
 } from '../orderText';
-import { isOpenOrder, isUnanswered, listSecondaryActions } from '../queueRules';
+import { isUnanswered, listSecondaryActions } from '../queueRules';
 
 interface OrderCardHeaderProps {
   order: StaffOrder;

@@ -63,7 +63,7 @@ export function QueueOrders({ branchId }: { branchId: string }): ReactNode {
                 illustration="paper-bag-empty"
                 title={t(`queue.empty.${selectedFilter}`)}
                 message={t('queue.empty.message')}
-                action={{ ...emptyAction, variant: 'tint' }}
+                action={{ ...emptyAction, variant: 'link' }}
               />
             }
           />
