@@ -44,11 +44,7 @@ func NewRouter(handler *Handler, registerer prometheus.Registerer) (http.Handler
 	if err != nil {
 		return nil, err
 	}
-	limiter, err := newRateLimiter(handler.Config.RateLimit)
-	if err != nil {
-		return nil, err
-	}
-	guard := requestGuard{operations: operations, limiter: limiter, accounts: handler.Accounts}
+	guard := requestGuard{operations: operations, limiter: newRateLimiter(handler.Config.RateLimit), accounts: handler.Accounts}
 
 	router := gin.New()
 	router.ContextWithFallback = true
