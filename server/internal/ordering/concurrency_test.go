@@ -1,6 +1,7 @@
 package ordering_test
 
 import (
+	"cmp"
 	"slices"
 	"sync"
 	"testing"
@@ -34,12 +35,20 @@ func (f *orderFixture) raceRequests(tableNames string, requests ...sendFunc) []a
 	errorCodes := make([]apitypes.ErrorCode, len(requests))
 	var group sync.WaitGroup
 	for index, send := range requests {
-		group.Go(func() { errorCodes[index] = send().ErrorCode() })
+		group.Go(func() { errorCodes[index] = getErrorCode(send()) })
 		f.waitUntilBlocked(blocker, min(index+1, maxBlockedRequests))
 	}
 	require.NoError(f.t, blocker.Commit().Error)
 	group.Wait()
 	return errorCodes
+}
+
+// getErrorCode also returns a code for a failure of POST /dev/jobs, whose body is plain text.
+func getErrorCode(response *apitest.Response) apitypes.ErrorCode {
+	if response.IsSuccess() {
+		return ""
+	}
+	return cmp.Or(response.ErrorCode(), apitypes.ErrorCodeInternalError)
 }
 
 func (f *orderFixture) waitUntilBlocked(blocker *gorm.DB, expectedCount int) {
@@ -59,6 +68,10 @@ func (f *orderFixture) assertOrderWasPaidOnce(orderID uuid.UUID, staffSocket *ap
 	assert.Equal(f.t, []apitypes.ServerEventType{apitypes.ServerEventTypeOrderReceived}, f.drainEventTypes(staffSocket))
 	assert.Equal(f.t, 1, f.countOutboxMail(model.MailKindOrderConfirmation))
 	f.assertMoneyMoved(orderID, 779, 0)
+}
+
+func (f *orderFixture) postJobs() *apitest.Response {
+	return f.Guest.Post("/dev/jobs", nil)
 }
 
 func prepareOrder(customer *apitest.Client, request apitypes.NewOrder) sendFunc {
@@ -180,9 +193,8 @@ func TestConcurrentRefundReconciliationsRecordOneRefund(t *testing.T) {
 func TestConcurrentJobRunsMailShopOnce(t *testing.T) {
 	f := newOrderFixture(t)
 	f.Clock.Set(f.createPaidOrder().DueAt)
-	send := func() *apitest.Response { return f.Guest.Post("/dev/jobs", nil) }
 
-	f.raceRequests("orders", send, send)
+	f.raceRequests("orders", f.postJobs, f.postJobs)
 
 	assert.Equal(t, 1, f.countShopMail())
 }
@@ -192,8 +204,19 @@ func TestConcurrentJobRunsRefundUnacceptedOrderOnce(t *testing.T) {
 	order := f.createPaidOrder()
 	f.runJobsAt("13:14")
 	f.setClock("13:15")
-	send := func() *apitest.Response { return f.Guest.Post("/dev/jobs", nil) }
 
-	assert.Equal(t, []apitypes.ErrorCode{"", ""}, f.raceRequests("refunds", send, send))
+	assert.Equal(t, []apitypes.ErrorCode{"", ""}, f.raceRequests("refunds", f.postJobs, f.postJobs))
 	f.assertMoneyMoved(order.ID, 779, 779)
+}
+
+func TestConcurrentAcceptPreventsAutomaticRefund(t *testing.T) {
+	f := newOrderFixture(t)
+	order := f.createPaidOrder()
+	f.runJobsAt("13:14")
+	f.setClock("13:15")
+
+	errorCodes := f.raceRequests("orders", prepareAction(f.staff, order.ID, "accept", nil), f.postJobs)
+
+	assert.Equal(t, []apitypes.ErrorCode{"", ""}, errorCodes)
+	f.assertMoneyMoved(order.ID, 779, 0)
 }

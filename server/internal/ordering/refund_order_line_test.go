@@ -53,9 +53,11 @@ func TestMissingUnitsEarnNoPoints(t *testing.T) {
 			order, drinkLine := f.createMixedOrder(180)
 			f.setFaults(fakepaypal.Faults{Refund: fault})
 			f.postLineRefund(order, newLineRefund(drinkLine, 1)).RequireSuccess()
+			announcedPoints := f.customer.GetOrder(order.ID).PointsExpected
 
 			f.staff.AdvanceOrder(order.ID, "accept", "ready", "collect")
 
+			assert.Equal(t, 5, announcedPoints)
 			assert.Equal(t, 5, f.getPointBalance())
 		})
 	}
