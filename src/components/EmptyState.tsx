@@ -17,7 +17,10 @@ import { Button, type ButtonProps } from './Button';
 import { Column } from './Layout';
 import { Text } from './Text';
 
+const minArtworkSize = 80;
 const maxArtworkSize = 200;
+/** The height of a header with a search field, the text, the action and the tab bar. */
+const reservedHeight = 520;
 
 interface EmptyStateProps {
   illustration: StateIllustrationKey;
@@ -32,7 +35,8 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps): ReactNode {
-  const size = Math.min(maxArtworkSize, useWindowDimensions().height * 0.24);
+  const freeHeight = useWindowDimensions().height - reservedHeight;
+  const size = Math.min(maxArtworkSize, Math.max(minArtworkSize, freeHeight));
   return (
     <ScrollView
       focusable

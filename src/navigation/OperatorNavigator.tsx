@@ -25,8 +25,11 @@ import { createTabOptions, useTabBarOptions } from './tabOptions';
 
 const Tabs = createBottomTabNavigator<OperatorTabParams>();
 
+const tabLabelCharacterWidth = 7.5;
+
 function OperatorTabs(): ReactNode {
   const { t } = useTranslation();
+  const recommendationsLabel = t('common.tabs.recommendations');
   return (
     <Tabs.Navigator
       initialRouteName="Branches"
@@ -51,10 +54,13 @@ function OperatorTabs(): ReactNode {
       <Tabs.Screen
         name="Recommendations"
         component={RecommendationsScreen}
-        options={createTabOptions(
-          t('common.tabs.recommendations'),
-          'chatbubble-ellipses',
-        )}
+        options={{
+          ...createTabOptions(recommendationsLabel, 'chatbubble-ellipses'),
+          // The English label is wider than a quarter of a phone.
+          tabBarItemStyle: {
+            minWidth: recommendationsLabel.length * tabLabelCharacterWidth,
+          },
+        }}
       />
     </Tabs.Navigator>
   );

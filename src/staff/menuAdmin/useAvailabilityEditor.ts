@@ -3,6 +3,7 @@ import {
   api,
   useUpdateComponentMutation,
   useUpdateItemMutation,
+  type Menu,
 } from '../../api';
 import { showErrorToast } from '../../components/Toast';
 import { useToday } from '../../menu/useToday';
@@ -19,9 +20,9 @@ import {
 import { useRequestQueue } from './useRequestQueue';
 
 export interface AvailabilityEditor {
-  /** The product whose switch was used last, until it is dismissed. */
-  lastProductId: string | undefined;
-  dismissLastProduct: () => void;
+  /** The product that was just switched off, for which `SoldOutBar` is shown. */
+  soldOutProduct: Product | undefined;
+  dismissSoldOutProduct: () => void;
   /** Includes a change that the server has not confirmed yet. */
   getValue: (product: Product) => Availability;
   setValue: (product: Product, availability: Availability) => Promise<void>;
@@ -33,7 +34,10 @@ interface PendingChange {
 }
 
 /** Pending changes are kept outside the query cache, where a refetch would overwrite them. */
-export function useAvailabilityEditor(branchId: string): AvailabilityEditor {
+export function useAvailabilityEditor(
+  branchId: string,
+  menu: Menu | undefined,
+): AvailabilityEditor {
   const dispatch = useAppDispatch();
   const today = useToday();
   const enqueueRequest = useRequestQueue();
@@ -50,8 +54,8 @@ export function useAvailabilityEditor(branchId: string): AvailabilityEditor {
     // A running request may have read the menu before the change.
     await dispatch(api.util.getRunningQueryThunk('getMenu', args));
     dispatch(
-      api.util.updateQueryData('getMenu', args, menu => {
-        const product = findProduct(menu, productId);
+      api.util.updateQueryData('getMenu', args, cachedMenu => {
+        const product = findProduct(cachedMenu, productId);
         if (product) {
           product.available = patch.available;
           product.soldOutDate = patch.soldOutDate ?? undefined;
@@ -82,12 +86,22 @@ export function useAvailabilityEditor(branchId: string): AvailabilityEditor {
     setPendingChanges(changes => changes.filter(other => other !== change));
   }
 
+  function getValue(product: Product): Availability {
+    const change = pendingChanges.find(
+      ({ productId }) => productId === product.id,
+    );
+    return change?.availability ?? getAvailability(product, today);
+  }
+
+  const lastProduct =
+    menu && lastProductId ? findProduct(menu, lastProductId) : undefined;
   return {
-    lastProductId,
-    dismissLastProduct: () => setLastProductId(undefined),
-    getValue: product =>
-      pendingChanges.find(({ productId }) => productId === product.id)
-        ?.availability ?? getAvailability(product, today),
+    soldOutProduct:
+      lastProduct && getValue(lastProduct) !== 'available'
+        ? lastProduct
+        : undefined,
+    dismissSoldOutProduct: () => setLastProductId(undefined),
+    getValue,
     setValue,
   };
 }

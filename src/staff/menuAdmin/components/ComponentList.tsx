@@ -86,6 +86,12 @@ export function ComponentList({
     </View>
   );
 
+  const addAction = {
+    label: t('menuAdmin.component.add'),
+    accessibilityLabel: t('menuAdmin.component.newTitle'),
+    onPress: () => navigation.navigate('ComponentForm', { branchId }),
+  };
+
   return (
     <RecordList
       sections={sections}
@@ -103,11 +109,7 @@ export function ComponentList({
           }
         />
       }
-      addAction={{
-        label: t('menuAdmin.component.add'),
-        accessibilityLabel: t('menuAdmin.component.newTitle'),
-        onPress: () => navigation.navigate('ComponentForm', { branchId }),
-      }}
+      addAction={editor.soldOutProduct ? undefined : addAction}
     />
   );
 }

@@ -65,6 +65,12 @@ export function ItemList({
     onPress: () => navigation.navigate('CategoryForm', { branchId }),
   };
 
+  const addAction = {
+    label: t('menuAdmin.item.add'),
+    accessibilityLabel: t('menuAdmin.item.newTitle'),
+    onPress: () => navigation.navigate('ItemForm', { branchId }),
+  };
+
   return (
     <RecordList
       sections={sections}
@@ -74,11 +80,7 @@ export function ItemList({
       )}
       onRefresh={onRefresh}
       ListFooterComponent={<AddSectionButton {...addCategoryAction} />}
-      addAction={{
-        label: t('menuAdmin.item.add'),
-        accessibilityLabel: t('menuAdmin.item.newTitle'),
-        onPress: () => navigation.navigate('ItemForm', { branchId }),
-      }}
+      addAction={editor.soldOutProduct ? undefined : addAction}
       emptyState={{
         illustration: 'paper-bag-empty',
         title: t('menuAdmin.emptyTitle'),

@@ -1,30 +1,24 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Menu } from '../../../api';
 import { DockedBar } from '../../../components/DockedBar';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Text } from '../../../components/Text';
-import { findProduct } from '../availability';
 import type { AvailabilityEditor } from '../useAvailabilityEditor';
 
 /** Follows a switch that was turned off, and offers to extend "today" to "until further notice". */
 export function SoldOutBar({
-  menu,
   editor,
 }: {
-  menu: Menu;
   editor: AvailabilityEditor;
 }): ReactNode {
   const { t } = useTranslation();
-  const product = editor.lastProductId
-    ? findProduct(menu, editor.lastProductId)
-    : undefined;
-  const availability = product ? editor.getValue(product) : 'available';
-  if (!product || availability === 'available') {
+  const product = editor.soldOutProduct;
+  if (!product) {
     return null;
   }
+  const availability = editor.getValue(product);
   return (
     <DockedBar>
       <Row gap="sm">
@@ -33,14 +27,18 @@ export function SoldOutBar({
             {product.name}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {t(`menuAdmin.availability.${availability}Hint`)}
+            {t(
+              availability === 'unavailable'
+                ? 'menuAdmin.availability.unavailableHint'
+                : 'menuAdmin.availability.soldOutTodayHint',
+            )}
           </Text>
         </Column>
         <IconButton
           icon="close"
           variant="muted"
           label={t('common.close')}
-          onPress={editor.dismissLastProduct}
+          onPress={editor.dismissSoldOutProduct}
         />
       </Row>
       <SegmentedControl

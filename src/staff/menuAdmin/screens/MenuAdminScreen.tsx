@@ -28,7 +28,7 @@ export function MenuAdminScreen({
 }: MenuAdminScreenProps): ReactNode {
   const { t } = useTranslation();
   const menuQuery = useMenu(branchId);
-  const editor = useAvailabilityEditor(branchId);
+  const editor = useAvailabilityEditor(branchId, menuQuery.data);
   const [segment, setSegment] = useState<'items' | 'components'>('items');
   const [search, setSearch] = useState('');
   const deferredSearch = useDeferredValue(search.trim());
@@ -78,7 +78,7 @@ export function MenuAdminScreen({
               editor={editor}
               onRefresh={menuQuery.refetch}
             />
-            <SoldOutBar menu={menu} editor={editor} />
+            <SoldOutBar editor={editor} />
           </>
         )}
       </QueryContent>
