@@ -1,0 +1,137 @@
+import { expect } from '../support/fixtures';
+import { fillFields, getRadio, getRow } from '../support/forms';
+import { failRequests, holdRequests } from '../support/network';
+import { createEmptyBranch, test } from '../support/operator';
+import { getButton, getText, openTab } from '../support/userActions';
+
+const menuPath = /\/menu$/;
+
+test('menu admin lists', async ({
+  openApp,
+  api,
+  counter,
+  captureScreen,
+  t,
+  context,
+}) => {
+  const { id: itemId } = await api.findItem(
+    counter.branch.id,
+    'Kaiserbrötchen',
+  );
+  await counter.createOrder({ lines: [{ itemId, qty: 4 }] });
+  const page = await openApp({ token: counter.staffToken });
+  await openTab(page, t('common.tabs.menu'));
+  await page.getByRole('switch', { name: 'Kaiserbrötchen' }).click();
+  await expect(
+    getButton(page, t('branchControls.affected.show')),
+  ).toBeVisible();
+  await captureScreen(page, 'menu-admin-sold-out');
+
+  await getButton(page, t('common.close')).click();
+  await captureScreen(page, 'menu-admin-items');
+
+  await getRadio(page, t('menuAdmin.components')).click();
+  await expect(getText(page, 'Dein Snack')).toBeVisible();
+  await captureScreen(page, 'menu-admin-components');
+
+  await getButton(page, t('menuAdmin.actions')).click();
+  await expect(getRow(page, t('menuAdmin.sort.categories'))).toBeInViewport();
+  await captureScreen(page, 'menu-admin-actions');
+
+  await getRow(page, t('menuAdmin.sort.categories')).click();
+  await expect(getText(page, t('menuAdmin.sort.hint'))).toBeVisible();
+  await captureScreen(page, 'menu-admin-sort');
+
+  await getButton(page, t('common.back')).click();
+  await page.getByRole('searchbox').fill('Kaviar');
+  await context.setOffline(true);
+  await expect(getText(page, t('forms.noResultsTitle'))).toBeVisible();
+  await captureScreen(page, 'menu-admin-offline-no-results');
+});
+
+test('menu admin loading and error', async ({
+  openApp,
+  counter,
+  captureScreen,
+  t,
+}) => {
+  const page = await openApp({ token: counter.staffToken });
+  await failRequests(page, menuPath);
+  const releaseRequests = await holdRequests(page, menuPath);
+  await openTab(page, t('common.tabs.menu'));
+  await captureScreen(page, 'menu-admin-loading');
+
+  releaseRequests();
+  await expect(getButton(page, t('common.retry'))).toBeVisible();
+  await captureScreen(page, 'menu-admin-error');
+});
+
+test('item form', async ({ openApp, counter, captureScreen, t }) => {
+  const page = await openApp({ token: counter.staffToken });
+  await openTab(page, t('common.tabs.menu'));
+  await getRow(page, 'Kaiserbrötchen').click();
+  await captureScreen(page, 'menu-admin-item-form');
+
+  await getButton(page, t('forms.image.chooseIllustration')).click();
+  await expect(getButton(page, t('forms.image.remove'))).toBeInViewport();
+  await captureScreen(page, 'menu-admin-item-illustrations');
+  await getButton(page, t('common.close')).click();
+
+  await getRow(page, t('food.allergens')).click();
+  await expect(getButton(page, t('common.done'))).toBeInViewport();
+  await captureScreen(page, 'menu-admin-item-allergens');
+  await getButton(page, t('common.done')).click();
+
+  await page
+    .getByRole('checkbox', { name: t('menuAdmin.food.additivesNone') })
+    .click();
+  await getButton(page, t('menuAdmin.item.delete')).click();
+  await captureScreen(page, 'menu-admin-item-delete');
+  await getButton(page, t('common.cancel')).click();
+
+  await getButton(page, t('common.save')).click();
+  await expect(
+    getText(page, t('menuAdmin.food.additivesRequired')),
+  ).toBeInViewport();
+  await captureScreen(page, 'menu-admin-item-invalid');
+});
+
+test('empty menu and snack setup', async ({
+  openApp,
+  api,
+  operatorToken,
+  captureScreen,
+  t,
+}) => {
+  const { id: branchId } = await createEmptyBranch(api, operatorToken);
+  const page = await openApp({
+    token: await api.createSession({ role: 'staff', branchId }),
+  });
+  await openTab(page, t('common.tabs.menu'));
+  await expect(getText(page, t('menuAdmin.emptyTitle'))).toBeVisible();
+  await captureScreen(page, 'menu-admin-empty');
+
+  await getButton(page, t('menuAdmin.category.newTitle')).click();
+  await fillFields(page, {
+    [t('forms.name')]: 'Frühstücksspezialitäten aus dem Holzbackofen',
+  });
+  await captureScreen(page, 'menu-admin-category-form');
+  await getButton(page, t('common.save')).click();
+  await expect(getRow(page, t('menuAdmin.item.addFirst'))).toBeVisible();
+  await captureScreen(page, 'menu-admin-category-empty');
+
+  await getRadio(page, t('menuAdmin.components')).click();
+  await expect(getText(page, t('common.saved'))).toBeHidden();
+  await captureScreen(page, 'menu-admin-snack-setup');
+
+  await getText(page, t('menuAdmin.snack.groupStep')).click();
+  await getRadio(page, t('menuAdmin.group.templates.filling')).click();
+  await captureScreen(page, 'menu-admin-group-form');
+  await getButton(page, t('common.save')).click();
+
+  await getRow(page, t('menuAdmin.component.addFirst')).click();
+  await expect(getText(page, t('common.saved'))).toBeHidden();
+  await captureScreen(page, 'menu-admin-component-form');
+  await getRadio(page, 'Gouda').click();
+  await captureScreen(page, 'menu-admin-component-layers');
+});

@@ -1,0 +1,181 @@
+import { expect } from '../support/fixtures';
+import { fillFields, getRadio, getRow } from '../support/forms';
+import { failRequests, holdRequests } from '../support/network';
+import { createEmptyBranch, test } from '../support/operator';
+import { getButton, getText, openTab } from '../support/userActions';
+
+const longBranchName =
+  'Bäckerei und Konditorei Morgenrot am Friedrich-Ebert-Platz';
+
+test('towns', async ({ openApp, operatorToken, captureScreen, t, context }) => {
+  const page = await openApp({ token: operatorToken });
+  const restoreRequests = await failRequests(page, /operator\/towns$/);
+  const releaseRequests = await holdRequests(page, /operator\/towns$/);
+  await openTab(page, t('common.tabs.towns'));
+  await captureScreen(page, 'operator-towns-loading');
+
+  releaseRequests();
+  await expect(getButton(page, t('common.retry'))).toBeVisible();
+  await captureScreen(page, 'operator-towns-error');
+
+  await restoreRequests();
+  await getButton(page, t('common.retry')).click();
+  await expect(getRow(page, 'Düsseldorf')).toBeVisible();
+  await captureScreen(page, 'operator-towns');
+
+  await getRow(page, 'Düsseldorf').click();
+  await context.setOffline(true);
+  await getButton(page, t('common.save')).click();
+  await expect(getText(page, t('common.failure.unreachable'))).toBeVisible();
+  await captureScreen(page, 'operator-town-form-offline');
+
+  await getRow(page, t('operator.town.federalState')).click();
+  await expect(getRadio(page, 'Berlin')).toBeInViewport();
+  await captureScreen(page, 'operator-town-states');
+});
+
+test('shops', async ({ openApp, operatorToken, captureScreen, t }) => {
+  const page = await openApp({ token: operatorToken });
+  await getRadio(page, t('operator.shop.title')).click();
+  await expect(getText(page, t('operator.shop.types.bakery'))).toBeVisible();
+  await captureScreen(page, 'operator-shops');
+
+  await getRow(page, 'Backstube Morgenrot').click();
+  await captureScreen(page, 'operator-shop-form');
+});
+
+test('branches', async ({ openApp, operatorToken, captureScreen, t }) => {
+  const page = await openApp({ token: operatorToken });
+  await expect(getText(page, 'Bayreuth')).toBeVisible();
+  await captureScreen(page, 'operator-branches');
+
+  await page.getByRole('searchbox').fill('Backstube');
+  await getRow(page, 'Backstube Morgenrot').click();
+  await expect(getText(page, t('operator.setup.complete'))).toBeVisible();
+  await captureScreen(page, 'operator-branch');
+
+  await getButton(page, t('common.edit')).click();
+  await expect(getButton(page, /: Backstube Morgenrot$/)).toBeVisible();
+  await captureScreen(page, 'operator-branch-form');
+
+  await getButton(page, t('operator.branch.delete')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'operator-branch-form-delivery');
+
+  await fillFields(page, { [t('operator.branch.coordinates')]: '6,77 51,22' });
+  await getButton(page, t('common.save')).click();
+  await expect(
+    getText(page, t('operator.branch.coordinatesOutsideGermany')),
+  ).toBeVisible();
+  await captureScreen(page, 'operator-branch-form-invalid');
+});
+
+test('branch setup', async ({
+  openApp,
+  api,
+  operatorToken,
+  captureScreen,
+  t,
+}) => {
+  await createEmptyBranch(api, operatorToken, longBranchName);
+  const page = await openApp({ token: operatorToken });
+  await page.getByRole('searchbox').fill('Ebert');
+  await getRow(page, longBranchName).click();
+  await expect(getText(page, t('operator.setup.title'))).toBeVisible();
+  await captureScreen(page, 'operator-branch-setup');
+
+  await getText(page, t('operator.setup.staff.title')).click();
+  await expect(getText(page, t('operator.team.emptyTitle'))).toBeVisible();
+  await captureScreen(page, 'operator-team-empty');
+
+  await getButton(page, t('operator.team.staff.invite')).click();
+  await expect(getButton(page, t('operator.team.share'))).toBeInViewport();
+  await captureScreen(page, 'operator-team-code');
+  await getButton(page, t('common.close')).click();
+  await getButton(page, t('common.back')).click();
+
+  await getRow(page, t('operator.copyMenu.title')).click();
+  await expect(getText(page, 'Bayreuth')).toBeVisible();
+  await captureScreen(page, 'operator-copy-menu');
+
+  await getRow(page, 'Hofbäckerei Sonnenkorn').click();
+  await captureScreen(page, 'operator-copy-menu-dialog');
+
+  await getButton(page, t('operator.copyMenu.confirm')).click();
+  await getText(page, t('common.tabs.menu')).click();
+  await expect(page.getByRole('switch').first()).toBeVisible();
+  await expect(getText(page, t('operator.copyMenu.done'))).toBeHidden();
+  await captureScreen(page, 'operator-menu-admin');
+});
+
+test('operators', async ({
+  openOperatorTool,
+  api,
+  operatorToken,
+  captureScreen,
+  t,
+}) => {
+  await api.send('POST /invitations', {
+    token: operatorToken,
+    body: { role: 'operator' },
+  });
+  const page = await openOperatorTool(t('operator.team.operator.title'));
+  await expect(getText(page, t('operator.team.openInvitation'))).toBeVisible();
+  await captureScreen(page, 'operator-team');
+
+  await getButton(page, t('common.remove', { name: 'Olga Brandt' })).click();
+  await captureScreen(page, 'operator-team-remove');
+});
+
+test('rewards', async ({ openApp, operatorToken, captureScreen, t }) => {
+  const page = await openApp({ token: operatorToken });
+  await openTab(page, t('common.tabs.rewards'));
+  await expect(getRow(page, 'Becher Kaffee')).toBeVisible();
+  await captureScreen(page, 'operator-rewards');
+
+  await getRow(page, 'Becher Kaffee').click();
+  await captureScreen(page, 'operator-reward-form');
+});
+
+test('recommendations', async ({
+  openApp,
+  api,
+  operatorToken,
+  captureScreen,
+  t,
+}) => {
+  await api.send('POST /recommendations', {
+    token: await api.createSession(),
+    body: {
+      shopName: 'Landbäckerei Huber',
+      townName: 'Kemnath',
+      note: 'Samstags steht die Schlange bis auf den Stadtplatz, und die Brezen sind um neun schon weg.',
+    },
+  });
+  const page = await openApp({ token: operatorToken });
+  await openTab(page, t('common.tabs.recommendations'));
+  await expect(getRow(page, 'Landbäckerei Huber')).toBeVisible();
+  await captureScreen(page, 'operator-recommendations');
+
+  await getRow(page, 'Landbäckerei Huber').click();
+  await captureScreen(page, 'operator-recommendation-form');
+});
+
+test.describe('without data', () => {
+  test.use({ hasDemoData: false });
+
+  test('empty lists', async ({ openApp, operatorToken, captureScreen, t }) => {
+    const page = await openApp({ token: operatorToken });
+    await expect(getButton(page, t('operator.shop.newTitle'))).toBeVisible();
+    await captureScreen(page, 'operator-branches-empty');
+
+    await openTab(page, t('common.tabs.rewards'));
+    await expect(getText(page, t('operator.reward.emptyTitle'))).toBeVisible();
+    await captureScreen(page, 'operator-rewards-empty');
+
+    await openTab(page, t('common.tabs.recommendations'));
+    await expect(
+      getText(page, t('operator.recommendation.emptyTitle')),
+    ).toBeVisible();
+    await captureScreen(page, 'operator-recommendations-empty');
+  });
+});

@@ -1,0 +1,106 @@
+import { expect } from '../support/fixtures';
+import { fillFields, getRadio, getRow } from '../support/forms';
+import { holdRequests } from '../support/network';
+import { test } from '../support/operator';
+import { getButton, getText } from '../support/userActions';
+
+test('support', async ({
+  openOperatorTool,
+  api,
+  counter,
+  captureScreen,
+  t,
+}) => {
+  const order = await counter.createOrder();
+  await counter.applyActions(order, 'accept', 'ready', 'collect');
+  const page = await openOperatorTool(t('support.title'));
+  await expect(getButton(page, /Morgenrot/).first()).toBeVisible();
+  await captureScreen(page, 'support-orders');
+
+  await getRadio(page, t('support.incidents')).click();
+  await expect(getText(page, t('support.noIncidentsTitle'))).toBeVisible();
+  await captureScreen(page, 'support-incidents-empty');
+
+  await getRadio(page, t('common.tabs.orders')).click();
+  await page.getByRole('searchbox').fill('Clara Vogel');
+  await getButton(page, /Clara Vogel/).click();
+  await expect(getText(page, t('support.history'))).toBeVisible();
+  await captureScreen(page, 'support-order');
+
+  await api.send('POST /dev/paypal/faults', { body: { refund: 'declined' } });
+  await getButton(page, t('support.refund.title')).click();
+  await fillFields(page, { [t('support.refund.reason')]: 'Falsche Tüte' });
+  await getButton(page.getByRole('dialog'), /7[.,]79/).click();
+  await expect(getText(page, t('errors.refund_failed'))).toBeInViewport();
+  await captureScreen(page, 'support-refund-failed');
+
+  await getButton(page, t('common.close')).click();
+  await getText(
+    page,
+    t('support.transactionStatuses.failed'),
+  ).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'support-order-payments');
+
+  await getButton(page, t('common.back')).click();
+  await getRadio(page, t('support.incidents')).click();
+  await expect(
+    getText(page, t('support.incidentKinds.refund_failed')),
+  ).toBeVisible();
+  await captureScreen(page, 'support-incidents');
+
+  await getButton(page, t('common.back')).click();
+  await getRow(page, t('operator.tools')).click();
+  await expect(getRow(page, t('settlement.title'))).toBeInViewport();
+  await captureScreen(page, 'operator-tools');
+});
+
+test('settlement', async ({
+  openOperatorTool,
+  api,
+  counter,
+  captureScreen,
+  t,
+  now,
+}) => {
+  const { id: itemId } = await api.findItem(
+    counter.branch.id,
+    'Buttercroissant',
+  );
+  const quantitiesFromMonday = [38, 44, 41, 52, 66, 84];
+  for (const weekIndex of [0, 1, 2, 3]) {
+    for (const [weekdayIndex, qty] of quantitiesFromMonday.entries()) {
+      const dayOfMonth = 1 + weekIndex * 7 + weekdayIndex;
+      await api.send('PUT /dev/clock', {
+        body: { now: new Date(Date.UTC(2027, 1, dayOfMonth, 9)) },
+      });
+      await counter.createOrder(
+        { lines: [{ itemId, qty: qty + weekIndex * 4 }] },
+        await api.createSession(),
+      );
+    }
+  }
+  await api.send('PUT /dev/clock', { body: { now } });
+  const page = await openOperatorTool(t('settlement.title'));
+  const releaseRequests = await holdRequests(page, /^\/settlement$/);
+  await getButton(page, t('settlement.previousMonth')).click();
+  await captureScreen(page, 'settlement-loading');
+
+  releaseRequests();
+  await expect(getText(page, t('settlement.chart.title'))).toBeVisible();
+  await captureScreen(page, 'settlement');
+
+  await getRow(page, 'Backstube Morgenrot').click();
+  await expect(getText(page, t('settlement.serviceFees'))).toBeInViewport();
+  await captureScreen(page, 'settlement-shop');
+  await getButton(page, t('common.close')).click();
+
+  await getText(
+    page,
+    t('settlement.includedServiceFees'),
+  ).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settlement-totals');
+
+  await getButton(page, t('settlement.previousMonth')).click({ clickCount: 3 });
+  await expect(getText(page, t('settlement.emptyTitle'))).toBeVisible();
+  await captureScreen(page, 'settlement-empty');
+});

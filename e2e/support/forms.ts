@@ -1,0 +1,41 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { getButton } from './userActions';
+
+export async function fillFields(
+  page: Page,
+  textsByLabel: Record<string, string>,
+): Promise<void> {
+  for (const [name, text] of Object.entries(textsByLabel)) {
+    await page.getByRole('textbox', { name, exact: true }).fill(text);
+  }
+}
+
+export function getRadio(page: Page, name: string): Locator {
+  return page.getByRole('radio', { name, exact: true });
+}
+
+/** Finds a list row, whose accessible name continues with its subtitle. */
+export function getRow(page: Page, title: string): Locator {
+  return getButton(page, new RegExp(`^${title}`));
+}
+
+export async function selectOption(
+  page: Page,
+  label: string,
+  optionLabel: string,
+): Promise<void> {
+  await getRow(page, `${label}: `).click();
+  await getRadio(page, optionLabel).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+export async function uploadFile(
+  page: Page,
+  buttonLabel: string,
+  buffer: Buffer,
+): Promise<void> {
+  const chooserPromise = page.waitForEvent('filechooser');
+  await getButton(page, buttonLabel).click();
+  const chooser = await chooserPromise;
+  await chooser.setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
+}
