@@ -1,0 +1,119 @@
+import {
+  createAddress,
+  getApprovalButton,
+  getPayPalTotals,
+  test,
+  updateItem,
+} from '../support/checkout';
+import { expect } from '../support/fixtures';
+import { getButton, getText, signIn } from '../support/userActions';
+
+test('items worth 7.50 € cost 7.79 € and earn 7 points', async ({
+  openCart,
+}) => {
+  const page = await openCart();
+
+  await expect(page.getByLabel('Items €7.50')).toBeVisible();
+  await expect(page.getByLabel('Service fee €0.29')).toBeVisible();
+  await expect(page.getByLabel('Total incl. VAT €7.79')).toBeVisible();
+  await expect(getText(page, 'You earn 7 bonus points')).toBeVisible();
+});
+
+test('the fee is still 0.29 € for items worth 42.00 €', async ({
+  openCart,
+}) => {
+  const page = await openCart({
+    lines: [{ name: 'Roggenmischbrot', qty: 10 }],
+  });
+
+  await expect(getText(page, 'You earn 42 bonus points')).toBeVisible();
+  await expect(page.getByLabel('Service fee €0.29')).toBeVisible();
+  await expect(page.getByLabel('Total incl. VAT €42.29')).toBeVisible();
+});
+
+test('at 10:00 a delivery is rejected for 11:00 and accepted for 11:30', async ({
+  api,
+  token,
+  openCart,
+}) => {
+  await createAddress(api, token);
+  const page = await openCart({ token });
+  await page.getByRole('radio', { name: 'Delivery' }).click();
+  await getButton(page, 'Choose time').click();
+
+  await page.getByRole('radio', { name: '11:00' }).click();
+  await expect(
+    getText(page, 'A delivery must be at least 90 minutes ahead.'),
+  ).toBeVisible();
+  await expect(getButton(page, 'Choose a time')).toBeDisabled();
+
+  await page.getByRole('radio', { name: '11:30' }).click();
+  await getButton(page, 'Confirm today, 11:30').click();
+  await getButton(page, 'Order and pay').click();
+  await getApprovalButton(page, 'approved').click();
+  await expect(getText(page, 'Delivery · today, 11:30')).toBeVisible();
+});
+
+test('a branch without delivery shows no delivery option', async ({
+  openCart,
+}) => {
+  const page = await openCart({
+    branchName: 'Metzgerei Eichenhof',
+    lines: [{ name: 'Frikadelle' }],
+  });
+
+  await expect(getButton(page, 'Order and pay')).toBeEnabled();
+  await expect(page.getByRole('radio', { name: 'Delivery' })).toHaveCount(0);
+});
+
+test('a changed price needs a new tap on Pay', async ({
+  api,
+  token,
+  openCart,
+  context,
+}) => {
+  // Without the socket's event, the app learns of the price only from the refused order.
+  await context.routeWebSocket(/\/events/, () => {});
+  const page = await openCart({ token, lines: [{ name: 'Baguette', qty: 2 }] });
+  await expect(getButton(page, 'Order and pay')).toBeEnabled();
+  await updateItem(api, 'Baguette', { priceCents: 280 });
+
+  await getButton(page, 'Order and pay').click();
+  await expect(getText(page, 'New price: €2.80, was €2.40')).toBeVisible();
+  await expect(page.getByLabel('Total incl. VAT €5.89')).toBeVisible();
+  await expect(page.locator('iframe')).toHaveCount(0);
+
+  await getButton(page, 'Order and pay').click();
+  await getApprovalButton(page, 'approved').click();
+  await expect(getText(page, 'Your pickup code')).toBeVisible();
+  expect(await getPayPalTotals(api)).toMatchObject({ capturedCents: 589 });
+});
+
+test('a sell-out flags an open cart until the line is removed', async ({
+  api,
+  token,
+  openCart,
+}) => {
+  const page = await openCart({ token });
+  await expect(getButton(page, 'Order and pay')).toBeEnabled();
+
+  await updateItem(api, 'Laugenstange', { soldOutDate: '2027-03-09' });
+  await expect(
+    getText(page, 'Laugenstange is sold out on that day.'),
+  ).toBeVisible();
+  await expect(getButton(page, 'Order and pay')).toBeDisabled();
+
+  await getButton(page, 'Remove').click();
+  await expect(getButton(page, 'Order and pay')).toBeEnabled();
+});
+
+test('a guest signs in at Pay and keeps the cart', async ({ openCart }) => {
+  const page = await openCart();
+
+  await getButton(page, 'Order and pay').click();
+  await signIn(page, /Testkundin/);
+  await getButton(page, 'Order and pay').click();
+  await getApprovalButton(page, 'approved').click();
+
+  await expect(page.getByLabel('Paid with PayPal €7.79')).toBeVisible();
+});
