@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Icon } from '../../components/Icon';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Column, Row } from '../../components/Layout';
 import { QuantityStepper } from '../../components/QuantityStepper';
 import { Text } from '../../components/Text';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
-import { useStackNavigation } from '../../components/useStackNavigation';
 import { useFormatters } from '../../i18n/formatters';
 import { combineFoodInformation } from '../../menu/foodInformation';
 import { useAppDispatch } from '../../store/hooks';
@@ -16,15 +14,19 @@ import {
   quantityChanged,
   type CartLine,
 } from '../../store/slices/cartSlice';
-import { minTouchSize, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { LineNotices } from './LineNotices';
 import { LineSummary } from './LineSummary';
+
+/** Below this width for picture and text, the stepper moves to a row of its own. */
+const minContentWidth = 200;
 
 interface CartLineRowProps {
   branchId: string;
   line: CartLine;
   isReadOnly: boolean;
   onOpen: () => void;
+  onEditSnack: () => void;
 }
 
 export function CartLineRow({
@@ -32,73 +34,62 @@ export function CartLineRow({
   line,
   isReadOnly,
   onOpen,
+  onEditSnack,
 }: CartLineRowProps): ReactNode {
   const { key, item, components, note, qty } = line;
-  const { t } = useTranslation();
+  const { formatPrice } = useFormatters();
   const dispatch = useAppDispatch();
-  const navigation = useStackNavigation();
+  const flexBasis = minContentWidth * useWindowDimensions().fontScale;
+  const price = formatPrice(qty * calculateUnitCents(line));
   const isFlagged = line.problem !== undefined;
-  const editLabel = t(
-    item.isConfigurable ? 'cart.line.change' : 'cart.line.note',
-  );
-
-  function editSnack(): void {
-    navigation.navigate('Configurator', { branchId, lineKey: key });
-  }
-
   return (
-    <Column gap="sm" style={styles.line}>
-      <Row gap="md" align="flex-start">
-        <Thumbnail owner={{ ...item, components }} isDimmed={isFlagged} />
-        <Column fill>
-          <Touchable hitSlop={{ top: spacing.md }} onPress={() => onOpen()}>
+    <Column gap="sm">
+      <Row wrap justify="flex-end" style={styles.row}>
+        <Touchable
+          onPress={() => onOpen()}
+          style={[styles.content, { flexBasis }]}
+        >
+          <Row gap="md">
+            <Thumbnail owner={{ ...item, components }} isDimmed={isFlagged} />
             <LineSummary
-              title={isReadOnly ? `${qty} × ${item.name}` : item.name}
-              totalCents={qty * calculateUnitCents(line)}
+              title={
+                isReadOnly ? `${qty} × ${item.name}` : `${item.name} · ${price}`
+              }
+              price={isReadOnly ? price : undefined}
               components={components}
               note={note}
               isDimmed={isFlagged}
             >
-              <LineFacts line={line} />
+              <LineFacts line={line} isReadOnly={isReadOnly} />
             </LineSummary>
-          </Touchable>
-          {!isReadOnly && (
-            <Row wrap justify="space-between" style={styles.controls}>
-              <Touchable
-                aria-label={`${item.name}: ${editLabel}`}
-                onPress={() => (item.isConfigurable ? editSnack() : onOpen())}
-              >
-                <Row gap="xs" style={styles.editButton}>
-                  <Icon name="create-outline" size={16} color="primaryText" />
-                  <Text variant="captionStrong" color="primaryText">
-                    {editLabel}
-                  </Text>
-                </Row>
-              </Touchable>
-              <QuantityStepper
-                isRemovable
-                name={item.name}
-                value={qty}
-                onChange={nextQty =>
-                  dispatch(quantityChanged({ key, qty: nextQty }))
-                }
-              />
-            </Row>
-          )}
-        </Column>
+          </Row>
+        </Touchable>
+        {!isReadOnly && (
+          <QuantityStepper
+            isRemovable
+            name={item.name}
+            value={qty}
+            onChange={nextQty =>
+              dispatch(quantityChanged({ key, qty: nextQty }))
+            }
+          />
+        )}
       </Row>
       <LineNotices
         branchId={branchId}
         line={line}
         isReadOnly={isReadOnly}
-        onEditSnack={editSnack}
+        onEditSnack={onEditSnack}
       />
     </Column>
   );
 }
 
-/** The unit price, allergens and additives. */
-function LineFacts({ line }: { line: CartLine }): ReactNode {
+/** The unit price and the allergens. The line's sheet names the additives. */
+function LineFacts({
+  line,
+  isReadOnly,
+}: Pick<CartLineRowProps, 'line' | 'isReadOnly'>): ReactNode {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const { allergens, additives } = combineFoodInformation(
@@ -114,19 +105,20 @@ function LineFacts({ line }: { line: CartLine }): ReactNode {
         price: formatPrice(calculateUnitCents(line)),
       }),
     allergenNames && t('cart.line.allergens', { names: allergenNames }),
-    ...additives.map(additive => t(`food.additive.${additive}`)),
+    additives.length > 0 &&
+      t('cart.line.additives', { count: additives.length }),
   ].filter(Boolean);
   return (
-    facts.length > 0 && (
-      <Text variant="caption" color="textSecondary">
-        {facts.join(' · ')}
+    <Text variant="caption" color="textSecondary">
+      {facts.map(fact => `${fact}\u00a0· `).join('')}
+      <Text variant="captionStrong" color="primaryText">
+        {t(isReadOnly ? 'cart.line.details' : 'cart.line.change')}
       </Text>
-    )
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { padding: spacing.md },
-  controls: { marginBottom: -spacing.xs },
-  editButton: { minHeight: minTouchSize, paddingRight: spacing.md },
+  row: { columnGap: spacing.sm },
+  content: { flexGrow: 1, flexShrink: 1 },
 });

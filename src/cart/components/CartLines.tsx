@@ -1,7 +1,6 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { RowCard } from '../../components/Card';
+import { Fragment, type ReactNode } from 'react';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
 import { useDisclosure } from '../../components/useDisclosure';
 import { useStackNavigation } from '../../components/useStackNavigation';
 import { useAppSelector } from '../../store/hooks';
@@ -16,38 +15,38 @@ export function CartLines({
   branchId: string;
   isReadOnly: boolean;
 }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const lines = useAppSelector(selectCartLines);
   const lineSheet = useDisclosure<CartLine>();
   const sheetLine = lineSheet.value ?? lines[0];
+
+  function editSnack({ key }: CartLine): void {
+    lineSheet.close();
+    navigation.navigate('Configurator', { branchId, lineKey: key });
+  }
+
   return (
     <>
-      <RowCard>
-        {lines.map(line => (
-          <CartLineRow
-            key={line.key}
-            branchId={branchId}
-            line={line}
-            isReadOnly={isReadOnly}
-            onOpen={() => lineSheet.open(line)}
-          />
+      <Card gap="sm" padding="md">
+        {lines.map((line, lineIndex) => (
+          <Fragment key={line.key}>
+            {lineIndex > 0 && <Divider />}
+            <CartLineRow
+              branchId={branchId}
+              line={line}
+              isReadOnly={isReadOnly}
+              onOpen={() => lineSheet.open(line)}
+              onEditSnack={() => editSnack(line)}
+            />
+          </Fragment>
         ))}
-        {!isReadOnly && (
-          <Button
-            label={t('cart.addMore')}
-            icon="add"
-            variant="link"
-            size="medium"
-            onPress={() => navigation.popTo('Menu', { branchId })}
-          />
-        )}
-      </RowCard>
+      </Card>
       {sheetLine && (
         <LineSheet
           line={sheetLine}
           isOpen={lineSheet.isOpen}
           isReadOnly={isReadOnly}
+          onEditSnack={() => editSnack(sheetLine)}
           onClose={lineSheet.close}
         />
       )}

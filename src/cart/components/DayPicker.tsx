@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 // On Android, the sheet's pan gesture would block React Native's own ScrollView.
@@ -18,6 +18,11 @@ interface DayPickerProps {
   onSelect: (date: string) => void;
 }
 
+/** Keeps the two dates before the selected one in view. */
+function calculateScrollOffset(tileOffset: number): number {
+  return Math.max(tileOffset - spacing.lg - 2 * (minTileWidth + spacing.sm), 0);
+}
+
 export function DayPicker({
   days,
   selectedDate,
@@ -26,11 +31,27 @@ export function DayPicker({
   const { t } = useTranslation();
   const { formatDate, formatPattern } = useFormatters();
   const scrollRef = useRef<ScrollView>(null);
+  const tileOffsetsRef = useRef(new Map<string | undefined, number>());
   const relativeNames = [t('common.today'), t('common.tomorrow')];
 
-  function scrollToTile({ nativeEvent }: LayoutChangeEvent): void {
-    const x = Math.max(nativeEvent.layout.x - 2 * minTileWidth, 0);
-    scrollRef.current?.scrollTo({ x, animated: false });
+  useEffect(() => {
+    const tileOffset = tileOffsetsRef.current.get(selectedDate);
+    if (tileOffset !== undefined) {
+      scrollRef.current?.scrollTo({ x: calculateScrollOffset(tileOffset) });
+    }
+  }, [selectedDate]);
+
+  function handleTileLayout(
+    date: string,
+    { nativeEvent }: LayoutChangeEvent,
+  ): void {
+    tileOffsetsRef.current.set(date, nativeEvent.layout.x);
+    if (date === selectedDate) {
+      scrollRef.current?.scrollTo({
+        x: calculateScrollOffset(nativeEvent.layout.x),
+        animated: false,
+      });
+    }
   }
 
   return (
@@ -42,10 +63,7 @@ export function DayPicker({
       contentContainerStyle={styles.content}
     >
       {days.map(({ date, isOpen }, dayIndex) => (
-        <View
-          key={date}
-          onLayout={date === selectedDate ? scrollToTile : undefined}
-        >
+        <View key={date} onLayout={event => handleTileLayout(date, event)}>
           <OptionTile
             isSelected={date === selectedDate}
             onPress={() => onSelect(date)}

@@ -19,6 +19,7 @@ interface LineSheetProps {
   line: CartLine;
   isOpen: boolean;
   isReadOnly: boolean;
+  onEditSnack: () => void;
   onClose: () => void;
 }
 
@@ -27,6 +28,7 @@ export function LineSheet({
   line,
   isOpen,
   isReadOnly,
+  onEditSnack,
   onClose,
 }: LineSheetProps): ReactNode {
   const { t } = useTranslation();
@@ -58,6 +60,15 @@ export function LineSheet({
         !isReadOnly && <Button label={t('common.save')} onPress={saveNote} />
       }
     >
+      {line.item.isConfigurable && !isReadOnly && (
+        <Button
+          label={t('cart.line.editSnack')}
+          icon="layers-outline"
+          variant="tint"
+          size="medium"
+          onPress={onEditSnack}
+        />
+      )}
       <FoodInformation
         food={combineFoodInformation(line.item, line.components)}
       />

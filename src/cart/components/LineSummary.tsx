@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { useFormatters } from '../../i18n/formatters';
 
 interface LineSummaryProps {
   title: string;
-  totalCents: number;
+  /** Shown at the end of the title's row. */
+  price?: string;
   components: { name: string }[];
   note?: string;
   isDimmed: boolean;
@@ -16,22 +16,21 @@ interface LineSummaryProps {
 /** The text of a cart line or an order line. */
 export function LineSummary({
   title,
-  totalCents,
+  price,
   components,
   note,
   isDimmed,
   children,
 }: LineSummaryProps): ReactNode {
   const { t } = useTranslation();
-  const { formatPrice } = useFormatters();
   const color = isDimmed ? 'textSecondary' : 'text';
   return (
-    <Column gap="xxs">
+    <Column fill gap="xxs">
       <Row gap="sm" align="flex-start">
         <Text fill variant="bodyStrong" color={color}>
           {title}
         </Text>
-        <Text color={color}>{formatPrice(totalCents)}</Text>
+        {price !== undefined && <Text color={color}>{price}</Text>}
       </Row>
       {components.length > 0 && (
         <Text variant="caption" color="textSecondary">

@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import type { QuoteRequest, SlotList } from '../../api';
 import { Button } from '../../components/Button';
 import { getErrorText } from '../../components/errorText';
+import { IconCircle } from '../../components/IconCircle';
+import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { Spinner } from '../../components/Spinner';
@@ -77,37 +79,44 @@ export function SlotSheet({
           onSelect={date => setSelection({ date })}
         />
       )}
-      {hasFailed && (
-        <Notice
-          tone="danger"
-          message={getErrorText(query.error)}
-          action={{ label: t('common.retry'), onPress: query.refetch }}
-        />
-      )}
-      {!hasFailed && !query.data && (
-        <Spinner size="large" style={styles.spinner} />
-      )}
-      {!hasFailed && query.data && (
-        <>
-          <OpeningHoursText slotList={query.data} />
-          <SlotGrid
-            slots={query.data.data}
-            selectedSlot={selectedSlot}
-            disabled={isStale}
-            onSelect={({ dueAt }) => setSelection({ dueAt })}
+      <Column gap="md" style={styles.slots}>
+        {hasFailed && (
+          <Notice
+            tone="danger"
+            message={getErrorText(query.error)}
+            action={{ label: t('common.retry'), onPress: query.refetch }}
           />
-        </>
-      )}
+        )}
+        {!hasFailed && !query.data && (
+          <Spinner size="large" style={styles.spinner} />
+        )}
+        {!hasFailed && query.data && (
+          <>
+            <DaySummary slotList={query.data} />
+            <SlotGrid
+              slots={query.data.data}
+              selectedSlot={selectedSlot}
+              disabled={isStale}
+              onSelect={({ dueAt }) => setSelection({ dueAt })}
+            />
+          </>
+        )}
+      </Column>
     </Sheet>
   );
 }
 
-function OpeningHoursText({ slotList }: { slotList: SlotList }): ReactNode {
+function DaySummary({ slotList }: { slotList: SlotList }): ReactNode {
   const { t } = useTranslation();
   const { formatPattern } = useFormatters();
   if (slotList.data.length === 0) {
     return (
-      <Notice tone="neutral" icon="moon" message={t('cart.slots.empty')} />
+      <Column gap="md" align="center" padding="xl">
+        <IconCircle icon="moon-outline" size={72} />
+        <Text color="textSecondary" align="center">
+          {t('cart.slots.empty')}
+        </Text>
+      </Column>
     );
   }
   const ranges = slotList.openingRanges.map(([open, close]) =>
@@ -127,5 +136,7 @@ function OpeningHoursText({ slotList }: { slotList: SlotList }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  spinner: { height: 280 },
+  // A date with few slots would otherwise shrink the sheet and move the date tiles.
+  slots: { minHeight: 232 },
+  spinner: { flexGrow: 1 },
 });

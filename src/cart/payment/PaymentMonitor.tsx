@@ -31,11 +31,12 @@ function AttemptMonitor({ attempt }: { attempt: PaymentAttempt }): ReactNode {
   const latestOutcome = usePaymentOutcome(orderId, isChecking);
 
   const handleOutcome = useEffectEvent((outcome?: PaymentOutcome) => {
-    const screenName = navigation.getState().routes.at(-1)?.name;
+    const screenNames = navigation.getState().routes.map(({ name }) => name);
+    const screenName = screenNames.at(-1);
     if (outcome === 'pending') {
       dispatch(checkingChanged({ orderId, isChecking: true }));
     } else if (outcome === 'paid') {
-      if (screenName === 'Cart' || screenName === 'Payment') {
+      if (screenName === 'Cart' || screenNames.includes('Payment')) {
         // Back from Order detail leads to Orders, not to the finished checkout.
         navigation.popTo('CustomerTabs', { screen: 'Orders' });
         navigation.navigate('OrderDetail', { orderId });

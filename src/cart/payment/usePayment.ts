@@ -2,12 +2,14 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   api,
+  getErrorCode,
   useCapturePaymentMutation,
   type PaymentApproval,
 } from '../../api';
 import { getErrorText } from '../../components/errorText';
 import { showToast } from '../../components/Toast';
 import { useStackNavigation } from '../../components/useStackNavigation';
+import { i18n } from '../../i18n';
 import { useAppDispatch } from '../../store/hooks';
 import { checkingChanged } from '../../store/slices/paymentSlice';
 import { isCaptureRejection, isUnpaidOutcome } from './paymentOutcome';
@@ -25,6 +27,13 @@ interface PaymentController {
   capturePayment: () => Promise<void>;
   /** The web view's `onNavigate`. */
   handleNavigation: (url: string) => boolean;
+}
+
+function getRejectionText(error: unknown): string {
+  // The texts of the `payment_` codes already say that nothing was charged.
+  return getErrorCode(error)?.startsWith('payment_')
+    ? getErrorText(error)
+    : `${getErrorText(error)} ${i18n.t('payment.nothingCharged')}`;
 }
 
 /** Runs the Payment screen. `PaymentMonitor` leaves the screen once the order is paid. */
@@ -83,7 +92,7 @@ export function usePayment(
       return { name: 'checking' };
     }
     if (isCaptureRejection(capture.error)) {
-      return { name: 'failure', message: getErrorText(capture.error) };
+      return { name: 'failure', message: getRejectionText(capture.error) };
     }
     if (isUnpaidOutcome(outcome)) {
       return { name: 'failure', message: t(`payment.unpaid.${outcome}`) };

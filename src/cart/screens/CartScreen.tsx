@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -126,6 +127,17 @@ function FilledCart({ cartBranch, missingNames }: FilledCartProps): ReactNode {
           totals={cartQuote.totals}
           points={isReadOnly ? undefined : cartQuote.latestQuote?.points}
         />
+        {!isReadOnly && (
+          <Button
+            label={t('cart.addMore')}
+            icon="add"
+            variant="link"
+            size="medium"
+            onPress={() =>
+              navigation.popTo('Menu', { branchId: cartBranch.id })
+            }
+          />
+        )}
       </ScrollContent>
       <PayBar
         cartQuote={cartQuote}

@@ -23,6 +23,7 @@ export const orders = {
     delivered: 'Guten Appetit!',
     cancelled: 'Nicht abgeholt',
     undelivered: 'Nicht zugestellt',
+    refunding: 'Wird erstattet',
     refunded: 'Erstattet',
   },
   subline: {
@@ -35,6 +36,7 @@ export const orders = {
     delivered: 'Deine Bestellung wurde geliefert.',
     cancelled: 'Deine Bestellung blieb im Laden.',
     undelivered: 'Der Laden hat dich nicht angetroffen.',
+    refunding: 'Wir warten auf PayPal.',
     refunded: '{{amount}} gehen an dich zurück.',
   },
   detail: {
@@ -61,7 +63,7 @@ export const orders = {
       'Der Laden hat deine Bestellung noch nicht angenommen. Ruf kurz an, oder storniere kostenlos.',
     callShop: 'Anrufen',
     refundPending:
-      'Deine Erstattung läuft. Du bekommst eine E-Mail, sobald PayPal sie bestätigt.',
+      'Deine Erstattung läuft. Sobald PayPal sie bestätigt, bekommst du eine E-Mail.',
     missingUnits: 'Leider war nicht alles da. {{amount}} gehen an dich zurück.',
     partialRefund: '{{amount}} wurden dir erstattet.',
     reason: 'Grund: „{{reason}}“',

@@ -12,8 +12,7 @@ export const payment = {
   confirmed: 'Deine Zahlung ist angekommen. Die Bestellung ist beim Laden.',
   loading: {
     title: 'Weiter zu PayPal',
-    message:
-      'Deine Zahlungsdaten bleiben verschlüsselt bei PayPal. Wir sehen sie nie.',
+    message: 'Deine Zahlungsdaten bleiben verschlüsselt bei PayPal.',
   },
   loadFailure: {
     title: 'PayPal lädt nicht',
@@ -34,6 +33,7 @@ export const payment = {
     checkAgain: 'Jetzt prüfen',
   },
   failureTitle: 'Nicht bezahlt',
+  nothingCharged: 'Es wurde nichts abgebucht.',
   unpaid: {
     failed: 'Deine Zahlung hat nicht geklappt. Es wurde nichts abgebucht.',
     expired: 'Die Zeit zum Bezahlen ist abgelaufen. Es wurde nichts abgebucht.',

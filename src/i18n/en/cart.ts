@@ -28,11 +28,14 @@ export const cart: typeof de = {
   },
   line: {
     unitPrice: '{{price}} each',
-    allergens: 'Contains {{names}}',
-    filteredAllergens: 'Contains {{names}} from your allergen filter.',
+    allergens: 'Contains: {{names}}',
+    filteredAllergens: 'In your allergen filter: {{names}}',
     priceChanged: 'New price: {{price}}, was {{previousPrice}}',
     change: 'Change',
-    note: 'Note',
+    details: 'Details',
+    editSnack: 'Change ingredients',
+    additives_one: '{{count}}\u00a0additive',
+    additives_other: '{{count}}\u00a0additives',
     noteLabel: 'Note for the shop',
     notePlaceholder: 'e.g. “sliced, please”',
     quotedNote: '“{{note}}”',
@@ -62,7 +65,7 @@ export const cart: typeof de = {
     deliveryLeadTime: 'At least 90 minutes ahead',
     nextOpening: 'The shop opens again {{time}}.',
     nextFreeSlot: 'Next free time: {{time}}.',
-    takeSlot: 'Take it',
+    takeSlot: 'Select',
   },
   slots: {
     title: {

@@ -24,11 +24,12 @@ export const orders: typeof de = {
     delivered: 'Enjoy!',
     cancelled: 'Not collected',
     undelivered: 'Not delivered',
+    refunding: 'Refund started',
     refunded: 'Refunded',
   },
   subline: {
     draft: 'The payment is not confirmed yet.',
-    paid: 'Paid. Waiting for the shop to accept.',
+    paid: 'Paid. Waiting for the shop.',
     accepted: '{{mode}} {{time}}',
     ready: 'Go straight to the app counter.',
     out_for_delivery: 'Your order is coming to you.',
@@ -36,6 +37,7 @@ export const orders: typeof de = {
     delivered: 'Your order has been delivered.',
     cancelled: 'Your order stayed at the shop.',
     undelivered: 'The shop could not reach you.',
+    refunding: 'We are waiting for PayPal.',
     refunded: '{{amount}} is going back to you.',
   },
   detail: {

@@ -14,7 +14,7 @@ export const payment: typeof de = {
   confirmed: 'Your payment went through. The shop has your order.',
   loading: {
     title: 'Opening PayPal',
-    message: 'PayPal keeps your payment details encrypted. We never see them.',
+    message: 'PayPal keeps your payment details encrypted.',
   },
   loadFailure: {
     title: 'PayPal didn’t load',
@@ -35,6 +35,7 @@ export const payment: typeof de = {
     checkAgain: 'Check now',
   },
   failureTitle: 'Payment failed',
+  nothingCharged: 'Nothing was charged.',
   unpaid: {
     failed: 'Your payment did not go through. Nothing was charged.',
     expired: 'The time to pay has run out. Nothing was charged.',

@@ -41,10 +41,19 @@ export function LiveOrderCard(): ReactNode {
             <Text variant="label" numberOfLines={1}>
               {t(`orders.headline.${order.status}`)}
             </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {order.branch.name} ·{' '}
-              {t('common.orderNumber', { number: order.orderNumber })}
-            </Text>
+            <Row gap="xs">
+              <Text
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={1}
+                style={styles.branchName}
+              >
+                {order.branch.name}
+              </Text>
+              <Text variant="caption" color="textSecondary">
+                · {t('common.orderNumber', { number: order.orderNumber })}
+              </Text>
+            </Row>
           </Column>
           <DueTime order={order} />
         </Row>
@@ -82,6 +91,7 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   content: { padding: 10 },
+  branchName: { flexShrink: 1 },
   dueTime: {
     paddingHorizontal: spacing.md,
     paddingVertical: 3,

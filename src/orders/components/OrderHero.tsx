@@ -26,14 +26,22 @@ const illustrationKeys: Partial<Record<OrderStatus, StateIllustrationKey>> = {
   refunded: 'paper-bag-empty',
 };
 
+function getHeroState({
+  status,
+  mode,
+  isRefundPending,
+}: Order): OrderStatus | 'undelivered' | 'refunding' {
+  if (status === 'paid' && isRefundPending) {
+    return 'refunding';
+  }
+  return status === 'cancelled' && mode === 'delivery' ? 'undelivered' : status;
+}
+
 export function OrderHero({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const { formatDayAndTime, formatPrice } = useFormatters();
   const isNarrow = useWindowDimensions().width < narrowScreenWidth;
-  const state =
-    order.status === 'cancelled' && order.mode === 'delivery'
-      ? 'undelivered'
-      : order.status;
+  const state = getHeroState(order);
   return (
     <BrandGradient style={styles.hero}>
       <Row gap="sm">
@@ -58,7 +66,7 @@ export function OrderHero({ order }: { order: Order }): ReactNode {
           source={
             stateIllustrations[illustrationKeys[order.status] ?? 'paper-bag']
           }
-          style={styles.artwork}
+          style={[styles.artwork, isNarrow && styles.narrowArtwork]}
         />
       </Row>
     </BrandGradient>
@@ -79,4 +87,5 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-end',
     marginBottom: -spacing.lg,
   },
+  narrowArtwork: { width: 96, height: 96 },
 });

@@ -58,25 +58,24 @@ export function OrderSummary({ order }: { order: Order }): ReactNode {
 
 function OrderLineRow({ line }: { line: OrderLine }): ReactNode {
   const { t } = useTranslation();
+  const { formatPrice } = useFormatters();
   const isFullyRefunded = line.refundedQty === line.qty;
   return (
     <Row gap="md">
       <Thumbnail owner={line} size={40} isDimmed={isFullyRefunded} />
-      <Column fill>
-        <LineSummary
-          title={`${line.qty} × ${line.name}`}
-          totalCents={line.qty * line.unitCents}
-          components={line.components}
-          note={line.note}
-          isDimmed={isFullyRefunded}
-        >
-          {line.refundedQty > 0 && (
-            <Text variant="captionStrong" color="info">
-              {t('orders.detail.refundedUnits', { count: line.refundedQty })}
-            </Text>
-          )}
-        </LineSummary>
-      </Column>
+      <LineSummary
+        title={`${line.qty} × ${line.name}`}
+        price={formatPrice(line.qty * line.unitCents)}
+        components={line.components}
+        note={line.note}
+        isDimmed={isFullyRefunded}
+      >
+        {line.refundedQty > 0 && (
+          <Text variant="captionStrong" color="info">
+            {t('orders.detail.refundedUnits', { count: line.refundedQty })}
+          </Text>
+        )}
+      </LineSummary>
     </Row>
   );
 }

@@ -108,7 +108,7 @@ function StepMarker({
 
 const styles = StyleSheet.create({
   timeline: { paddingHorizontal: spacing.xs, paddingVertical: spacing.lg },
-  step: { flexGrow: 1, flexShrink: 1, minWidth: '21%' },
+  step: { flexGrow: 1, flexShrink: 1, minWidth: '17%' },
   track: { marginBottom: spacing.xs },
   connector: { flex: 1, height: 2 },
   marker: {
