@@ -86,7 +86,9 @@ test('a changed price needs a new tap on Pay', async ({
   await getButton(page, 'Order and pay').click();
   await getApprovalButton(page, 'approved').click();
   await expect(getText(page, 'Your pickup code')).toBeVisible();
-  expect(await getPayPalTotals(api)).toMatchObject({ capturedCents: 589 });
+  expect(await getPayPalTotals(api, token)).toMatchObject({
+    capturedCents: 589,
+  });
 });
 
 test('a sell-out flags an open cart until the line is removed', async ({
@@ -105,6 +107,45 @@ test('a sell-out flags an open cart until the line is removed', async ({
 
   await getButton(page, 'Remove').click();
   await expect(getButton(page, 'Order and pay')).toBeEnabled();
+});
+
+test('a snack edited from the cart replaces its line', async ({ openCart }) => {
+  const page = await openCart();
+
+  await getButton(page, /^Dein Snack · /).click();
+  await getButton(page, 'Change ingredients').click();
+  await getText(page, 'Laugenbrötchen').click();
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByLabel('Items €7.60')).toBeVisible();
+});
+
+test('an address added from the cart becomes the delivery address', async ({
+  api,
+  token,
+  openCart,
+}) => {
+  await createAddress(api, token);
+  const page = await openCart({ token });
+  await page.getByRole('radio', { name: 'Delivery' }).click();
+  await getText(page, 'Uferweg 18').click();
+
+  await getButton(page, 'New address').click();
+  const fields = {
+    'Street and number': 'Parkallee 5',
+    Postcode: '40597',
+    Town: 'Düsseldorf',
+    Phone: '0211 123456',
+  };
+  for (const [name, value] of Object.entries(fields)) {
+    await page.getByRole('textbox', { name }).fill(value);
+  }
+  await getButton(page, 'Save').click();
+
+  await expect(getText(page, 'Parkallee 5')).toBeVisible();
+  await expect(
+    getText(page, 'The shop doesn’t deliver to this postcode.'),
+  ).toBeVisible();
 });
 
 test('a guest signs in at Pay and keeps the cart', async ({ openCart }) => {

@@ -1,6 +1,24 @@
+import type { Page } from '@playwright/test';
 import { placeOrder, test } from '../support/checkout';
 import { expect } from '../support/fixtures';
 import { getButton, getText } from '../support/userActions';
+
+async function waitUntilPersisted(page: Page, sliceName: string, text: string) {
+  await expect
+    .poll(() =>
+      page.evaluate(
+        key => sessionStorage.getItem(key) ?? '',
+        `persist:${sliceName}`,
+      ),
+    )
+    .toContain(text);
+}
+
+async function restartWithoutApi(page: Page, apiUrl: string) {
+  await waitUntilPersisted(page, 'session', 'displayName');
+  await page.route(`${apiUrl}/**`, route => route.abort());
+  await page.reload();
+}
 
 test('offline, the cached menu shows and Pay is disabled', async ({
   token,
@@ -29,8 +47,8 @@ test('the cart survives a restart without the API, and Pay recovers by itself', 
   const page = await openCart({ token });
   await expect(getButton(page, 'Order and pay')).toBeEnabled();
 
-  await page.route(`${api.url}/**`, route => route.abort());
-  await page.reload();
+  await waitUntilPersisted(page, 'menuCache', 'Laugenstange');
+  await restartWithoutApi(page, api.url);
   await getText(page, 'Backstube Morgenrot').click();
   await getButton(page, /^Cart, /).click();
   await expect(page.getByLabel('Total incl. VAT €7.79')).toBeVisible();
@@ -49,8 +67,8 @@ test('the pickup code is readable after a restart without the API', async ({
   const page = await openApp({ token });
   await expect(getText(page, 'Order placed!')).toBeVisible();
 
-  await page.route(`${api.url}/**`, route => route.abort());
-  await page.reload();
+  await waitUntilPersisted(page, 'accountCache', pickupCode);
+  await restartWithoutApi(page, api.url);
   await getText(page, 'Order placed!').click();
 
   await expect(

@@ -10,6 +10,9 @@ import {
 import { expect } from '../support/fixtures';
 import { getButton, getText, openTab } from '../support/userActions';
 
+// These flows start at the live order card, so they also cover its entering animation.
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
 async function cancelLiveOrder(page: Page) {
   await getText(page, 'Order placed!').click();
   await getButton(page, 'Cancel order').click();
@@ -27,7 +30,9 @@ test('a cancelled order is refunded and earns no points', async ({
   await cancelLiveOrder(page);
 
   await expect(page.getByRole('heading', { name: 'Refunded' })).toBeVisible();
-  expect(await getPayPalTotals(api)).toMatchObject({ refundedCents: 779 });
+  expect(await getPayPalTotals(api, token)).toMatchObject({
+    refundedCents: 779,
+  });
   expect(await api.send('GET /profile', { token })).toMatchObject({
     pointBalance: 0,
   });

@@ -79,7 +79,7 @@ test('a lost capture response ends in one paid order after a restart', async ({
 
   await expect(getText(page, confirmationText)).toBeVisible();
   expect(await listOrderStatuses(api, token)).toEqual(['paid']);
-  expect(await getPayPalTotals(api)).toMatchObject({
+  expect(await getPayPalTotals(api, token)).toMatchObject({
     captureCount: 1,
     capturedCents: 779,
   });

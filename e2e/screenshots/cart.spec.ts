@@ -16,9 +16,10 @@ test('cart', async ({ api, token, openCart, captureScreen, t }) => {
   await expect(getButton(page, t('cart.pay.submit'))).toBeEnabled();
   await captureScreen(page, 'cart');
 
-  await getButton(page, `Kaiserbrötchen: ${t('cart.line.note')}`).click();
-  await sheet.getByRole('textbox').fill('Bitte schön dunkel');
+  await getButton(page, /^Dein Snack · /).click();
+  await sheet.getByRole('textbox').click();
   await captureScreen(page, 'cart-line-sheet');
+  await sheet.getByRole('textbox').fill('Bitte halbieren');
   await getButton(sheet, t('common.save')).click();
 
   await getText(page, t('cart.time.later')).click();

@@ -8,6 +8,7 @@ import {
 } from '../support/checkout';
 import { expect } from '../support/fixtures';
 import { failRequests, holdRequests } from '../support/network';
+import { createGuestOptions } from '../support/shopping';
 import { getButton, getText, openTab } from '../support/userActions';
 
 // A notification would cover the top of the screen.
@@ -25,6 +26,9 @@ test('order list', async ({ api, token, openApp, captureScreen, t }) => {
   });
   await advanceOrder(api, rejectedOrder, ['reject'], {
     reason: 'Unser Ofen ist heute leider ausgefallen.',
+  });
+  await api.send('PUT /dev/clock', {
+    body: { now: '2027-03-09T10:05:00+01:00' },
   });
   await advanceOrder(api, await placeOrder(api, token), [
     'accept',
@@ -46,7 +50,13 @@ test('order list', async ({ api, token, openApp, captureScreen, t }) => {
   await captureScreen(page, 'orders-reorder');
   await getButton(page, t('common.back')).click();
 
+  const restoreOrder = await failRequests(page, new RegExp(rejectedOrder.id));
   await getText(page, t('common.orderStatus.refunded')).click();
+  await expect(getButton(page, t('common.retry'))).toBeEnabled();
+  await captureScreen(page, 'order-error');
+
+  await restoreOrder();
+  await getButton(page, t('common.retry')).click();
   await expect(getButton(page, t('orders.reorder.label'))).toBeVisible();
   await captureScreen(page, 'order-rejected');
 
@@ -78,10 +88,7 @@ test('order list without orders', async ({
 });
 
 test('order list of a guest', async ({ api, openApp, captureScreen, t }) => {
-  const { id: townId } = await api.findTown();
-  const page = await openApp({
-    persistedState: { settings: { hasSkippedSignIn: true, townId } },
-  });
+  const page = await openApp(await createGuestOptions(api));
   await openTab(page, t('common.tabs.orders'));
   await captureScreen(page, 'orders-guest');
 });

@@ -141,8 +141,13 @@ export async function listOrderStatuses(
   return orders.data.map(order => order.status);
 }
 
-export function getPayPalTotals(api: TestApi): Promise<object> {
-  return api.send('GET /dev/paypal/totals');
+/** Returns what the fake PayPal's ledger holds for the customer's newest order. */
+export async function getPayPalTotals(
+  api: TestApi,
+  token: string,
+): Promise<object> {
+  const orders = await api.send<OrderList>('GET /orders', { token });
+  return api.send(`GET /dev/paypal/totals?orderId=${orders.data[0]?.id}`);
 }
 
 export function getApprovalButton(

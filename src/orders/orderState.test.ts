@@ -1,0 +1,49 @@
+import { buildOrder } from '../../dev/fakeApi/fixtures/orders';
+import { getUsablePickupCode, listTimelineSteps } from './orderState';
+
+function buildOrderWithEvents(statuses) {
+  return buildOrder({
+    status: statuses.at(-1),
+    events: statuses.map((status, index) => ({
+      status,
+      actor: 'staff',
+      createdAt: `2027-07-06T05:0${index}:00Z`,
+    })),
+  });
+}
+
+function listStepStatuses(order) {
+  return listTimelineSteps(order).map(({ status }) => status);
+}
+
+it('lists the steps of a delivery', () => {
+  expect(listStepStatuses(buildOrder({ mode: 'delivery' }))).toEqual([
+    'paid',
+    'accepted',
+    'out_for_delivery',
+    'delivered',
+  ]);
+});
+
+it('omits the steps that a refunded order never reached', () => {
+  expect(listStepStatuses(buildOrderWithEvents(['paid', 'refunded']))).toEqual([
+    'paid',
+    'refunded',
+  ]);
+});
+
+it('keeps the time of a step when a line refund repeats its status', () => {
+  const steps = listTimelineSteps(
+    buildOrderWithEvents(['paid', 'accepted', 'accepted']),
+  );
+
+  expect(steps[1].reachedAt).toBe('2027-07-06T05:01:00Z');
+});
+
+it.each([
+  { mode: 'delivery' },
+  { status: 'collected' },
+  { status: 'refunded' },
+])('has no usable pickup code for %j', overrides => {
+  expect(getUsablePickupCode(buildOrder(overrides))).toBeUndefined();
+});
