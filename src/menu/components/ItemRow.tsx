@@ -12,11 +12,23 @@ import { spacing } from '../../theme';
 import { AddButton, stepperWidth } from './AddButton';
 import { NetQuantityText } from './NetQuantityText';
 
+// Window widths, divided by the font scale.
+const minWidthForThumbnail = 240;
+const minWidthForBadge = 360;
+const minWidthForLargeThumbnail = 375;
+
 interface ItemRowProps {
   item: Item;
   isSoldOut: boolean;
   onPress: () => void;
   onAdd: () => void;
+}
+
+function getThumbnailSize(scaledWidth: number): number {
+  if (scaledWidth >= minWidthForLargeThumbnail) {
+    return 88;
+  }
+  return scaledWidth >= minWidthForBadge ? 72 : 56;
 }
 
 export function ItemRow({
@@ -33,10 +45,10 @@ export function ItemRow({
   return (
     <View>
       <Touchable onPress={() => onPress()} style={styles.row}>
-        {scaledWidth >= 240 && (
+        {scaledWidth >= minWidthForThumbnail && (
           <Thumbnail
             owner={item}
-            size={scaledWidth >= 360 ? 88 : 64}
+            size={getThumbnailSize(scaledWidth)}
             isDimmed={!item.available}
           />
         )}
@@ -54,7 +66,10 @@ export function ItemRow({
               {formatPrice(item.priceCents)}
             </Text>
             {item.available && item.diet !== 'none' && (
-              <Badge label={t(`menu.item.diet.${item.diet}`)} tone="success" />
+              <DietLabel
+                label={t(`menu.item.diet.${item.diet}`)}
+                isCompact={scaledWidth < minWidthForBadge}
+              />
             )}
           </Row>
         </Column>
@@ -65,6 +80,22 @@ export function ItemRow({
         </View>
       )}
     </View>
+  );
+}
+
+function DietLabel({
+  label,
+  isCompact,
+}: {
+  label: string;
+  isCompact: boolean;
+}): ReactNode {
+  return isCompact ? (
+    <Text variant="captionStrong" color="success">
+      {label}
+    </Text>
+  ) : (
+    <Badge label={label} tone="success" />
   );
 }
 

@@ -24,10 +24,11 @@ interface ItemSheetProps {
   item: Item;
   isSoldOut: boolean;
   isOpen: boolean;
-  onAdd: (line: NewCartLine) => void;
+  onAdd: (line: NewCartLine, onAdded: () => void) => void;
   onClose: () => void;
 }
 
+/** Keeps its quantity and note after a dismissal, so an accidental swipe loses nothing. */
 export function ItemSheet({
   item,
   isSoldOut,
@@ -40,6 +41,12 @@ export function ItemSheet({
   const isOffline = useAppSelector(selectIsOffline);
   const [qty, setQty] = useState(1);
   const [note, setNote] = useState('');
+
+  function resetAndClose(): void {
+    setQty(1);
+    setNote('');
+    onClose();
+  }
 
   const footer = (
     <>
@@ -63,7 +70,10 @@ export function ItemSheet({
           })}
           disabled={isOffline}
           onPress={() =>
-            onAdd({ item, components: [], note: note.trim(), qty })
+            onAdd(
+              { item, components: [], note: note.trim(), qty },
+              resetAndClose,
+            )
           }
           style={styles.fill}
         />

@@ -1,7 +1,6 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import {
   useCallback,
-  useState,
   type ComponentProps,
   type ReactElement,
   type ReactNode,
@@ -39,8 +38,6 @@ export function MenuList({ branch, ...listProps }: MenuListProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const today = useToday();
   const { value: sheetItem, isOpen, open, close } = useDisclosure<Item>();
-  // A new key resets the sheet's quantity and note.
-  const [sheetKey, setSheetKey] = useState(0);
 
   const renderEntry = useCallback(
     ({ item: entry }: ListRenderItemInfo<MenuEntry>): ReactElement => {
@@ -54,10 +51,7 @@ export function MenuList({ branch, ...listProps }: MenuListProps): ReactNode {
             <ItemRow
               item={item}
               isSoldOut={item.soldOutDate === today}
-              onPress={() => {
-                setSheetKey(key => key + 1);
-                open(item);
-              }}
+              onPress={() => open(item)}
               onAdd={() =>
                 addToCart(branch, [{ item, components: [], note: '', qty: 1 }])
               }
@@ -82,11 +76,11 @@ export function MenuList({ branch, ...listProps }: MenuListProps): ReactNode {
       <CartBar branchId={branch.id} />
       {sheetItem && (
         <ItemSheet
-          key={sheetKey}
+          key={sheetItem.id}
           item={sheetItem}
           isSoldOut={sheetItem.soldOutDate === today}
           isOpen={isOpen}
-          onAdd={line => addToCart(branch, [line], close)}
+          onAdd={(line, onAdded) => addToCart(branch, [line], onAdded)}
           onClose={close}
         />
       )}

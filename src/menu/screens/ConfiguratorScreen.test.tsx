@@ -4,7 +4,7 @@ import {
   components,
   items,
 } from '../../../dev/fakeApi/fixtures/catalog';
-import { services } from '../../../dev/testing/renderApp';
+import { fakeApi, services } from '../../../dev/testing/renderApp';
 import {
   expectCartLines,
   openMenu,
@@ -89,6 +89,7 @@ it('changes only the components of an edited cart line', async () => {
     note: 'halved',
     qty: 2,
   };
+  fakeApi.setResponse('POST /orders/quote', () => new Promise(() => {}));
   await renderShops({
     cart: { branch, lines: [{ ...line, key: createLineKey(line) }] },
   });

@@ -39,6 +39,10 @@ export function ConfiguratorScreen({
   const item = menu && findSnackItem(menu);
 
   function saveSnack(cartBranch: CartBranch, snack: Snack): void {
+    // A second tap can arrive while the screen is closing.
+    if (!navigation.isFocused()) {
+      return;
+    }
     if (editedLine) {
       dispatch(
         lineReplaced({

@@ -53,6 +53,19 @@ it('adds an item with its trimmed note', async () => {
   await expectCartLines([{ item: items.loaf, note: 'sliced', qty: 1 }]);
 });
 
+it('keeps the note when the item sheet is closed without adding', async () => {
+  await openMenu();
+  await pressButton(/^Roggenmischbrot/);
+  await fillField('Your request', 'sliced');
+  await pressButton('Close');
+
+  await pressButton(/^Roggenmischbrot/);
+
+  expect(await screen.findByLabelText('Your request')).toHaveDisplayValue(
+    'sliced',
+  );
+});
+
 it('removes a unit without a note first', async () => {
   await openMenu();
   await pressButton('Add Roggenmischbrot');

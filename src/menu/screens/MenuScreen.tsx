@@ -29,17 +29,16 @@ export function MenuScreen({ route }: ScreenProps<'Menu'>): ReactNode {
   const { t } = useTranslation();
   const branchQuery = useMenuBranch(route.params.branchId);
   const menuQuery = useMenu(route.params.branchId);
-  if (branchQuery.data) {
+  const failedQuery = [branchQuery, menuQuery].find(
+    query => query.error && !query.data,
+  );
+  if (branchQuery.data && !failedQuery) {
     return <BranchMenu branch={branchQuery.data} menuQuery={menuQuery} />;
   }
   return (
     <Screen>
-      <ScreenHeader title={t('common.tabs.menu')} />
-      {branchQuery.error ? (
-        <ErrorState query={branchQuery} />
-      ) : (
-        <ListSkeleton />
-      )}
+      <ScreenHeader title={branchQuery.data?.name ?? t('common.tabs.menu')} />
+      {failedQuery ? <ErrorState query={failedQuery} /> : <ListSkeleton />}
     </Screen>
   );
 }

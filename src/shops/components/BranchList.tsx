@@ -13,7 +13,6 @@ import { selectTownId } from '../../store/selectors';
 import { radii } from '../../theme';
 import {
   emptyBranchFilter,
-  filterBranches,
   sortByDistance,
   type BranchFilter,
 } from '../branchFilter';
@@ -29,6 +28,8 @@ const AnimatedList = Animated.createAnimatedComponent(List<Branch>);
 
 interface BranchListProps {
   query: QueryState<{ data: Branch[] }>;
+  /** The branches that match `filter`. */
+  branches: Branch[];
   favorites: FavoriteBranches;
   filter: BranchFilter;
   onFilterChange: (change: Partial<BranchFilter>) => void;
@@ -37,6 +38,7 @@ interface BranchListProps {
 
 export function BranchList({
   query,
+  branches,
   favorites,
   filter,
   onFilterChange,
@@ -50,14 +52,11 @@ export function BranchList({
   const handleScroll = useAnimatedScrollHandler(event => {
     scrollOffset.set(event.contentOffset.y);
   });
-  const branches = filterBranches(
-    query.data?.data ?? [],
-    favorites.branches,
-    filter,
-  );
 
-  // Leaves more room for search results above the keyboard.
-  const areCategoriesHidden = filter.search !== '' && filter.category === 'all';
+  // Leaves room for the retry button, and for search results above the keyboard.
+  const areCategoriesHidden =
+    (query.error && !query.data) ||
+    (filter.search !== '' && filter.category === 'all');
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });

@@ -8,7 +8,11 @@ import {
   liveOrderCardClearance,
 } from '../../orders/components/LiveOrderCard';
 import { useOpenOrders } from '../../store/cachedQueries';
-import { emptyBranchFilter, type BranchFilter } from '../branchFilter';
+import {
+  emptyBranchFilter,
+  filterBranches,
+  type BranchFilter,
+} from '../branchFilter';
 import { BranchList } from '../components/BranchList';
 import { MissingShopState } from '../components/EmptyBranchList';
 import { ShopsHeader } from '../components/ShopsHeader';
@@ -27,6 +31,12 @@ export function ShopsScreen(): ReactNode {
     : 0;
   const branchCount = branchesQuery.data?.data.length;
   const isEmpty = branchCount === 0 && favorites.branches.length === 0;
+  const branches = filterBranches(
+    branchesQuery.data?.data ?? [],
+    favorites.branches,
+    filter,
+  );
+  const hasNoMatch = Boolean(branchCount) && branches.length === 0;
 
   function changeFilter(change: Partial<BranchFilter>): void {
     setFilter({ ...filter, ...change });
@@ -50,13 +60,14 @@ export function ShopsScreen(): ReactNode {
       ) : (
         <BranchList
           query={branchesQuery}
+          branches={branches}
           favorites={favorites}
           filter={filter}
           onFilterChange={changeFilter}
           bottomClearance={bottomClearance}
         />
       )}
-      <LiveOrderCard />
+      {filter.search === '' && !hasNoMatch && <LiveOrderCard />}
     </Screen>
   );
 }
