@@ -2,7 +2,12 @@ import { execFileSync } from 'node:child_process';
 import type { Page } from '@playwright/test';
 import { typeCode } from '../support/counter';
 import { expect, test } from '../support/fixtures';
-import { fillFields, getRadio, getRow, selectOption } from '../support/forms';
+import {
+  fillFields,
+  getRadio,
+  getButtonByPrefix,
+  selectOption,
+} from '../support/forms';
 import { serverExecutablePath } from '../support/globalSetup';
 import {
   createFirstCategory,
@@ -34,7 +39,7 @@ async function createAccount(page: Page) {
 
 async function acceptInvitation(page: Page, code: string) {
   await openTab(page, 'Profile');
-  await getRow(page, 'Invitation code').click();
+  await getButtonByPrefix(page, 'Invitation code').click();
   await fillFields(page, { Code: code });
   await getButton(page, 'Use code').click();
 }
@@ -52,7 +57,7 @@ async function createShop(page: Page) {
 }
 
 async function setMondayHours(page: Page) {
-  await getRow(page, 'Monday').click();
+  await getButtonByPrefix(page, 'Monday').click();
   await getRadio(page, 'Open').click();
   await fillFields(page, { From: '6', Until: '18' });
   await getButton(page, 'Apply').click();
@@ -80,7 +85,7 @@ async function inviteStaff(page: Page) {
 
 async function createItem(page: Page) {
   await createFirstCategory(page, 'Brot');
-  await getRow(page, 'Add the first item').click();
+  await getButtonByPrefix(page, 'Add the first item').click();
   await fillFields(page, { Name: 'Pumpernickel', Price: '3,20' });
   await saveProductForm(page);
 }

@@ -1,7 +1,12 @@
 import type { Page } from '@playwright/test';
 import { getOrderCard } from '../support/counter';
 import { expect } from '../support/fixtures';
-import { fillFields, getRadio, getRow, uploadFile } from '../support/forms';
+import {
+  fillFields,
+  getRadio,
+  getButtonByPrefix,
+  uploadFile,
+} from '../support/forms';
 import {
   createFirstCategory,
   saveForm,
@@ -57,8 +62,8 @@ test('a sell-out flags the line in a customer’s open cart', async ({
   const customerPage = await openApp({ token: counter.customerToken });
   await getText(customerPage, counter.branch.name).click();
   await getButton(customerPage, 'Add Kaiserbrötchen').click();
-  await getRow(customerPage, 'Cart, ').click();
-  await expect(getRow(customerPage, 'Order and pay')).toBeEnabled();
+  await getButtonByPrefix(customerPage, 'Cart, ').click();
+  await expect(getButtonByPrefix(customerPage, 'Order and pay')).toBeEnabled();
 
   const staffPage = await openApp({ token: counter.staffToken });
   await openTab(staffPage, 'Menu');
@@ -69,7 +74,7 @@ test('a sell-out flags the line in a customer’s open cart', async ({
   await expect(
     getText(customerPage, 'Kaiserbrötchen is sold out on that day.'),
   ).toBeVisible();
-  await expect(getRow(customerPage, 'Order and pay')).toBeDisabled();
+  await expect(getButtonByPrefix(customerPage, 'Order and pay')).toBeDisabled();
 });
 
 test.describe('photo upload', () => {
@@ -78,7 +83,7 @@ test.describe('photo upload', () => {
   test.beforeEach(async ({ openApp, counter }) => {
     page = await openApp({ token: counter.staffToken });
     await openTab(page, 'Menu');
-    await getRow(page, 'Kaiserbrötchen').click();
+    await getButtonByPrefix(page, 'Kaiserbrötchen').click();
   });
 
   test('an uploaded photo replaces the item’s illustration', async () => {
@@ -86,7 +91,7 @@ test.describe('photo upload', () => {
     await expect(page.locator('img[src*="/dev/s3/"]')).toBeVisible();
     await saveForm(page);
 
-    const photo = getRow(page, 'Kaiserbrötchen').locator(
+    const photo = getButtonByPrefix(page, 'Kaiserbrötchen').locator(
       'img[src*="/dev/s3/"]',
     );
     await expect(photo).not.toHaveJSProperty('naturalWidth', 0);

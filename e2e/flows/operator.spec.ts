@@ -1,5 +1,5 @@
 import { expect } from '../support/fixtures';
-import { fillFields, getRow } from '../support/forms';
+import { fillFields, getButtonByPrefix } from '../support/forms';
 import { test } from '../support/operator';
 import { getButton, getText, openTab, signIn } from '../support/userActions';
 
@@ -20,9 +20,9 @@ test('a recommendation from an empty town shows as new in the operator’s list'
   const operatorPage = await openApp({ token: operatorToken });
   await openTab(operatorPage, 'Recommendations');
 
-  await expect(getRow(operatorPage, 'Landbäckerei Huber')).toContainText(
-    /New.*Kemnath/,
-  );
+  await expect(
+    getButtonByPrefix(operatorPage, 'Landbäckerei Huber'),
+  ).toContainText(/New.*Kemnath/);
 });
 
 test('the operator refunds a collected order with a reason', async ({

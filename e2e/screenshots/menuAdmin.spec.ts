@@ -1,5 +1,5 @@
 import { expect } from '../support/fixtures';
-import { fillFields, getRadio, getRow } from '../support/forms';
+import { fillFields, getRadio, getButtonByPrefix } from '../support/forms';
 import { failRequests, holdRequests } from '../support/network';
 import { createEmptyBranch, test } from '../support/operator';
 import { getButton, getText, openTab } from '../support/userActions';
@@ -35,18 +35,23 @@ test('menu admin lists', async ({
   await captureScreen(page, 'menu-admin-components');
 
   await getButton(page, t('menuAdmin.actions')).click();
-  await expect(getRow(page, t('menuAdmin.sort.categories'))).toBeInViewport();
+  await expect(
+    getButtonByPrefix(page, t('menuAdmin.sort.categories')),
+  ).toBeInViewport();
   await captureScreen(page, 'menu-admin-actions');
 
-  await getRow(page, t('menuAdmin.sort.categories')).click();
+  await getButtonByPrefix(page, t('menuAdmin.sort.categories')).click();
   await expect(getText(page, t('menuAdmin.sort.hint'))).toBeVisible();
   await captureScreen(page, 'menu-admin-sort');
 
   await getButton(page, t('common.back')).click();
   await page.getByRole('searchbox').fill('Kaviar');
-  await context.setOffline(true);
   await expect(getText(page, t('forms.noResultsTitle'))).toBeVisible();
-  await captureScreen(page, 'menu-admin-offline-no-results');
+  await captureScreen(page, 'menu-admin-no-results');
+
+  await context.setOffline(true);
+  await expect(page.getByRole('alert')).toContainText(t('common.offline'));
+  await captureScreen(page, 'menu-admin-offline');
 });
 
 test('menu admin loading and error', async ({
@@ -69,7 +74,7 @@ test('menu admin loading and error', async ({
 test('item form', async ({ openApp, counter, captureScreen, t }) => {
   const page = await openApp({ token: counter.staffToken });
   await openTab(page, t('common.tabs.menu'));
-  await getRow(page, 'Kaiserbrötchen').click();
+  await getButtonByPrefix(page, 'Kaiserbrötchen').click();
   await captureScreen(page, 'menu-admin-item-form');
 
   await getButton(page, t('forms.image.chooseIllustration')).click();
@@ -77,7 +82,7 @@ test('item form', async ({ openApp, counter, captureScreen, t }) => {
   await captureScreen(page, 'menu-admin-item-illustrations');
   await getButton(page, t('common.close')).click();
 
-  await getRow(page, t('food.allergens')).click();
+  await getButtonByPrefix(page, t('food.allergens')).click();
   await expect(getButton(page, t('common.done'))).toBeInViewport();
   await captureScreen(page, 'menu-admin-item-allergens');
   await getButton(page, t('common.done')).click();
@@ -117,7 +122,9 @@ test('empty menu and snack setup', async ({
   });
   await captureScreen(page, 'menu-admin-category-form');
   await getButton(page, t('common.save')).click();
-  await expect(getRow(page, t('menuAdmin.item.addFirst'))).toBeVisible();
+  await expect(
+    getButtonByPrefix(page, t('menuAdmin.item.addFirst')),
+  ).toBeVisible();
   await captureScreen(page, 'menu-admin-category-empty');
 
   await getRadio(page, t('menuAdmin.components')).click();
@@ -129,7 +136,7 @@ test('empty menu and snack setup', async ({
   await captureScreen(page, 'menu-admin-group-form');
   await getButton(page, t('common.save')).click();
 
-  await getRow(page, t('menuAdmin.component.addFirst')).click();
+  await getButtonByPrefix(page, t('menuAdmin.component.addFirst')).click();
   await expect(getText(page, t('common.saved'))).toBeHidden();
   await captureScreen(page, 'menu-admin-component-form');
   await getRadio(page, 'Gouda').click();

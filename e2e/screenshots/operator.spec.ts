@@ -1,5 +1,5 @@
 import { expect } from '../support/fixtures';
-import { fillFields, getRadio, getRow } from '../support/forms';
+import { fillFields, getRadio, getButtonByPrefix } from '../support/forms';
 import { failRequests, holdRequests } from '../support/network';
 import { createEmptyBranch, test } from '../support/operator';
 import { getButton, getText, openTab } from '../support/userActions';
@@ -20,16 +20,16 @@ test('towns', async ({ openApp, operatorToken, captureScreen, t, context }) => {
 
   await restoreRequests();
   await getButton(page, t('common.retry')).click();
-  await expect(getRow(page, 'Düsseldorf')).toBeVisible();
+  await expect(getButtonByPrefix(page, 'Düsseldorf')).toBeVisible();
   await captureScreen(page, 'operator-towns');
 
-  await getRow(page, 'Düsseldorf').click();
+  await getButtonByPrefix(page, 'Düsseldorf').click();
   await context.setOffline(true);
   await getButton(page, t('common.save')).click();
   await expect(getText(page, t('common.failure.unreachable'))).toBeVisible();
   await captureScreen(page, 'operator-town-form-offline');
 
-  await getRow(page, t('operator.town.federalState')).click();
+  await getButtonByPrefix(page, t('operator.town.federalState')).click();
   await expect(getRadio(page, 'Berlin')).toBeInViewport();
   await captureScreen(page, 'operator-town-states');
 });
@@ -40,7 +40,7 @@ test('shops', async ({ openApp, operatorToken, captureScreen, t }) => {
   await expect(getText(page, t('operator.shop.types.bakery'))).toBeVisible();
   await captureScreen(page, 'operator-shops');
 
-  await getRow(page, 'Backstube Morgenrot').click();
+  await getButtonByPrefix(page, 'Backstube Morgenrot').click();
   await captureScreen(page, 'operator-shop-form');
 });
 
@@ -50,7 +50,7 @@ test('branches', async ({ openApp, operatorToken, captureScreen, t }) => {
   await captureScreen(page, 'operator-branches');
 
   await page.getByRole('searchbox').fill('Backstube');
-  await getRow(page, 'Backstube Morgenrot').click();
+  await getButtonByPrefix(page, 'Backstube Morgenrot').click();
   await expect(getText(page, t('operator.setup.complete'))).toBeVisible();
   await captureScreen(page, 'operator-branch');
 
@@ -79,7 +79,7 @@ test('branch setup', async ({
   await createEmptyBranch(api, operatorToken, longBranchName);
   const page = await openApp({ token: operatorToken });
   await page.getByRole('searchbox').fill('Ebert');
-  await getRow(page, longBranchName).click();
+  await getButtonByPrefix(page, longBranchName).click();
   await expect(getText(page, t('operator.setup.title'))).toBeVisible();
   await captureScreen(page, 'operator-branch-setup');
 
@@ -93,11 +93,11 @@ test('branch setup', async ({
   await getButton(page, t('common.close')).click();
   await getButton(page, t('common.back')).click();
 
-  await getRow(page, t('operator.copyMenu.title')).click();
+  await getButtonByPrefix(page, t('operator.copyMenu.title')).click();
   await expect(getText(page, 'Bayreuth')).toBeVisible();
   await captureScreen(page, 'operator-copy-menu');
 
-  await getRow(page, 'Hofbäckerei Sonnenkorn').click();
+  await getButtonByPrefix(page, 'Hofbäckerei Sonnenkorn').click();
   await captureScreen(page, 'operator-copy-menu-dialog');
 
   await getButton(page, t('operator.copyMenu.confirm')).click();
@@ -129,10 +129,10 @@ test('operators', async ({
 test('rewards', async ({ openApp, operatorToken, captureScreen, t }) => {
   const page = await openApp({ token: operatorToken });
   await openTab(page, t('common.tabs.rewards'));
-  await expect(getRow(page, 'Becher Kaffee')).toBeVisible();
+  await expect(getButtonByPrefix(page, 'Becher Kaffee')).toBeVisible();
   await captureScreen(page, 'operator-rewards');
 
-  await getRow(page, 'Becher Kaffee').click();
+  await getButtonByPrefix(page, 'Becher Kaffee').click();
   await captureScreen(page, 'operator-reward-form');
 });
 
@@ -153,10 +153,10 @@ test('recommendations', async ({
   });
   const page = await openApp({ token: operatorToken });
   await openTab(page, t('common.tabs.recommendations'));
-  await expect(getRow(page, 'Landbäckerei Huber')).toBeVisible();
+  await expect(getButtonByPrefix(page, 'Landbäckerei Huber')).toBeVisible();
   await captureScreen(page, 'operator-recommendations');
 
-  await getRow(page, 'Landbäckerei Huber').click();
+  await getButtonByPrefix(page, 'Landbäckerei Huber').click();
   await captureScreen(page, 'operator-recommendation-form');
 });
 

@@ -1,5 +1,5 @@
 import { expect } from '../support/fixtures';
-import { fillFields, getRadio, getRow } from '../support/forms';
+import { fillFields, getRadio, getButtonByPrefix } from '../support/forms';
 import { holdRequests } from '../support/network';
 import { test } from '../support/operator';
 import { getButton, getText } from '../support/userActions';
@@ -49,8 +49,8 @@ test('support', async ({
   await captureScreen(page, 'support-incidents');
 
   await getButton(page, t('common.back')).click();
-  await getRow(page, t('operator.tools')).click();
-  await expect(getRow(page, t('settlement.title'))).toBeInViewport();
+  await getButtonByPrefix(page, t('operator.tools')).click();
+  await expect(getButtonByPrefix(page, t('settlement.title'))).toBeInViewport();
   await captureScreen(page, 'operator-tools');
 });
 
@@ -89,7 +89,7 @@ test('settlement', async ({
   await expect(getText(page, t('settlement.chart.title'))).toBeVisible();
   await captureScreen(page, 'settlement');
 
-  await getRow(page, 'Backstube Morgenrot').click();
+  await getButtonByPrefix(page, 'Backstube Morgenrot').click();
   await expect(getText(page, t('settlement.serviceFees'))).toBeInViewport();
   await captureScreen(page, 'settlement-shop');
   await getButton(page, t('common.close')).click();

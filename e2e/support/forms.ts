@@ -14,9 +14,9 @@ export function getRadio(page: Page, name: string): Locator {
   return page.getByRole('radio', { name, exact: true });
 }
 
-/** Finds a list row, whose accessible name continues with its subtitle. */
-export function getRow(page: Page, title: string): Locator {
-  return getButton(page, new RegExp(`^${title}`));
+/** Finds a button whose accessible name continues with a subtitle or value. */
+export function getButtonByPrefix(page: Page, prefix: string): Locator {
+  return getButton(page, new RegExp(`^${prefix}`));
 }
 
 export async function selectOption(
@@ -24,7 +24,7 @@ export async function selectOption(
   label: string,
   optionLabel: string,
 ): Promise<void> {
-  await getRow(page, `${label}: `).click();
+  await getButtonByPrefix(page, `${label}: `).click();
   await getRadio(page, optionLabel).click();
   await expect(page.getByRole('dialog')).toBeHidden();
 }

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Branch } from '../../src/api/generated';
 import { test as base } from './counter';
-import { getRow } from './forms';
+import { getButtonByPrefix } from './forms';
 import type { TestApi } from './TestApi';
 
 export async function createEmptyBranch(
@@ -44,8 +44,8 @@ export const test = base.extend<{
   openOperatorTool: ({ openApp, operatorToken, t }, use) =>
     use(async title => {
       const page = await openApp({ token: operatorToken });
-      await getRow(page, t('operator.tools')).click();
-      await getRow(page, title).click();
+      await getButtonByPrefix(page, t('operator.tools')).click();
+      await getButtonByPrefix(page, title).click();
       return page;
     }),
 });
