@@ -3,13 +3,11 @@ package bonus
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"frischweg.de/server/internal/apitypes"
-	"frischweg.de/server/internal/apperror"
 	"frischweg.de/server/internal/database"
 	"frischweg.de/server/internal/model"
 	"frischweg.de/server/internal/patch"
@@ -78,14 +76,7 @@ func (s *Service) UpdateReward(ctx context.Context, id uuid.UUID, request apityp
 
 // DeleteReward deletes a reward. Its vouchers stay valid.
 func (s *Service) DeleteReward(ctx context.Context, id uuid.UUID) error {
-	result := s.DB.WithContext(ctx).Delete(&model.Reward{}, "id = ?", id)
-	if result.Error != nil {
-		return fmt.Errorf("delete reward %s: %w", id, result.Error)
-	}
-	if result.RowsAffected == 0 {
-		return apperror.NewNotFound("reward", id)
-	}
-	return nil
+	return database.DeleteByID[model.Reward](s.DB.WithContext(ctx), "reward", id)
 }
 
 func findRewards(query *gorm.DB) (apitypes.RewardList, error) {
@@ -101,8 +92,7 @@ func findRewards(query *gorm.DB) (apitypes.RewardList, error) {
 }
 
 func trimReward(reward *model.Reward) {
-	reward.Name = strings.TrimSpace(reward.Name)
-	reward.Description = strings.TrimSpace(reward.Description)
+	patch.TrimFields(&reward.Name, &reward.Description)
 }
 
 func convertReward(reward model.Reward) apitypes.Reward {

@@ -5,9 +5,9 @@ import (
 	"errors"
 	"fmt"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"frischweg.de/server/internal/access"
 	"frischweg.de/server/internal/apitypes"
 	"frischweg.de/server/internal/apperror"
 	"frischweg.de/server/internal/codes"
@@ -39,7 +39,7 @@ func (s *Service) CheckVoucher(ctx context.Context, typedCode string) (apitypes.
 // MarkVoucherUsed records that a branch has accepted a voucher. A second use gets
 // voucher_already_used, with the time and branch of the first in its details.
 func (s *Service) MarkVoucherUsed(ctx context.Context, caller model.Profile, request apitypes.VoucherUse) (apitypes.Redemption, error) {
-	branchID, err := resolveBranchID(caller, request.BranchID)
+	branchID, err := access.ResolveBranchID(caller, request.BranchID)
 	if err != nil {
 		return apitypes.Redemption{}, err
 	}
@@ -68,19 +68,6 @@ func (s *Service) MarkVoucherUsed(ctx context.Context, caller model.Profile, req
 		s.publishProfileChanged(*redemption.ProfileID)
 	}
 	return voucher, nil
-}
-
-func resolveBranchID(caller model.Profile, requestedID *uuid.UUID) (uuid.UUID, error) {
-	if requestedID == nil {
-		requestedID = caller.BranchID
-	}
-	if requestedID == nil {
-		return uuid.Nil, apperror.NewInvalidField("branchId", "is required for an operator")
-	}
-	if !caller.CanManageBranch(*requestedID) {
-		return uuid.Nil, apperror.New(apitypes.ErrorCodeForbidden, "profile %s cannot accept vouchers for branch %s", caller.ID, requestedID)
-	}
-	return *requestedID, nil
 }
 
 func findVoucher(db *gorm.DB, typedCode string) (model.Redemption, error) {

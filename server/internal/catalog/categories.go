@@ -37,7 +37,7 @@ func (s *Service) UpdateCategory(ctx context.Context, caller model.Profile, id u
 		category, err = database.UpdateByID(tx, "category", id, func(category *model.Category) error {
 			patch.Set(&category.Name, request.Name)
 			patch.Set(&category.Sort, request.Sort)
-			trimFields(&category.Name)
+			patch.TrimFields(&category.Name)
 			return nil
 		})
 		if err != nil {

@@ -68,7 +68,7 @@ func normalizeComponentGroup(group *model.ComponentGroup) error {
 		return apperror.New(apitypes.ErrorCodeInvalidPickLimits, "maxPick %d must be at least 1 and at least minPick %d", group.MaxPick, group.MinPick).
 			WithDetails(apitypes.ErrorDetails{Field: new("maxPick")})
 	}
-	trimFields(&group.Name)
+	patch.TrimFields(&group.Name)
 	return nil
 }
 

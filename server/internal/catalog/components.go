@@ -72,7 +72,7 @@ func applyComponentPatch(component *model.Component, request apitypes.ComponentP
 	patch.SetSlice(&component.Additives, request.Additives)
 	patch.Set(&component.Diet, request.Diet)
 	applyAvailability(&component.Availability, request.Available, request.SoldOutDate)
-	trimFields(&component.Name)
+	patch.TrimFields(&component.Name)
 }
 
 func appendToGroup(tx *gorm.DB, component *model.Component, groupID uuid.UUID) (err error) {

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm/clause"
 
+	"frischweg.de/server/internal/access"
 	"frischweg.de/server/internal/apitypes"
 	"frischweg.de/server/internal/apperror"
 	"frischweg.de/server/internal/database"
@@ -64,7 +65,7 @@ func (s *Service) CreateBranch(ctx context.Context, caller model.Profile, reques
 
 // UpdateBranch changes the properties that request names. Staff can change only the schedule.
 func (s *Service) UpdateBranch(ctx context.Context, caller model.Profile, id uuid.UUID, request apitypes.BranchPatch) (apitypes.Branch, error) {
-	if err := authorizeBranchAccess(caller, id); err != nil {
+	if err := access.AuthorizeBranch(caller, id); err != nil {
 		return apitypes.Branch{}, err
 	}
 	if !caller.IsOperator() && !changesOnlySchedule(request) {
@@ -139,7 +140,7 @@ func (s *Service) normalizeBranch(branch *model.Branch) error {
 	if branch.PausedUntil != nil && branch.PausedUntil.After(s.Now().AddDate(1, 0, 0)) {
 		return apperror.NewInvalidField("pausedUntil", "must be at most one year ahead")
 	}
-	trimFields(&branch.Name, &branch.Street, &branch.Phone)
+	patch.TrimFields(&branch.Name, &branch.Street, &branch.Phone)
 	slices.Sort(branch.DeliveryPostcodes)
 	branch.DeliveryPostcodes = slices.Compact(branch.DeliveryPostcodes)
 	return schedule.NormalizeHours(branch)

@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"frischweg.de/server/internal/access"
 	"frischweg.de/server/internal/apitypes"
 	"frischweg.de/server/internal/apperror"
 	"frischweg.de/server/internal/model"
@@ -44,7 +45,7 @@ var (
 // editMenu runs every change to a menu. It authorizes caller, increments the menu version in the
 // same transaction as edit, and publishes the change after the commit.
 func (s *Service) editMenu(ctx context.Context, caller model.Profile, branchID uuid.UUID, edit func(tx *gorm.DB) error) error {
-	if err := authorizeBranchAccess(caller, branchID); err != nil {
+	if err := access.AuthorizeBranch(caller, branchID); err != nil {
 		return err
 	}
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {

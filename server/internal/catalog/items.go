@@ -108,7 +108,7 @@ func applyItemPatch(item *model.Item, request apitypes.ItemPatch) {
 }
 
 func trimItem(item *model.Item) {
-	trimFields(&item.Name, &item.Description, item.CountryOfOrigin)
+	patch.TrimFields(&item.Name, &item.Description, item.CountryOfOrigin)
 }
 
 func appendToCategory(tx *gorm.DB, item *model.Item, categoryID uuid.UUID) (err error) {

@@ -3,7 +3,6 @@ package catalog
 
 import (
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -13,7 +12,6 @@ import (
 	"frischweg.de/server/internal/apperror"
 	"frischweg.de/server/internal/database"
 	"frischweg.de/server/internal/events"
-	"frischweg.de/server/internal/model"
 	"frischweg.de/server/internal/storage"
 )
 
@@ -25,13 +23,6 @@ type Service struct {
 	Images *storage.Store
 
 	menus menuCache
-}
-
-func authorizeBranchAccess(caller model.Profile, branchID uuid.UUID) error {
-	if !caller.CanManageBranch(branchID) {
-		return apperror.New(apitypes.ErrorCodeForbidden, "profile %s cannot manage branch %s", caller.ID, branchID)
-	}
-	return nil
 }
 
 // publishBranchChanged takes a nil branchID for a town or shop edit, which can affect many branches.
@@ -54,15 +45,6 @@ func deleteOrDeactivate[Row any](db *gorm.DB, resourceName string, id uuid.UUID)
 		return apitypes.Deletion{}, apperror.NewNotFound(resourceName, id)
 	}
 	return apitypes.Deletion{Outcome: outcome}, nil
-}
-
-// trimFields trims each field in place and skips nil.
-func trimFields(fields ...*string) {
-	for _, field := range fields {
-		if field != nil {
-			*field = strings.TrimSpace(*field)
-		}
-	}
 }
 
 // convertRows never returns nil, which JSON would encode as null.

@@ -74,7 +74,7 @@ func (s *Service) DeleteShop(ctx context.Context, id uuid.UUID) (apitypes.Deleti
 }
 
 func trimShop(shop *model.Shop) {
-	trimFields(&shop.Name, &shop.LegalName, &shop.Street, &shop.City)
+	patch.TrimFields(&shop.Name, &shop.LegalName, &shop.Street, &shop.City)
 }
 
 func convertShop(shop model.Shop) apitypes.Shop {

@@ -45,7 +45,7 @@ func (s *Service) UpdateTown(ctx context.Context, id uuid.UUID, request apitypes
 		patch.Set(&town.Name, request.Name)
 		patch.Set(&town.FederalState, request.FederalState)
 		patch.Set(&town.Active, request.Active)
-		trimFields(&town.Name)
+		patch.TrimFields(&town.Name)
 		return nil
 	})
 	if err != nil {

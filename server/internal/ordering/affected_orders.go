@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"frischweg.de/server/internal/access"
 	"frischweg.de/server/internal/apitypes"
 	"frischweg.de/server/internal/catalog"
 	"frischweg.de/server/internal/model"
@@ -15,7 +16,7 @@ import (
 // ListAffectedOrders returns the open orders that conflict with the branch's current hours, pause
 // or availability. Such changes never cancel an order, so staff decide about each one.
 func (s *Service) ListAffectedOrders(ctx context.Context, caller model.Profile, branchID uuid.UUID) (apitypes.AffectedOrderList, error) {
-	if err := authorizeBranchAccess(caller, branchID); err != nil {
+	if err := access.AuthorizeBranch(caller, branchID); err != nil {
 		return apitypes.AffectedOrderList{}, err
 	}
 	branch, menu, err := s.findBranchWithMenu(ctx, branchID)

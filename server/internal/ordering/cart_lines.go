@@ -2,16 +2,16 @@ package ordering
 
 import (
 	"slices"
-	"strings"
 
 	"github.com/google/uuid"
 
 	"frischweg.de/server/internal/apitypes"
 	"frischweg.de/server/internal/catalog"
 	"frischweg.de/server/internal/model"
+	"frischweg.de/server/internal/patch"
 )
 
-// dietsByStrictness starts with the diet that promises the least.
+// dietsByStrictness is in ascending order of strictness.
 var dietsByStrictness = []apitypes.Diet{apitypes.DietNone, apitypes.DietVegetarian, apitypes.DietVegan}
 
 // buildOrderLine prices a line from the menu. A deleted item or component adds nothing to the
@@ -21,7 +21,7 @@ func buildOrderLine(menu *catalog.Menu, lineIndex int, request apitypes.LineRequ
 		LineIndex:  lineIndex,
 		ItemID:     request.ItemID,
 		Qty:        request.Qty,
-		Note:       trimToNil(request.Note),
+		Note:       patch.TrimToNil(request.Note),
 		Components: []apitypes.OrderLineComponent{},
 		FoodInformation: model.FoodInformation{
 			Allergens: apitypes.Allergens{},
@@ -74,28 +74,4 @@ func mergeFoodInformation(target *model.FoodInformation, ingredient model.FoodIn
 	if slices.Index(dietsByStrictness, ingredient.Diet) < slices.Index(dietsByStrictness, target.Diet) {
 		target.Diet = ingredient.Diet
 	}
-}
-
-func appendMissing[Element comparable](elements, additions []Element) []Element {
-	for _, addition := range additions {
-		if !slices.Contains(elements, addition) {
-			elements = append(elements, addition)
-		}
-	}
-	return elements
-}
-
-// trimToNil returns the trimmed text, or nil if nothing remains.
-func trimToNil(text *string) *string {
-	if trimmed := strings.TrimSpace(getOrZero(text)); trimmed != "" {
-		return &trimmed
-	}
-	return nil
-}
-
-func getOrZero[Value any](pointer *Value) (value Value) {
-	if pointer != nil {
-		value = *pointer
-	}
-	return value
 }

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"frischweg.de/server/internal/access"
 	"frischweg.de/server/internal/catalog"
 	"frischweg.de/server/internal/database"
 	"frischweg.de/server/internal/model"
@@ -48,12 +49,12 @@ func findCounterOrder(db *gorm.DB, caller model.Profile, orderID uuid.UUID) (mod
 	if err != nil {
 		return model.Order{}, err
 	}
-	return order, authorizeBranchAccess(caller, order.BranchID)
+	return order, access.AuthorizeBranch(caller, order.BranchID)
 }
 
 // findManagedBranch returns a branch that the caller manages.
 func findManagedBranch(db *gorm.DB, caller model.Profile, branchID uuid.UUID) (model.Branch, error) {
-	if err := authorizeBranchAccess(caller, branchID); err != nil {
+	if err := access.AuthorizeBranch(caller, branchID); err != nil {
 		return model.Branch{}, err
 	}
 	return catalog.FindBranch(db, branchID)

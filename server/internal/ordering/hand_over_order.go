@@ -1,7 +1,6 @@
 package ordering
 
 import (
-	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -9,6 +8,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"frischweg.de/server/internal/access"
 	"frischweg.de/server/internal/apitypes"
 	"frischweg.de/server/internal/apperror"
 	"frischweg.de/server/internal/codes"
@@ -49,16 +49,13 @@ func (s *Service) HandOverOrder(ctx context.Context, caller model.Profile, reque
 }
 
 func findOrderByPickupCode(db *gorm.DB, caller model.Profile, request apitypes.HandoverRequest) (model.Order, error) {
-	branchID := cmp.Or(request.BranchID, caller.BranchID)
-	if branchID == nil {
-		return model.Order{}, apperror.NewInvalidField("branchId", "is required for an operator")
-	}
-	if err := authorizeBranchAccess(caller, *branchID); err != nil {
+	branchID, err := access.ResolveBranchID(caller, request.BranchID)
+	if err != nil {
 		return model.Order{}, err
 	}
 
 	var order model.Order
-	err := db.Where(isOpenSQL).Where("branch_id = ? AND pickup_code = ?", branchID, codes.Normalize(request.Code)).Take(&order).Error
+	err = db.Where(isOpenSQL).Where("branch_id = ? AND pickup_code = ?", branchID, codes.Normalize(request.Code)).Take(&order).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return model.Order{}, errPickupCodeUnknown
 	}

@@ -71,10 +71,3 @@ func findPendingRefund(order *model.Order) *model.Refund {
 func findLine(order *model.Order, lineID uuid.UUID) *model.OrderLine {
 	return findElement(order.Lines, func(line model.OrderLine) bool { return line.ID == lineID })
 }
-
-func findElement[Element any](elements []Element, isMatch func(Element) bool) *Element {
-	if index := slices.IndexFunc(elements, isMatch); index >= 0 {
-		return &elements[index]
-	}
-	return nil
-}

@@ -40,8 +40,8 @@ func (u *orderUpdate) importProviderRefunds(payment *model.Payment, capture payp
 }
 
 func (u *orderUpdate) importProviderRefund(payment *model.Payment, providerRefund paypal.Refund) error {
-	if own := findFailedLineRefund(u.order, payment, providerRefund); own != nil {
-		return u.applyRefundOutcome(own, providerRefund)
+	if lineRefund := findFailedLineRefund(u.order, payment, providerRefund); lineRefund != nil {
+		return u.applyRefundOutcome(lineRefund, providerRefund)
 	}
 	amountCents := min(providerRefund.AmountCents, calculateRefundableCents(payment))
 	if amountCents == 0 {
@@ -63,13 +63,13 @@ func (u *orderUpdate) importProviderRefund(payment *model.Payment, providerRefun
 // findFailedLineRefund returns the line refund that providerRefund completed after another call for
 // it was refused, or nil. Unless its units count as refunded, staff would refund them again.
 func findFailedLineRefund(order *model.Order, payment *model.Payment, providerRefund paypal.Refund) *model.Refund {
-	own := findRefund(order, providerRefund.CustomID)
-	if own == nil || own.Status != apitypes.RefundStatusFailed || own.OrderLineID == nil || own.PayPalRefundID != nil {
+	lineRefund := findRefund(order, providerRefund.CustomID)
+	if lineRefund == nil || lineRefund.Status != apitypes.RefundStatusFailed || lineRefund.OrderLineID == nil || lineRefund.PayPalRefundID != nil {
 		return nil
 	}
-	line := findLine(order, *own.OrderLineID)
-	if line.RefundedQty+own.Qty > line.Qty || own.AmountCents >= calculateRefundableCents(payment) {
+	line := findLine(order, *lineRefund.OrderLineID)
+	if line.RefundedQty+lineRefund.Qty > line.Qty || lineRefund.AmountCents >= calculateRefundableCents(payment) {
 		return nil
 	}
-	return own
+	return lineRefund
 }

@@ -7,6 +7,7 @@ import (
 
 	"frischweg.de/server/internal/apitypes"
 	"frischweg.de/server/internal/model"
+	"frischweg.de/server/internal/patch"
 )
 
 // CancelOrder refunds one of the caller's orders that staff have not accepted yet.
@@ -37,7 +38,7 @@ func (s *Service) refundWithReason(ctx context.Context, caller model.Profile, or
 	if err != nil {
 		return apitypes.StaffOrder{}, err
 	}
-	change := statusChange{to: refunded, cause: cause, actor: getCounterActor(caller), reason: trimToNil(&reason)}
+	change := statusChange{to: refunded, cause: cause, actor: getCounterActor(caller), reason: patch.TrimToNil(&reason)}
 	if err := s.refundInFull(ctx, &order, change); err != nil {
 		return apitypes.StaffOrder{}, err
 	}

@@ -54,13 +54,6 @@ func logUnknownResult(ctx context.Context, orderID uuid.UUID, err error) {
 	slog.WarnContext(ctx, "order is not reconciled with PayPal", "order_id", orderID, "error", err)
 }
 
-func authorizeBranchAccess(caller model.Profile, branchID uuid.UUID) error {
-	if !caller.CanManageBranch(branchID) {
-		return apperror.New(apitypes.ErrorCodeForbidden, "profile %s has no access to the orders of branch %s", caller.ID, branchID)
-	}
-	return nil
-}
-
 // getCounterActor returns the actor that an order event records for a staff member or operator.
 func getCounterActor(caller model.Profile) apitypes.Actor {
 	if caller.IsOperator() {
