@@ -86,3 +86,20 @@ func TestBothEncodingsHoldTheSameMenu(t *testing.T) {
 func TestMenuOfUnknownBranchIsNotFound(t *testing.T) {
 	apitest.NewServer(t).Guest.Get("/branches/" + uuid.NewString() + "/menu").RequireError(apitypes.ErrorCodeNotFound)
 }
+
+func TestMenuMatchesItsVersionDuringConcurrentEdits(t *testing.T) {
+	f := newFixture(t)
+	category := f.CreateCategory(f.branch.ID)
+	emptyVersion := f.getMenu().MenuVersion
+
+	responses := apitest.SendConcurrently(20, func(int) *apitest.Response {
+		f.staff.Post("/items", newItemBody(category.ID))
+		return f.Guest.Get(f.branchPath + "/menu")
+	})
+
+	for _, response := range responses {
+		menu := apitest.Decode[apitypes.Menu](response)
+		assert.NotEmpty(t, menu.Categories[0].Items)
+		assert.Len(t, menu.Categories[0].Items, menu.MenuVersion-emptyVersion)
+	}
+}

@@ -57,7 +57,7 @@ func TestDeclinedCaptureLeavesOrderDraft(t *testing.T) {
 
 	for _, fault := range []fakepaypal.Fault{fakepaypal.FaultDeclined, fakepaypal.FaultFailed} {
 		orderID, paymentID := f.createApprovedDraft()
-		f.setFaults(fakepaypal.Faults{Capture: fault})
+		f.SetPayPalFaults(fakepaypal.Faults{Capture: fault})
 
 		f.customer.CapturePayment(paymentID).RequireError(apitypes.ErrorCodePaymentDeclined)
 
@@ -69,7 +69,7 @@ func TestDeclinedCaptureLeavesOrderDraft(t *testing.T) {
 func TestNewPaymentSucceedsAfterDeclinedCapture(t *testing.T) {
 	f := newOrderFixture(t)
 	orderID, declinedPaymentID := f.createApprovedDraft()
-	f.setFaults(fakepaypal.Faults{Capture: fakepaypal.FaultDeclined})
+	f.SetPayPalFaults(fakepaypal.Faults{Capture: fakepaypal.FaultDeclined})
 	f.customer.CapturePayment(declinedPaymentID).RequireError(apitypes.ErrorCodePaymentDeclined)
 
 	f.customer.CapturePayment(f.customer.CreateApprovedPayment(orderID).ID).RequireSuccess()
@@ -92,7 +92,7 @@ func TestUnknownCaptureResultLeavesPaymentPending(t *testing.T) {
 func TestCaptureReportsUnavailablePayPalBeforeMoneyCanMove(t *testing.T) {
 	f := newOrderFixture(t)
 	orderID, paymentID := f.createApprovedDraft()
-	f.setFaults(fakepaypal.Faults{Read: fakepaypal.FaultUnavailable})
+	f.SetPayPalFaults(fakepaypal.Faults{Read: fakepaypal.FaultUnavailable})
 
 	f.customer.CapturePayment(paymentID).RequireError(apitypes.ErrorCodePaymentProviderUnavailable)
 

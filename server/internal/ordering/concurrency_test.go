@@ -1,67 +1,17 @@
 package ordering_test
 
 import (
-	"cmp"
 	"slices"
-	"sync"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
-	"gorm.io/gorm"
 
 	"frischweg.de/server/dev/apitest"
 	"frischweg.de/server/dev/fakepaypal"
 	"frischweg.de/server/internal/apitypes"
 	"frischweg.de/server/internal/model"
 )
-
-// maxBlockedRequests leaves room in the test server's connection pool.
-const maxBlockedRequests = 6
-
-type sendFunc func() *apitest.Response
-
-// raceRequests forces the worst interleaving. It blocks writes to tableNames and starts the requests
-// in order, each once the previous one waits for a lock. Without a row lock, every request then
-// passes its checks before the first one writes. It returns the error codes, "" for a success.
-func (f *orderFixture) raceRequests(tableNames string, requests ...sendFunc) []apitypes.ErrorCode {
-	f.t.Helper()
-	blocker := f.DB.Begin()
-	defer blocker.Rollback()
-	require.NoError(f.t, blocker.Exec("LOCK TABLE "+tableNames+" IN SHARE MODE").Error)
-
-	errorCodes := make([]apitypes.ErrorCode, len(requests))
-	var group sync.WaitGroup
-	for index, send := range requests {
-		group.Go(func() { errorCodes[index] = getErrorCode(send()) })
-		f.waitUntilBlocked(blocker, min(index+1, maxBlockedRequests))
-	}
-	require.NoError(f.t, blocker.Commit().Error)
-	group.Wait()
-	return errorCodes
-}
-
-// getErrorCode also returns a code for a failure of POST /dev/jobs, whose body is plain text.
-func getErrorCode(response *apitest.Response) apitypes.ErrorCode {
-	if response.IsSuccess() {
-		return ""
-	}
-	return cmp.Or(response.ErrorCode(), apitypes.ErrorCodeInternalError)
-}
-
-func (f *orderFixture) waitUntilBlocked(blocker *gorm.DB, expectedCount int) {
-	f.t.Helper()
-	require.EventuallyWithT(f.t, func(collect *assert.CollectT) {
-		var blockedCount int
-		require.NoError(collect, blocker.Exec("SELECT pg_stat_clear_snapshot()").Error)
-		require.NoError(collect, blocker.Raw(
-			"SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-		).Scan(&blockedCount).Error)
-		assert.GreaterOrEqual(collect, blockedCount, expectedCount)
-	}, apitest.Timeout, 5*time.Millisecond)
-}
 
 func (f *orderFixture) assertOrderWasPaidOnce(orderID uuid.UUID, staffSocket *apitest.Socket) {
 	f.t.Helper()
@@ -74,26 +24,26 @@ func (f *orderFixture) postJobs() *apitest.Response {
 	return f.Guest.Post("/dev/jobs", nil)
 }
 
-func prepareOrder(customer *apitest.Client, request apitypes.NewOrder) sendFunc {
+func prepareOrder(customer *apitest.Client, request apitypes.NewOrder) apitest.SendFunc {
 	return func() *apitest.Response { return customer.Post("/orders", request) }
 }
 
-func prepareCapture(customer *apitest.Client, paymentID uuid.UUID) sendFunc {
+func prepareCapture(customer *apitest.Client, paymentID uuid.UUID) apitest.SendFunc {
 	return func() *apitest.Response { return customer.CapturePayment(paymentID) }
 }
 
-func prepareAction(client *apitest.Client, orderID uuid.UUID, action string, body any) sendFunc {
+func prepareAction(client *apitest.Client, orderID uuid.UUID, action string, body any) apitest.SendFunc {
 	return func() *apitest.Response { return client.PostOrderAction(orderID, action, body) }
 }
 
 func TestConcurrentOrdersDoNotExceedSlotCapacity(t *testing.T) {
 	f := newOrderFixture(t, withSlotCapacity(3))
-	var requests []sendFunc
+	var requests []apitest.SendFunc
 	for range 20 {
 		requests = append(requests, prepareOrder(f.NewCustomer(), f.newScheduledRequest("12:00")))
 	}
 
-	errorCodes := f.raceRequests("orders", requests...)
+	errorCodes := f.RaceRequests("orders", requests...)
 
 	assert.ElementsMatch(t, append(slices.Repeat([]apitypes.ErrorCode{apitypes.ErrorCodeSlotFull}, 17), "", "", ""), errorCodes)
 	assert.Equal(t, 3, f.queryInteger("SELECT count(*) FROM orders"))
@@ -103,7 +53,7 @@ func TestConcurrentIdenticalRequestsCreateOneOrder(t *testing.T) {
 	f := newOrderFixture(t)
 	send := prepareOrder(f.customer, f.newRequest())
 
-	errorCodes := f.raceRequests("orders", send, send)
+	errorCodes := f.RaceRequests("orders", send, send)
 
 	assert.Equal(t, []apitypes.ErrorCode{"", ""}, errorCodes)
 	assert.Equal(t, 1, f.queryInteger("SELECT count(*) FROM orders"))
@@ -112,7 +62,7 @@ func TestConcurrentIdenticalRequestsCreateOneOrder(t *testing.T) {
 func TestConcurrentCheckoutsOfOneCustomerLeaveOneDraft(t *testing.T) {
 	f := newOrderFixture(t)
 
-	errorCodes := f.raceRequests("orders", prepareOrder(f.customer, f.newRequest()), prepareOrder(f.customer, f.newRequest()))
+	errorCodes := f.RaceRequests("orders", prepareOrder(f.customer, f.newRequest()), prepareOrder(f.customer, f.newRequest()))
 
 	assert.Equal(t, []apitypes.ErrorCode{"", ""}, errorCodes)
 	assert.Equal(t, 1, f.queryInteger("SELECT count(*) FROM orders WHERE status = 'draft'"))
@@ -124,7 +74,7 @@ func TestConcurrentCapturesOfOnePaymentPayOnce(t *testing.T) {
 	orderID, paymentID := f.createApprovedDraft()
 	send := prepareCapture(f.customer, paymentID)
 
-	assert.Equal(t, []apitypes.ErrorCode{"", ""}, f.raceRequests("orders", send, send))
+	assert.Equal(t, []apitypes.ErrorCode{"", ""}, f.RaceRequests("orders", send, send))
 	f.assertOrderWasPaidOnce(orderID, socket)
 }
 
@@ -132,9 +82,9 @@ func TestConcurrentCapturesOfTwoPaymentsStartOneCapture(t *testing.T) {
 	f := newOrderFixture(t)
 	orderID, firstPaymentID := f.createApprovedDraft()
 	secondPaymentID := f.customer.CreateApprovedPayment(orderID).ID
-	f.setFaults(fakepaypal.Faults{Capture: fakepaypal.FaultPending})
+	f.SetPayPalFaults(fakepaypal.Faults{Capture: fakepaypal.FaultPending})
 
-	errorCodes := f.raceRequests("payments", prepareCapture(f.customer, firstPaymentID), prepareCapture(f.customer, secondPaymentID))
+	errorCodes := f.RaceRequests("payments", prepareCapture(f.customer, firstPaymentID), prepareCapture(f.customer, secondPaymentID))
 
 	assert.ElementsMatch(t, []apitypes.ErrorCode{"", apitypes.ErrorCodePaymentPending}, errorCodes)
 	assert.Equal(t, 1, f.queryInteger("SELECT count(*) FROM payments WHERE status = 'created'"))
@@ -144,7 +94,7 @@ func TestConcurrentNewDraftPreventsCaptureOfOldDraft(t *testing.T) {
 	f := newOrderFixture(t)
 	orderID, paymentID := f.createApprovedDraft()
 
-	errorCodes := f.raceRequests("orders", prepareOrder(f.customer, f.newRequest()), prepareCapture(f.customer, paymentID))
+	errorCodes := f.RaceRequests("orders", prepareOrder(f.customer, f.newRequest()), prepareCapture(f.customer, paymentID))
 
 	assert.Equal(t, []apitypes.ErrorCode{"", apitypes.ErrorCodeOrderExpired}, errorCodes)
 	f.assertMoneyMoved(orderID, 0, 0)
@@ -154,7 +104,7 @@ func TestConcurrentAcceptPreventsCancellation(t *testing.T) {
 	f := newOrderFixture(t)
 	orderID := f.createPaidOrder().ID
 
-	errorCodes := f.raceRequests("orders", prepareAction(f.staff, orderID, "accept", nil), prepareAction(f.customer, orderID, "cancel", nil))
+	errorCodes := f.RaceRequests("orders", prepareAction(f.staff, orderID, "accept", nil), prepareAction(f.customer, orderID, "cancel", nil))
 
 	assert.Equal(t, []apitypes.ErrorCode{"", apitypes.ErrorCodeInvalidTransition}, errorCodes)
 	f.assertMoneyMoved(orderID, 779, 0)
@@ -163,9 +113,9 @@ func TestConcurrentAcceptPreventsCancellation(t *testing.T) {
 func TestConcurrentCancellationPreventsAccept(t *testing.T) {
 	f := newOrderFixture(t)
 	orderID := f.createPaidOrder().ID
-	f.setFaults(fakepaypal.Faults{Refund: fakepaypal.FaultPending})
+	f.SetPayPalFaults(fakepaypal.Faults{Refund: fakepaypal.FaultPending})
 
-	errorCodes := f.raceRequests("orders, refunds", prepareAction(f.customer, orderID, "cancel", nil), prepareAction(f.staff, orderID, "accept", nil))
+	errorCodes := f.RaceRequests("orders, refunds", prepareAction(f.customer, orderID, "cancel", nil), prepareAction(f.staff, orderID, "accept", nil))
 
 	assert.Equal(t, []apitypes.ErrorCode{"", apitypes.ErrorCodeRefundPending}, errorCodes)
 }
@@ -175,7 +125,7 @@ func TestConcurrentHandoversCompleteOrderOnce(t *testing.T) {
 	order := f.createReadyOrder()
 	send := func() *apitest.Response { return f.postHandover(*order.PickupCode) }
 
-	assert.Equal(t, []apitypes.ErrorCode{"", apitypes.ErrorCodePickupCodeUnknown}, f.raceRequests("orders", send, send))
+	assert.Equal(t, []apitypes.ErrorCode{"", apitypes.ErrorCodePickupCodeUnknown}, f.RaceRequests("orders", send, send))
 	assert.Equal(t, 7, f.getPointBalance())
 }
 
@@ -184,7 +134,7 @@ func TestConcurrentRefundReconciliationsRecordOneRefund(t *testing.T) {
 	order := f.cancelWithFault(fakepaypal.FaultLostResponse)
 	send := func() *apitest.Response { return f.customer.Get("/orders/" + order.ID.String()) }
 
-	f.raceRequests("refunds", send, send)
+	f.RaceRequests("refunds", send, send)
 
 	assert.Equal(t, 1, f.countOutboxMail(model.MailKindRefund))
 	f.assertMoneyMoved(order.ID, 779, 779)
@@ -194,7 +144,7 @@ func TestConcurrentJobRunsMailShopOnce(t *testing.T) {
 	f := newOrderFixture(t)
 	f.Clock.Set(f.createPaidOrder().DueAt)
 
-	f.raceRequests("orders", f.postJobs, f.postJobs)
+	f.RaceRequests("orders", f.postJobs, f.postJobs)
 
 	assert.Equal(t, 1, f.countShopMail())
 }
@@ -205,7 +155,7 @@ func TestConcurrentJobRunsRefundUnacceptedOrderOnce(t *testing.T) {
 	f.runJobsAt("13:14")
 	f.setClock("13:15")
 
-	assert.Equal(t, []apitypes.ErrorCode{"", ""}, f.raceRequests("refunds", f.postJobs, f.postJobs))
+	assert.Equal(t, []apitypes.ErrorCode{"", ""}, f.RaceRequests("refunds", f.postJobs, f.postJobs))
 	f.assertMoneyMoved(order.ID, 779, 779)
 }
 
@@ -215,7 +165,7 @@ func TestConcurrentAcceptPreventsAutomaticRefund(t *testing.T) {
 	f.runJobsAt("13:14")
 	f.setClock("13:15")
 
-	errorCodes := f.raceRequests("orders", prepareAction(f.staff, order.ID, "accept", nil), f.postJobs)
+	errorCodes := f.RaceRequests("orders", prepareAction(f.staff, order.ID, "accept", nil), f.postJobs)
 
 	assert.Equal(t, []apitypes.ErrorCode{"", ""}, errorCodes)
 	f.assertMoneyMoved(order.ID, 779, 0)

@@ -60,7 +60,7 @@ func TestCreatePaymentRejectsEleventhPayment(t *testing.T) {
 func TestCreatePaymentStoresNothingWhenPayPalIsUnavailable(t *testing.T) {
 	f := newOrderFixture(t)
 	order := f.customer.CreateDraft(f.newRequest())
-	f.setFaults(fakepaypal.Faults{Create: fakepaypal.FaultUnavailable})
+	f.SetPayPalFaults(fakepaypal.Faults{Create: fakepaypal.FaultUnavailable})
 
 	f.customer.Post("/payments/paypal", newPaymentRequest(order.ID)).RequireError(apitypes.ErrorCodePaymentProviderUnavailable)
 

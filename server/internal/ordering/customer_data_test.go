@@ -21,7 +21,7 @@ func TestAnonymizedDraftIsNeverCaptured(t *testing.T) {
 	order := f.customer.CreateDraft(f.newRequest())
 	payment := f.customer.CreatePayment(order.ID)
 	require.NoError(t, f.anonymizeOrders())
-	f.setFaults(fakepaypal.Faults{Webhook: fakepaypal.WebhookEarly})
+	f.SetPayPalFaults(fakepaypal.Faults{Webhook: fakepaypal.WebhookEarly})
 
 	f.Guest.SubmitApprovalForm(payment, fakepaypal.OutcomeApproved)
 

@@ -129,7 +129,7 @@ func (f *orderFixture) createApprovedDraft() (orderID, paymentID uuid.UUID) {
 func (f *orderFixture) captureWithFault(fault fakepaypal.Fault) apitypes.Order {
 	f.t.Helper()
 	_, paymentID := f.createApprovedDraft()
-	f.setFaults(fakepaypal.Faults{Capture: fault})
+	f.SetPayPalFaults(fakepaypal.Faults{Capture: fault})
 	return apitest.Decode[apitypes.Order](f.customer.CapturePayment(paymentID))
 }
 
@@ -137,7 +137,7 @@ func (f *orderFixture) captureWithFault(fault fakepaypal.Fault) apitypes.Order {
 func (f *orderFixture) cancelWithFault(fault fakepaypal.Fault) apitypes.Order {
 	f.t.Helper()
 	order := f.createPaidOrder()
-	f.setFaults(fakepaypal.Faults{Refund: fault})
+	f.SetPayPalFaults(fakepaypal.Faults{Refund: fault})
 	return apitest.Decode[apitypes.Order](f.customer.PostOrderAction(order.ID, "cancel", nil))
 }
 
@@ -163,11 +163,6 @@ func (f *orderFixture) patchBranch(patch apitest.Object) {
 func (f *orderFixture) patchItem(patch apitest.Object) {
 	f.t.Helper()
 	f.staff.Patch("/items/"+f.item.ID.String(), patch).RequireSuccess()
-}
-
-func (f *orderFixture) setFaults(faults fakepaypal.Faults) {
-	f.t.Helper()
-	require.NoError(f.t, f.Fakes.PayPal.SetFaults(faults))
 }
 
 func (f *orderFixture) settlePending(outcome paypal.Outcome) {

@@ -99,7 +99,7 @@ func TestAcceptedOrderIsNotRefundedAutomatically(t *testing.T) {
 func TestFailedAutomaticRefundIsRepeatedAfterOneHour(t *testing.T) {
 	f := newOrderFixture(t)
 	order := f.createSundayOrder()
-	f.setFaults(fakepaypal.Faults{Refund: fakepaypal.FaultDeclined})
+	f.SetPayPalFaults(fakepaypal.Faults{Refund: fakepaypal.FaultDeclined})
 	f.runJobsAt("2027-02-07 11:00")
 
 	f.runJobsAt("2027-02-07 11:59")
@@ -111,7 +111,7 @@ func TestFailedAutomaticRefundIsRepeatedAfterOneHour(t *testing.T) {
 
 func TestFailedRefundOfUnappliedCaptureIsRepeated(t *testing.T) {
 	f := newOrderFixture(t)
-	f.setFaults(fakepaypal.Faults{Refund: fakepaypal.FaultDeclined})
+	f.SetPayPalFaults(fakepaypal.Faults{Refund: fakepaypal.FaultDeclined})
 	order := f.captureWithFault(fakepaypal.FaultWrongAmount)
 	f.assertMoneyMoved(order.ID, 778, 0)
 

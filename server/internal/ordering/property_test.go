@@ -23,7 +23,7 @@ func newSeededRandom() *rand.Rand {
 	return rand.New(rand.NewPCG(2027, 2))
 }
 
-func pickRandom[Element any](random *rand.Rand, elements ...Element) Element {
+func chooseOne[Element any](random *rand.Rand, elements ...Element) Element {
 	return elements[random.IntN(len(elements))]
 }
 
@@ -39,11 +39,11 @@ func TestTotalsOfRandomCartsFollowTheFormula(t *testing.T) {
 		var lines []apitypes.LineRequest
 		itemsCents := 0
 		for range 1 + random.IntN(30) {
-			item := pickRandom(random, items...)
+			item := chooseOne(random, items...)
 			line := apitypes.LineRequest{ItemID: item.ID, Qty: 1 + random.IntN(99)}
 			itemsCents += line.Qty * item.PriceCents
 			if item.IsConfigurable {
-				component := pickRandom(random, f.cheese, f.salami)
+				component := chooseOne(random, f.cheese, f.salami)
 				line.ComponentIds = &[]uuid.UUID{component.ID}
 				itemsCents += line.Qty * component.PriceCents
 			}
@@ -70,15 +70,15 @@ func TestCreateOrderAcceptsExactlyTheFreeSlots(t *testing.T) {
 		now := parseTime(date + " 00:00").Add(time.Duration(random.IntN(24*60*60)) * time.Second)
 		f.Clock.Set(now)
 		f.patchBranch(apitest.Object{
-			"openingHours":   apitest.NewDailyHours(pickRandom(random, "05:40", "11:00"), pickRandom(random, "18:05", "02:30")),
+			"openingHours":   apitest.NewDailyHours(chooseOne(random, "05:40", "11:00"), chooseOne(random, "18:05", "02:30")),
 			"prepMinutes":    1 + random.IntN(60),
 			"maxAdvanceDays": 1,
 			"pausedUntil":    now.Add(time.Duration(1+random.IntN(240)) * time.Minute),
 		})
-		f.patchItem(apitest.Object{"leadTimeHours": random.IntN(4), "soldOutDate": pickRandom[any](random, nil, nil, date)})
-		request := pickRandom(random, f.newRequest(), f.newDeliveryRequest("12:00"))
+		f.patchItem(apitest.Object{"leadTimeHours": random.IntN(4), "soldOutDate": chooseOne[any](random, nil, nil, date)})
+		request := chooseOne(random, f.newRequest(), f.newDeliveryRequest("12:00"))
 		otherRequest := f.newRequest()
-		otherRequest.DueAt = new(pickRandom(random, f.listFreeSlots(request.Mode)...))
+		otherRequest.DueAt = new(chooseOne(random, f.listFreeSlots(request.Mode)...))
 		otherCustomer.CreateDraft(otherRequest)
 
 		var acceptedSlots []time.Time
@@ -127,21 +127,21 @@ func TestRandomActionsFollowTheTransitionRules(t *testing.T) {
 	f := newOrderFixture(t, withDelivery)
 	random := newSeededRandom()
 	operator := f.NewOperator()
-	// Full refunds are rare, so that most orders get far.
+	// Full refunds are rare, so that most orders reach a late status.
 	actions := slices.Repeat([]apitypes.OrderAction{"accept", "ready", "dispatch", "collect", "deliver", "not_collected"}, 8)
 	actions = append(actions, "cancel", "reject", "refund", "refund_line", "refund_line")
 	reachedStatuses := map[apitypes.OrderStatus]bool{}
 
 	for range 30 {
 		f.setClock("10:00")
-		request := pickRandom(random, f.newRequest(), f.newDeliveryRequest("12:00"))
+		request := chooseOne(random, f.newRequest(), f.newDeliveryRequest("12:00"))
 		request.Lines[0].Qty, request.ExpectedTotalCents = 40, 10029
 		f.customer.CreatePaidOrder(request)
 		f.setClock("18:00")
 		order := f.customer.GetOrder(request.ID)
 
 		for range 20 {
-			order = f.applyAndVerifyAction(operator, order, pickRandom(random, actions...))
+			order = f.applyAndVerifyAction(operator, order, chooseOne(random, actions...))
 			reachedStatuses[order.Status] = true
 		}
 

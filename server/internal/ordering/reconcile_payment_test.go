@@ -76,7 +76,7 @@ func TestGetOrderCancelsExpiredDraftWithoutCapture(t *testing.T) {
 func TestGetOrderReturnsStoredStateWhenPayPalIsUnavailable(t *testing.T) {
 	f := newOrderFixture(t)
 	expected := f.captureWithFault(fakepaypal.FaultLostResponse)
-	f.setFaults(fakepaypal.Faults{Read: fakepaypal.FaultUnavailable})
+	f.SetPayPalFaults(fakepaypal.Faults{Read: fakepaypal.FaultUnavailable})
 
 	assert.Equal(t, expected, f.customer.GetOrder(expected.ID))
 }
@@ -128,7 +128,7 @@ func TestCaptureThatCompletesAfterExpiryIsRefunded(t *testing.T) {
 func TestRecheckRefundsCaptureOfFailedPayment(t *testing.T) {
 	f := newOrderFixture(t)
 	orderID, paymentID := f.createApprovedDraft()
-	f.setFaults(fakepaypal.Faults{Capture: fakepaypal.FaultUnavailable})
+	f.SetPayPalFaults(fakepaypal.Faults{Capture: fakepaypal.FaultUnavailable})
 	f.customer.CapturePayment(paymentID).RequireSuccess()
 	f.runJobsAt("10:15")
 	f.captureAtPayPal(paymentID)
@@ -156,7 +156,7 @@ func TestFailingOrderDoesNotBlockOthers(t *testing.T) {
 		f.customer = f.NewCustomer()
 		failingOrder = f.captureWithFault(fakepaypal.FaultLostResponse)
 	}
-	f.setFaults(fakepaypal.Faults{OrderID: failingOrder.ID, Read: fakepaypal.FaultUnavailable})
+	f.SetPayPalFaults(fakepaypal.Faults{OrderID: failingOrder.ID, Read: fakepaypal.FaultUnavailable})
 
 	err := f.App.Orders.ReconcilePayments(t.Context())
 

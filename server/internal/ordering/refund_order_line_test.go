@@ -51,7 +51,7 @@ func TestMissingUnitsEarnNoPoints(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			f := newOrderFixture(t)
 			order, drinkLine := f.createMixedOrder(180)
-			f.setFaults(fakepaypal.Faults{Refund: fault})
+			f.SetPayPalFaults(fakepaypal.Faults{Refund: fault})
 			f.postLineRefund(order, newLineRefund(drinkLine, 1)).RequireSuccess()
 			announcedPoints := f.customer.GetOrder(order.ID).PointsExpected
 
@@ -91,7 +91,7 @@ func TestRepeatedLineRefundRefundsOnce(t *testing.T) {
 	for _, firstResult := range []fakepaypal.Fault{"", fakepaypal.FaultLostResponse, fakepaypal.FaultUnavailable, fakepaypal.FaultDeclined} {
 		order := f.createPaidOrder()
 		request := newLineRefund(order.Lines[0], 1)
-		f.setFaults(fakepaypal.Faults{Refund: firstResult})
+		f.SetPayPalFaults(fakepaypal.Faults{Refund: firstResult})
 		f.postLineRefund(order, request)
 
 		f.postLineRefund(order, request).RequireSuccess()

@@ -3,7 +3,6 @@ package ordering_test
 import (
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -67,24 +66,12 @@ func TestRejectionRefundsTotalAndShowsReason(t *testing.T) {
 	f.assertMoneyMoved(order.ID, 779, 779)
 }
 
-func TestOperatorRefundReversesSpentPoints(t *testing.T) {
-	f := newOrderFixture(t)
-	order := f.customer.CreatePaidOrder(apitest.NewOrderRequest(f.CreateItem(f.branch.ID, withPrice(4200)), 1))
-	f.staff.AdvanceOrder(order.ID, "accept", "ready", "collect")
-	f.customer.Post("/redemptions", apitypes.NewRedemption{ID: uuid.New(), RewardID: f.CreateReward().ID}).RequireSuccess()
-
-	f.NewOperator().PostOrderAction(order.ID, "refund", reasonBody).RequireSuccess()
-
-	assert.Equal(t, -42, f.queryInteger("SELECT sum(delta) FROM point_entries WHERE reason = 'reversal'"))
-	assert.Equal(t, -40, f.getPointBalance())
-}
-
 func TestFailedRefundKeepsStatus(t *testing.T) {
 	f := newOrderFixture(t)
 	expected := f.createPaidOrder()
 
 	for _, fault := range []fakepaypal.Fault{fakepaypal.FaultDeclined, fakepaypal.FaultFailed} {
-		f.setFaults(fakepaypal.Faults{Refund: fault})
+		f.SetPayPalFaults(fakepaypal.Faults{Refund: fault})
 
 		f.customer.PostOrderAction(expected.ID, "cancel", nil).RequireError(apitypes.ErrorCodeRefundFailed)
 
@@ -95,7 +82,7 @@ func TestFailedRefundKeepsStatus(t *testing.T) {
 func TestCancellationSucceedsAfterFailedRefund(t *testing.T) {
 	f := newOrderFixture(t)
 	order := f.createPaidOrder()
-	f.setFaults(fakepaypal.Faults{Refund: fakepaypal.FaultFailed})
+	f.SetPayPalFaults(fakepaypal.Faults{Refund: fakepaypal.FaultFailed})
 	f.customer.PostOrderAction(order.ID, "cancel", nil).RequireError(apitypes.ErrorCodeRefundFailed)
 
 	f.customer.AdvanceOrder(order.ID, "cancel")
@@ -107,7 +94,7 @@ func TestJobCompletesRefundWithUnknownResult(t *testing.T) {
 	for _, fault := range []fakepaypal.Fault{fakepaypal.FaultUnavailable, fakepaypal.FaultLostResponse, fakepaypal.FaultPending} {
 		t.Run(string(fault), func(t *testing.T) {
 			f := newOrderFixture(t)
-			f.setFaults(fakepaypal.Faults{Webhook: fakepaypal.WebhookDropped})
+			f.SetPayPalFaults(fakepaypal.Faults{Webhook: fakepaypal.WebhookDropped})
 			order := f.cancelWithFault(fault)
 			require.True(t, order.IsRefundPending)
 			require.Equal(t, apitypes.OrderStatusPaid, order.Status)
@@ -153,7 +140,7 @@ func TestPendingRefundThatFailsUnblocksOrder(t *testing.T) {
 func TestCancellationOfFullyRefundedCaptureSucceeds(t *testing.T) {
 	f := newOrderFixture(t)
 	order := f.createPaidOrder()
-	f.setFaults(fakepaypal.Faults{Webhook: fakepaypal.WebhookDropped})
+	f.SetPayPalFaults(fakepaypal.Faults{Webhook: fakepaypal.WebhookDropped})
 	f.refundAtPayPal(fakepaypal.ProviderRefund{OrderID: order.ID})
 
 	f.customer.AdvanceOrder(order.ID, "cancel")

@@ -14,7 +14,7 @@ import (
 
 func TestApprovalWebhookPaysOrderWithoutApp(t *testing.T) {
 	f := newOrderFixture(t)
-	f.setFaults(fakepaypal.Faults{Webhook: fakepaypal.WebhookEarly})
+	f.SetPayPalFaults(fakepaypal.Faults{Webhook: fakepaypal.WebhookEarly})
 
 	orderID, _ := f.createApprovedDraft()
 
@@ -23,7 +23,7 @@ func TestApprovalWebhookPaysOrderWithoutApp(t *testing.T) {
 
 func TestCaptureReportsProblemThatWebhookFoundFirst(t *testing.T) {
 	f := newOrderFixture(t)
-	f.setFaults(fakepaypal.Faults{Webhook: fakepaypal.WebhookEarly})
+	f.SetPayPalFaults(fakepaypal.Faults{Webhook: fakepaypal.WebhookEarly})
 	order := f.customer.CreateDraft(f.newRequest())
 	f.patchItem(apitest.Object{"available": false})
 	payment := f.customer.CreateApprovedPayment(order.ID)
@@ -38,7 +38,7 @@ func TestRepeatedCaptureWebhookBeforeResponseAlertsStaffOnce(t *testing.T) {
 	f := newOrderFixture(t)
 	socket := f.staff.OpenSocket()
 	orderID, paymentID := f.createApprovedDraft()
-	f.setFaults(fakepaypal.Faults{Webhook: fakepaypal.WebhookTwice})
+	f.SetPayPalFaults(fakepaypal.Faults{Webhook: fakepaypal.WebhookTwice})
 
 	f.customer.CapturePayment(paymentID).RequireSuccess()
 
@@ -48,7 +48,7 @@ func TestRepeatedCaptureWebhookBeforeResponseAlertsStaffOnce(t *testing.T) {
 func TestRepeatedRefundWebhookBeforeResponseRecordsOneRefund(t *testing.T) {
 	f := newOrderFixture(t)
 	order := f.createPaidOrder()
-	f.setFaults(fakepaypal.Faults{Webhook: fakepaypal.WebhookTwice})
+	f.SetPayPalFaults(fakepaypal.Faults{Webhook: fakepaypal.WebhookTwice})
 
 	f.postLineRefund(order, newLineRefund(order.Lines[0], 1)).RequireSuccess()
 
@@ -106,7 +106,7 @@ func TestFullRefundOrReversalAtPayPalRefundsOrder(t *testing.T) {
 func TestPartialRefundAtPayPalKeepsStatus(t *testing.T) {
 	f := newOrderFixture(t)
 	orderID := f.createPaidOrder().ID
-	f.setFaults(fakepaypal.Faults{Webhook: fakepaypal.WebhookTwice})
+	f.SetPayPalFaults(fakepaypal.Faults{Webhook: fakepaypal.WebhookTwice})
 
 	f.refundAtPayPal(fakepaypal.ProviderRefund{OrderID: orderID, AmountCents: 100})
 
@@ -119,10 +119,10 @@ func TestPartialRefundAtPayPalKeepsStatus(t *testing.T) {
 func TestRefundAtPayPalDuringPendingRefundIsRecordedLater(t *testing.T) {
 	f := newOrderFixture(t)
 	order := f.createPaidOrder()
-	f.setFaults(fakepaypal.Faults{Refund: fakepaypal.FaultPending})
+	f.SetPayPalFaults(fakepaypal.Faults{Refund: fakepaypal.FaultPending})
 	f.postLineRefund(order, newLineRefund(order.Lines[0], 1)).RequireSuccess()
 	f.refundAtPayPal(fakepaypal.ProviderRefund{OrderID: order.ID, AmountCents: 100})
-	f.setFaults(fakepaypal.Faults{Webhook: fakepaypal.WebhookDropped})
+	f.SetPayPalFaults(fakepaypal.Faults{Webhook: fakepaypal.WebhookDropped})
 	f.settlePending(paypal.OutcomeCompleted)
 
 	f.runJobsAt("10:01")
