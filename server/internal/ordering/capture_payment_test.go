@@ -1,6 +1,7 @@
 package ordering_test
 
 import (
+	"fmt"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -158,4 +159,12 @@ func TestCaptureRejectsExpiredDraft(t *testing.T) {
 	f.customer.CapturePayment(paymentID).RequireError(apitypes.ErrorCodeOrderExpired)
 
 	f.assertMoneyMoved(orderID, 0, 0)
+}
+
+func TestCaptureStoresNoPayerData(t *testing.T) {
+	f := newOrderFixture(t)
+
+	f.createPaidOrder()
+
+	assert.NotContains(t, fmt.Sprint(f.DumpTables()), fakepaypal.PayerEmail)
 }
