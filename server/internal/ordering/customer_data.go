@@ -35,6 +35,16 @@ func (s *Service) ExportOrders(ctx context.Context, profileID uuid.UUID) ([]apit
 	return convertOrders(orders, s.Now()), nil
 }
 
+// LockPaidOrders must precede the profile lock of an account deletion. A change of points locks the
+// order and then the profile, so the opposite sequence can deadlock.
+func LockPaidOrders(tx *gorm.DB, profileID uuid.UUID) error {
+	err := tx.Exec("SELECT FROM orders WHERE profile_id = ? AND paid_at IS NOT NULL ORDER BY id FOR UPDATE", profileID).Error
+	if err != nil {
+		return fmt.Errorf("lock orders of profile %s: %w", profileID, err)
+	}
+	return nil
+}
+
 // AnonymizeOrders is the order part of an account deletion. It cancels the customer's draft and
 // removes the personal data from all orders, which keep their amounts. It fails while money is
 // pending or an order is open. tx must hold the profile's row lock.
