@@ -1938,6 +1938,7 @@ components:
         - invalid_pick_limits
         - configurable_item_exists
         - menu_not_empty
+        - branch_has_sales
         - image_invalid
         - image_too_large
         # Cart

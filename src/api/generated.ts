@@ -1106,6 +1106,7 @@ export type ErrorCode =
   | 'invalid_pick_limits'
   | 'configurable_item_exists'
   | 'menu_not_empty'
+  | 'branch_has_sales'
   | 'image_invalid'
   | 'image_too_large'
   | 'empty_order'

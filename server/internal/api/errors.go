@@ -65,7 +65,7 @@ func getStatus(code apitypes.ErrorCode) int {
 		apitypes.ErrorCodePaymentPending, apitypes.ErrorCodePaymentNotApproved, apitypes.ErrorCodeRefundPending,
 		apitypes.ErrorCodeInvalidTransition, apitypes.ErrorCodeOrderNotReady, apitypes.ErrorCodeInsufficientPoints,
 		apitypes.ErrorCodeRewardOutOfStock, apitypes.ErrorCodeRewardUnavailable, apitypes.ErrorCodeRewardCostChanged,
-		apitypes.ErrorCodeVoucherAlreadyUsed:
+		apitypes.ErrorCodeVoucherAlreadyUsed, apitypes.ErrorCodeBranchHasSales:
 		return http.StatusConflict
 	case apitypes.ErrorCodeBodyTooLarge, apitypes.ErrorCodeImageTooLarge:
 		return http.StatusRequestEntityTooLarge

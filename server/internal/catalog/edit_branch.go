@@ -7,6 +7,7 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"frischweg.de/server/internal/access"
@@ -80,6 +81,11 @@ func (s *Service) UpdateBranch(ctx context.Context, caller model.Profile, id uui
 	if err := s.Images.ValidateImageURL(ctx, patch.GetPointer(request.ImageURL), branch.ImageURL); err != nil {
 		return apitypes.Branch{}, err
 	}
+	if request.ShopID != nil && *request.ShopID != branch.ShopID {
+		if err := validateShopChange(db, id); err != nil {
+			return apitypes.Branch{}, err
+		}
+	}
 
 	branch, err = database.UpdateByID(db, "branch", id, func(branch *model.Branch) error {
 		applyBranchPatch(branch, request)
@@ -112,6 +118,23 @@ func changesOnlySchedule(request apitypes.BranchPatch) bool {
 		OpeningHours:   request.OpeningHours,
 		HoursOverrides: request.HoursOverrides,
 	})
+}
+
+// validateShopChange rejects a branch with sales. The settlement books them to the branch's current
+// shop, so a change would move the amounts of past months to another seller.
+func validateShopChange(db *gorm.DB, branchID uuid.UUID) error {
+	var hasSales bool
+	err := db.Raw(`
+		SELECT EXISTS (SELECT FROM orders WHERE branch_id = ? AND paid_at IS NOT NULL)
+			OR EXISTS (SELECT FROM redemptions WHERE branch_id = ?)`, branchID, branchID).Scan(&hasSales).Error
+	if err != nil {
+		return fmt.Errorf("check for sales of branch %s: %w", branchID, err)
+	}
+	if hasSales {
+		return apperror.New(apitypes.ErrorCodeBranchHasSales, "branch %s has paid orders or used vouchers, so its shopId cannot change", branchID).
+			WithDetails(apitypes.ErrorDetails{Field: new("shopId")})
+	}
+	return nil
 }
 
 func applyBranchPatch(branch *model.Branch, request apitypes.BranchPatch) {

@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"frischweg.de/server/dev/apitest"
+	"frischweg.de/server/dev/devserver"
 	"frischweg.de/server/internal/apitypes"
 )
 
@@ -132,4 +133,26 @@ func TestUpdateBranchPublishesBranchChanged(t *testing.T) {
 	f.staff.Patch(f.branchPath, scheduleProperties).RequireSuccess()
 
 	assert.Equal(t, []apitypes.ServerEvent{{Type: apitypes.ServerEventTypeBranchChanged, BranchID: &f.branch.ID}}, f.DrainEvents(socket))
+}
+
+func (f fixture) assignShop(shopID uuid.UUID) *apitest.Response {
+	return f.NewOperator().Patch(f.branchPath, apitest.Object{"shopId": shopID})
+}
+
+func TestBranchWithPaidOrderAcceptsOnlyItsCurrentShop(t *testing.T) {
+	f := newFixture(t)
+	f.NewCustomer().CreatePaidOrder(apitest.NewOrderRequest(f.CreateItem(f.branch.ID), 1))
+
+	f.assignShop(f.CreateShop().ID).RequireError(apitypes.ErrorCodeBranchHasSales)
+	f.assignShop(f.branch.ShopID).RequireSuccess()
+}
+
+func TestBranchWithUsedVoucherCannotMoveToAnotherShop(t *testing.T) {
+	f := newFixture(t)
+	customer := f.SignIn(devserver.SessionRequest{PointBalance: 40})
+	request := apitypes.NewRedemption{ID: uuid.New(), RewardID: f.CreateReward().ID}
+	voucher := apitest.Decode[apitypes.Redemption](customer.Post("/redemptions", request))
+	f.staff.Post("/vouchers/use", apitypes.VoucherUse{Code: voucher.Code}).RequireSuccess()
+
+	f.assignShop(f.CreateShop().ID).RequireError(apitypes.ErrorCodeBranchHasSales)
 }

@@ -30,6 +30,8 @@ export const errors: Record<ErrorCode, string> = {
   configurable_item_exists: 'Es gibt schon einen Grundartikel für den Snack.',
   menu_not_empty:
     'Ein Sortiment lässt sich nur in eine leere Filiale kopieren.',
+  branch_has_sales:
+    'Diese Filiale hat schon Umsätze. Leg für den anderen Betrieb eine neue Filiale an.',
   image_invalid: 'Die Datei ist kein Foto. Nimm JPEG, PNG oder WebP.',
   image_too_large: 'Das Foto ist zu groß: höchstens 15 MB und 50 Megapixel.',
   empty_order: 'Leg mindestens einen Artikel mit Preis in den Warenkorb.',

@@ -24,6 +24,8 @@ export const errors: typeof de = {
     'The maximum must be at least 1 and not below the minimum.',
   configurable_item_exists: 'There is already a base item for the snack.',
   menu_not_empty: 'A menu can only be copied into an empty branch.',
+  branch_has_sales:
+    'This branch already has sales. Create a new branch for the other shop.',
   image_invalid: 'This file is not a photo. Use JPEG, PNG or WebP.',
   image_too_large: 'This photo is too large: at most 15 MB and 50 megapixels.',
   empty_order: 'Add at least one item that has a price.',
