@@ -181,7 +181,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   image: { backgroundColor: colors.transparent },
   titleRow: { columnGap: spacing.md },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
   price: { marginLeft: 'auto' },
   details: { columnGap: spacing.sm, rowGap: spacing.xs },
 });
