@@ -19,7 +19,8 @@ test('shops', async ({ api, context, openApp, captureScreen, t }) => {
     lines: [{ itemId: item.id, qty: 2 }],
   });
   const page = await openApp({ token });
-  await expect(getRow(page, branch.name)).toBeVisible();
+  const card = getRow(page, branch.name).filter({ hasText: branch.street });
+  await expect(card).toBeVisible();
   await captureScreen(page, 'shops');
 
   await getCheckbox(page, t('shops.filter.favorites')).click();
@@ -29,7 +30,7 @@ test('shops', async ({ api, context, openApp, captureScreen, t }) => {
   await getButton(page, t('shops.filter.reset')).click();
   await getButton(page, t('shops.addFavorite', { name: branch.name })).click();
   await getCheckbox(page, t('shops.filter.distance')).click();
-  await expect(getRow(page, branch.name)).toContainText(/\d\sm /);
+  await expect(card).toContainText(/\d\sm /);
   await captureScreen(page, 'shops-distance');
 
   await getRow(page, t('shops.recommend.title')).hover();
