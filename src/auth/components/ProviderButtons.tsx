@@ -7,6 +7,8 @@ import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Spinner } from '../../components/Spinner';
 import { useConfig } from '../../store/cachedQueries';
+import { useAppSelector } from '../../store/hooks';
+import { selectHasSessionExpired } from '../../store/slices/sessionSlice';
 import { useSignIn } from '../useSignIn';
 
 const buttonStyles: Record<
@@ -25,6 +27,7 @@ export function ProviderButtons({
 }): ReactNode {
   const { t } = useTranslation();
   const config = useConfig();
+  const hasSessionExpired = useAppSelector(selectHasSessionExpired);
   const { attempt, startSignIn } = useSignIn(onSignedIn);
 
   if (!config.data) {
@@ -42,6 +45,9 @@ export function ProviderButtons({
   }
   return (
     <Column gap="md">
+      {hasSessionExpired && attempt?.status !== 'failed' && (
+        <Notice tone="info" message={t('errors.unauthorized')} />
+      )}
       {attempt?.status === 'failed' && (
         <Notice
           tone="danger"

@@ -87,3 +87,15 @@ it('returns to Sign-in when the server refuses the session', async () => {
     await screen.findByRole('button', { name: 'Sign in with Google' }),
   ).toBeOnTheScreen();
 });
+
+it('explains an expired session to a customer who began as a guest', async () => {
+  await renderApp({
+    profile: buildProfile(),
+    persistedState: { settings: { hasSkippedSignIn: true } },
+  });
+  fakeApi.setError('GET /point-entries', 401, 'unauthorized');
+
+  await pressButton('Bonus');
+
+  expect(await screen.findByText(/^Your session has ended/)).toBeOnTheScreen();
+});

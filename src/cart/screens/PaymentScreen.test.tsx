@@ -142,6 +142,20 @@ it('empties the cart when a restart finds the order paid', async () => {
   expect(screen.queryByLabelText(/^Cart, /)).toBeNull();
 });
 
+it('finds the order paid after the session expired during the capture', async () => {
+  await openPaymentPage();
+  fakeApi.setError(captureRoute, 401, 'unauthorized');
+  await emitWebViewEvent('navigate', approval.returnUrl);
+  await screen.findByText(/^Your session has ended/);
+  setServerOrder(buildOrder());
+
+  await pressButton('Sign in with Google');
+
+  expect(
+    await screen.findByText(/Your payment went through/),
+  ).toBeOnTheScreen();
+});
+
 it('reports a failure that it learns of on another screen', async () => {
   await loseCaptureResponse();
   await pressButton('Close');

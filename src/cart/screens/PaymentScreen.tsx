@@ -6,8 +6,6 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useStackNavigation } from '../../components/useStackNavigation';
 import { useFormatters } from '../../i18n/formatters';
-import { useAppSelector } from '../../store/hooks';
-import { selectIsSignedIn } from '../../store/slices/sessionSlice';
 import type { ScreenProps } from '../../types/navigation';
 import { ApprovalPage } from '../payment/ApprovalPage';
 import { PaymentStatusCard } from '../payment/PaymentStatusCard';
@@ -51,7 +49,14 @@ export function PaymentScreen({ route }: ScreenProps<'Payment'>): ReactNode {
               : 'payment.checking.delayed',
           )}
         >
-          {!isCapturing && <CheckingActions onCheck={capturePayment} />}
+          {!isCapturing && (
+            <Button
+              label={t('payment.checking.checkAgain')}
+              icon="refresh"
+              variant="secondary"
+              onPress={capturePayment}
+            />
+          )}
         </PaymentStatusCard>
       )}
       {step.name === 'failure' && (
@@ -65,24 +70,5 @@ export function PaymentScreen({ route }: ScreenProps<'Payment'>): ReactNode {
         </PaymentStatusCard>
       )}
     </Screen>
-  );
-}
-
-function CheckingActions({ onCheck }: { onCheck: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  const isSignedIn = useAppSelector(selectIsSignedIn);
-  return isSignedIn ? (
-    <Button
-      label={t('payment.checking.checkAgain')}
-      icon="refresh"
-      variant="secondary"
-      onPress={onCheck}
-    />
-  ) : (
-    <Button
-      label={t('auth.signIn')}
-      onPress={() => navigation.navigate('SignIn')}
-    />
   );
 }

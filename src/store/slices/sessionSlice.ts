@@ -7,9 +7,15 @@ interface SessionState {
   /** Persisted in the keychain, never with the rest of the state. */
   token: string | null;
   profile: Profile | null;
+  /** The server refused the last session. Not persisted. */
+  hasExpired: boolean;
 }
 
-const initialState: SessionState = { token: null, profile: null };
+const initialState: SessionState = {
+  token: null,
+  profile: null,
+  hasExpired: false,
+};
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -21,9 +27,15 @@ export const sessionSlice = createSlice({
     ) {
       state.token = payload.token;
       state.profile = payload.profile ?? state.profile;
+      state.hasExpired = false;
     },
-    sessionEnded: (_state, _action: PayloadAction<SessionEndReason>) =>
-      initialState,
+    sessionEnded: (
+      state,
+      { payload: reason }: PayloadAction<SessionEndReason>,
+    ) => ({
+      ...initialState,
+      hasExpired: reason === 'expired' && state.token !== null,
+    }),
   },
   extraReducers: builder => {
     builder.addMatcher(
@@ -44,9 +56,14 @@ export const sessionSlice = createSlice({
     selectToken: state => state.token,
     selectIsSignedIn: state => state.token !== null,
     selectProfile: state => state.profile,
+    selectHasSessionExpired: state => state.hasExpired,
   },
 });
 
 export const { sessionStarted, sessionEnded } = sessionSlice.actions;
-export const { selectToken, selectIsSignedIn, selectProfile } =
-  sessionSlice.selectors;
+export const {
+  selectToken,
+  selectIsSignedIn,
+  selectProfile,
+  selectHasSessionExpired,
+} = sessionSlice.selectors;

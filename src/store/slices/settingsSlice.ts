@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Allergen, Diet, Language } from '../../api';
-import { sessionEnded } from './sessionSlice';
+import { sessionEnded, sessionStarted } from './sessionSlice';
 
 export interface Settings {
   hasSkippedSignIn: boolean;
@@ -36,6 +36,10 @@ export const settingsSlice = createSlice({
     ) => ({ ...state, ...payload }),
   },
   extraReducers: builder => {
+    // When this session expires, the app must return to Sign-in: account screens cannot load for a guest.
+    builder.addCase(sessionStarted, state => {
+      state.hasSkippedSignIn = false;
+    });
     builder.addCase(sessionEnded, (state, { payload: reason }) =>
       reason === 'signed_out'
         ? { ...initialState, language: state.language }
