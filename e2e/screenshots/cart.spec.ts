@@ -16,7 +16,7 @@ test('cart', async ({ api, token, openCart, captureScreen, t }) => {
   await expect(getButton(page, t('cart.pay.submit'))).toBeEnabled();
   await captureScreen(page, 'cart');
 
-  await getButton(page, /^Dein Snack · /).click();
+  await getButton(page, /^Dein Snack.*Gouda/).click();
   await sheet.getByRole('textbox').click();
   await captureScreen(page, 'cart-line-sheet');
   await sheet.getByRole('textbox').fill('Bitte halbieren');

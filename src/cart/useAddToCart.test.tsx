@@ -37,6 +37,8 @@ it('names the limit when a 31st line is added', async () => {
 
   await addRollToCart({ branch, lines });
 
-  expect(await screen.findByText(/at most 30 lines/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/at most 30 different items/),
+  ).toBeOnTheScreen();
   expect(screen.getByLabelText('Cart, 30 items')).toBeOnTheScreen();
 });

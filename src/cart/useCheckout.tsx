@@ -5,7 +5,7 @@ import { useDisclosure } from '../components/useDisclosure';
 import { useStackNavigation } from '../components/useStackNavigation';
 import { ContactSheet } from '../profile/components/ContactSheet';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectSubmittingOrderId } from '../store/slices/paymentSlice';
+import { selectIsSubmittingOrder } from '../store/slices/paymentSlice';
 import { selectProfile } from '../store/slices/sessionSlice';
 import { submitOrder } from './payment/submitOrder';
 import type { CartQuote } from './useCartQuote';
@@ -25,7 +25,7 @@ export function useCheckout({
   const dispatch = useAppDispatch();
   const navigation = useStackNavigation();
   const profile = useAppSelector(selectProfile);
-  const isSubmitting = useAppSelector(selectSubmittingOrderId) !== null;
+  const isSubmitting = useAppSelector(selectIsSubmittingOrder);
   const contactPrompt = useDisclosure<() => void>();
 
   async function openPayment(totalCents: number): Promise<void> {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { QuantityStepper } from '../../components/QuantityStepper';
 import { Text } from '../../components/Text';
@@ -14,12 +15,13 @@ import {
   quantityChanged,
   type CartLine,
 } from '../../store/slices/cartSlice';
-import { spacing } from '../../theme';
+import { colors, radii, spacing } from '../../theme';
 import { LineNotices } from './LineNotices';
 import { LineSummary } from './LineSummary';
 
-/** Below this width for picture and text, the stepper moves to a row of its own. */
-const minContentWidth = 200;
+/** Below this window width, divided by the font scale, price and stepper get a row of their own. */
+const minWidthForInlineStepper = 360;
+const thumbnailSize = 48;
 
 interface CartLineRowProps {
   branchId: string;
@@ -37,44 +39,48 @@ export function CartLineRow({
   onEditSnack,
 }: CartLineRowProps): ReactNode {
   const { key, item, components, note, qty } = line;
+  const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const dispatch = useAppDispatch();
-  const flexBasis = minContentWidth * useWindowDimensions().fontScale;
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= minWidthForInlineStepper;
   const price = formatPrice(qty * calculateUnitCents(line));
-  const isFlagged = line.problem !== undefined;
+  const editableTitle = isWide ? `${item.name} · ${price}` : item.name;
+  const stepper = !isReadOnly && (
+    <QuantityStepper
+      isRemovable
+      name={item.name}
+      value={qty}
+      onChange={nextQty => dispatch(quantityChanged({ key, qty: nextQty }))}
+    />
+  );
   return (
     <Column gap="sm">
-      <Row wrap justify="flex-end" style={styles.row}>
+      <Row gap="sm">
         <Touchable
+          accessibilityHint={t('cart.line.openHint')}
           onPress={() => onOpen()}
-          style={[styles.content, { flexBasis }]}
+          style={styles.content}
         >
-          <Row gap="md">
-            <Thumbnail owner={{ ...item, components }} isDimmed={isFlagged} />
-            <LineSummary
-              title={
-                isReadOnly ? `${qty} × ${item.name}` : `${item.name} · ${price}`
-              }
-              price={isReadOnly ? price : undefined}
-              components={components}
-              note={note}
-              isDimmed={isFlagged}
-            >
-              <LineFacts line={line} isReadOnly={isReadOnly} />
-            </LineSummary>
-          </Row>
+          <LineThumbnail line={line} isReadOnly={isReadOnly} />
+          <LineSummary
+            title={isReadOnly ? `${qty} × ${item.name}` : editableTitle}
+            price={isReadOnly ? price : undefined}
+            components={components}
+            note={note}
+            isDimmed={line.problem !== undefined}
+          >
+            <LineFacts line={line} />
+          </LineSummary>
         </Touchable>
-        {!isReadOnly && (
-          <QuantityStepper
-            isRemovable
-            name={item.name}
-            value={qty}
-            onChange={nextQty =>
-              dispatch(quantityChanged({ key, qty: nextQty }))
-            }
-          />
-        )}
+        {isWide && stepper}
       </Row>
+      {!isWide && stepper && (
+        <Row wrap justify="space-between" style={styles.stepperRow}>
+          <Text variant="label">{price}</Text>
+          {stepper}
+        </Row>
+      )}
       <LineNotices
         branchId={branchId}
         line={line}
@@ -85,17 +91,34 @@ export function CartLineRow({
   );
 }
 
-/** The unit price and the allergens. The line's sheet names the additives. */
-function LineFacts({
-  line,
+/** The badge shows that the line opens a sheet. */
+function LineThumbnail({
+  line: { item, components, problem },
   isReadOnly,
 }: Pick<CartLineRowProps, 'line' | 'isReadOnly'>): ReactNode {
+  return (
+    <View>
+      <Thumbnail
+        owner={{ ...item, components }}
+        size={thumbnailSize}
+        isDimmed={problem !== undefined}
+      />
+      <View style={styles.badge}>
+        <Icon
+          name={isReadOnly ? 'information-circle' : 'pencil'}
+          size={12}
+          color="primaryText"
+        />
+      </View>
+    </View>
+  );
+}
+
+/** The unit price and the allergens. The line's sheet names the additives. */
+function LineFacts({ line }: { line: CartLine }): ReactNode {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
-  const { allergens, additives } = combineFoodInformation(
-    line.item,
-    line.components,
-  );
+  const { allergens } = combineFoodInformation(line.item, line.components);
   const allergenNames = allergens
     .map(allergen => t(`food.allergen.${allergen}`))
     .join(', ');
@@ -105,20 +128,36 @@ function LineFacts({
         price: formatPrice(calculateUnitCents(line)),
       }),
     allergenNames && t('cart.line.allergens', { names: allergenNames }),
-    additives.length > 0 &&
-      t('cart.line.additives', { count: additives.length }),
   ].filter(Boolean);
   return (
-    <Text variant="caption" color="textSecondary">
-      {facts.map(fact => `${fact}\u00a0· `).join('')}
-      <Text variant="captionStrong" color="primaryText">
-        {t(isReadOnly ? 'cart.line.details' : 'cart.line.change')}
+    facts.length > 0 && (
+      <Text variant="caption" color="textSecondary">
+        {facts.join('\n')}
       </Text>
-    </Text>
+    )
   );
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: spacing.sm },
-  content: { flexGrow: 1, flexShrink: 1 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  stepperRow: {
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.xs,
+    marginLeft: thumbnailSize + spacing.md,
+  },
+  badge: {
+    position: 'absolute',
+    right: -spacing.xs,
+    bottom: -spacing.xs,
+    padding: 3,
+    borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: colors.primaryBorder,
+    backgroundColor: colors.surface,
+  },
 });

@@ -1,6 +1,5 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
-import { Divider } from '../../components/Divider';
 import { useDisclosure } from '../../components/useDisclosure';
 import { useStackNavigation } from '../../components/useStackNavigation';
 import { useAppSelector } from '../../store/hooks';
@@ -27,18 +26,16 @@ export function CartLines({
 
   return (
     <>
-      <Card gap="sm" padding="md">
-        {lines.map((line, lineIndex) => (
-          <Fragment key={line.key}>
-            {lineIndex > 0 && <Divider />}
-            <CartLineRow
-              branchId={branchId}
-              line={line}
-              isReadOnly={isReadOnly}
-              onOpen={() => lineSheet.open(line)}
-              onEditSnack={() => editSnack(line)}
-            />
-          </Fragment>
+      <Card gap="md" padding="md">
+        {lines.map(line => (
+          <CartLineRow
+            key={line.key}
+            branchId={branchId}
+            line={line}
+            isReadOnly={isReadOnly}
+            onOpen={() => lineSheet.open(line)}
+            onEditSnack={() => editSnack(line)}
+          />
         ))}
       </Card>
       {sheetLine && (

@@ -18,7 +18,7 @@ export function CartSummary({
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   return (
-    <Card gap="sm">
+    <Card gap="sm" padding="md">
       <SummaryRow
         label={t('cart.summary.items')}
         value={formatPrice(itemsCents)}

@@ -6,7 +6,11 @@ import { useDisclosure } from '../../components/useDisclosure';
 import { useAppDispatch } from '../../store/hooks';
 import { cartCleared } from '../../store/slices/cartSlice';
 
-export function ClearCartButton(): ReactNode {
+export function ClearCartButton({
+  disabled,
+}: {
+  disabled: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const dialog = useDisclosure();
@@ -16,6 +20,7 @@ export function ClearCartButton(): ReactNode {
         icon="trash-outline"
         variant="subtle"
         label={t('cart.clear.label')}
+        disabled={disabled}
         onPress={dialog.open}
       />
       <ConfirmDialog

@@ -8,14 +8,13 @@ import { IconCircle } from '../../components/IconCircle';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
-import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { capitalizeFirstLetter, useFormatters } from '../../i18n/formatters';
 import { useAppDispatch } from '../../store/hooks';
 import { fulfillmentChanged } from '../../store/slices/cartSlice';
 import { useSlotPicker } from '../useSlotPicker';
 import { DayPicker } from './DayPicker';
-import { SlotGrid } from './SlotGrid';
+import { SlotGrid, SlotGridSkeleton } from './SlotGrid';
 
 interface SlotSheetProps {
   request: QuoteRequest;
@@ -87,9 +86,7 @@ export function SlotSheet({
             action={{ label: t('common.retry'), onPress: query.refetch }}
           />
         )}
-        {!hasFailed && !query.data && (
-          <Spinner size="large" style={styles.spinner} />
-        )}
+        {!hasFailed && !query.data && <SlotGridSkeleton />}
         {!hasFailed && query.data && (
           <>
             <DaySummary slotList={query.data} />
@@ -138,5 +135,4 @@ function DaySummary({ slotList }: { slotList: SlotList }): ReactNode {
 const styles = StyleSheet.create({
   // A date with few slots would otherwise shrink the sheet and move the date tiles.
   slots: { minHeight: 232 },
-  spinner: { flexGrow: 1 },
 });

@@ -11,9 +11,9 @@ import type { AppThunk } from '../../store/createStore';
 import { selectCartLines } from '../../store/slices/cartSlice';
 import {
   attemptDiscarded,
+  selectIsSubmittingOrder,
   selectPaymentAttempts,
   selectPaymentMethod,
-  selectSubmittingOrderId,
   submissionEnded,
   submissionStarted,
 } from '../../store/slices/paymentSlice';
@@ -61,7 +61,7 @@ export function submitOrder(
 ): AppThunk<Promise<Submission | undefined>> {
   return async (dispatch, getState) => {
     const state = getState();
-    if (selectSubmittingOrderId(state)) {
+    if (selectIsSubmittingOrder(state)) {
       return undefined;
     }
     const orderId = createUuid();

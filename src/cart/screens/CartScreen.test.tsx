@@ -85,6 +85,16 @@ it('needs a new tap after the server rejects a changed total', async () => {
   expect(fakeApi.getRequests('POST /payments/paypal')).toEqual([]);
 });
 
+it('ignores a quantity change while the order is being submitted', async () => {
+  fakeApi.setResponse('POST /orders', () => new Promise(() => {}));
+  await openCart();
+  await pressButton('Order and pay');
+
+  await pressButton('Laugenbrezel: one more');
+
+  expect(screen.getByLabelText('Total incl. VAT €2.49')).toBeOnTheScreen();
+});
+
 it('marks a stored line whose price has changed', async () => {
   setPretzelPrice(130);
 

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
+import { Text } from '../../components/Text';
 import { useDisclosure } from '../../components/useDisclosure';
 import { useStackNavigation } from '../../components/useStackNavigation';
 import { useBranch } from '../../store/cachedQueries';
@@ -15,8 +17,12 @@ import {
   type CartBranch,
 } from '../../store/slices/cartSlice';
 import { selectIsOffline } from '../../store/slices/connectivitySlice';
-import { selectIsCheckingPayment } from '../../store/slices/paymentSlice';
+import {
+  selectIsCheckingPayment,
+  selectIsSubmittingOrder,
+} from '../../store/slices/paymentSlice';
 import { selectIsSignedIn } from '../../store/slices/sessionSlice';
+import { spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 import { AddressSheet } from '../components/AddressSheet';
 import { CartLines } from '../components/CartLines';
@@ -75,6 +81,8 @@ function FilledCart({ cartBranch, missingNames }: FilledCartProps): ReactNode {
   // Without a session the payment cannot be checked, so Pay must stay enabled to offer sign-in.
   const isCheckingPayment =
     useAppSelector(selectIsCheckingPayment) && isSignedIn;
+  // A change during the submission would not be part of the order that is paid.
+  const isSubmitting = useAppSelector(selectIsSubmittingOrder);
   const branch = useBranch(cartBranch.id).data;
   const { address, addAddress } = useDeliveryAddress(branch);
   const cartQuote = useCartQuote(cartBranch.id, address?.id);
@@ -92,9 +100,12 @@ function FilledCart({ cartBranch, missingNames }: FilledCartProps): ReactNode {
         subtitle={
           branch ? `${branch.name} · ${branch.street}` : cartBranch.name
         }
-        trailing={!isReadOnly && <ClearCartButton />}
+        trailing={!isReadOnly && <ClearCartButton disabled={isSubmitting} />}
       />
-      <ScrollContent>
+      <ScrollContent
+        style={isSubmitting && styles.disabled}
+        contentContainerStyle={styles.content}
+      >
         {isCheckingPayment && (
           <Notice
             tone="info"
@@ -128,15 +139,20 @@ function FilledCart({ cartBranch, missingNames }: FilledCartProps): ReactNode {
           points={isReadOnly ? undefined : cartQuote.latestQuote?.points}
         />
         {!isReadOnly && (
-          <Button
-            label={t('cart.addMore')}
-            icon="add"
-            variant="link"
-            size="medium"
-            onPress={() =>
-              navigation.popTo('Menu', { branchId: cartBranch.id })
-            }
-          />
+          <>
+            <Button
+              label={t('cart.addMore')}
+              icon="add"
+              variant="link"
+              size="medium"
+              onPress={() =>
+                navigation.popTo('Menu', { branchId: cartBranch.id })
+              }
+            />
+            <Text variant="caption" color="textSecondary" align="center">
+              {t('cart.lineHint')}
+            </Text>
+          </>
         )}
       </ScrollContent>
       <PayBar
@@ -163,3 +179,8 @@ function FilledCart({ cartBranch, missingNames }: FilledCartProps): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.md },
+  disabled: { pointerEvents: 'none' },
+});

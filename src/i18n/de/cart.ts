@@ -1,6 +1,8 @@
 export const cart = {
   title: 'Warenkorb',
   addMore: 'Weitere Artikel',
+  lineHint:
+    'Tipp auf einen Artikel, um seine Zusatzstoffe zu sehen oder einen Wunsch anzugeben.',
   empty: {
     title: 'Dein Warenkorb ist leer',
     message: 'Such dir etwas Frisches aus, wir legen es für dich bereit.',
@@ -14,8 +16,9 @@ export const cart = {
   },
   addRefused: {
     offline: 'Offline kannst du deinen Warenkorb nicht ändern.',
-    lineCount: 'Dein Warenkorb ist voll: Er fasst höchstens 30 Positionen.',
-    quantity: 'Mehr als 99 Stück pro Position gehen nicht.',
+    lineCount:
+      'Dein Warenkorb ist voll: Er fasst höchstens 30 verschiedene Artikel.',
+    quantity: 'Du kannst höchstens 99 Stück pro Artikel bestellen.',
   },
   otherBranch: {
     title: 'Neuen Warenkorb anfangen?',
@@ -27,13 +30,10 @@ export const cart = {
   line: {
     unitPrice: 'je {{price}}',
     allergens: 'Enthält: {{names}}',
-    filteredAllergens: 'Enthält {{names}} aus deinem Allergenfilter.',
+    filteredAllergens: 'Steht in deinem Allergenfilter: {{names}}',
     priceChanged: 'Neuer Preis: {{price}} statt {{previousPrice}}',
-    change: 'Ändern',
-    details: 'Details',
+    openHint: 'Zeigt Zusatzstoffe und deinen Wunsch',
     editSnack: 'Zutaten ändern',
-    additives_one: '{{count}}\u00a0Zusatzstoff',
-    additives_other: '{{count}}\u00a0Zusatzstoffe',
     noteLabel: 'Wunsch an den Laden',
     notePlaceholder: 'z. B. „bitte geschnitten“',
     quotedNote: '„{{note}}“',

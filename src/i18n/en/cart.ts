@@ -3,6 +3,7 @@ import type { cart as de } from '../de/cart';
 export const cart: typeof de = {
   title: 'Cart',
   addMore: 'Add more items',
+  lineHint: 'Tap an item to see its additives or add a note.',
   empty: {
     title: 'Your cart is empty',
     message: 'Pick something fresh and it will be waiting for you.',
@@ -16,8 +17,8 @@ export const cart: typeof de = {
   },
   addRefused: {
     offline: 'You can’t change your cart while offline.',
-    lineCount: 'Your cart is full: it holds at most 30 lines.',
-    quantity: 'A line holds at most 99 units.',
+    lineCount: 'Your cart is full: it holds at most 30 different items.',
+    quantity: 'You can order at most 99 of one item.',
   },
   otherBranch: {
     title: 'Start a new cart?',
@@ -31,11 +32,8 @@ export const cart: typeof de = {
     allergens: 'Contains: {{names}}',
     filteredAllergens: 'In your allergen filter: {{names}}',
     priceChanged: 'New price: {{price}}, was {{previousPrice}}',
-    change: 'Change',
-    details: 'Details',
+    openHint: 'Shows the additives and your note',
     editSnack: 'Change ingredients',
-    additives_one: '{{count}}\u00a0additive',
-    additives_other: '{{count}}\u00a0additives',
     noteLabel: 'Note for the shop',
     notePlaceholder: 'e.g. “sliced, please”',
     quotedNote: '“{{note}}”',
@@ -64,7 +62,7 @@ export const cart: typeof de = {
     deliveryTime: 'Delivery time',
     deliveryLeadTime: 'At least 90 minutes ahead',
     nextOpening: 'The shop opens again {{time}}.',
-    nextFreeSlot: 'Next free time: {{time}}.',
+    nextFreeSlot: 'Next available time: {{time}}.',
     takeSlot: 'Select',
   },
   slots: {

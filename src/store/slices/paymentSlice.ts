@@ -78,6 +78,7 @@ export const paymentSlice = createSlice({
     selectPaymentMethod: state => state.paymentMethod,
     selectPaymentAttempts: state => state.attempts,
     selectSubmittingOrderId: state => state.submittingOrderId,
+    selectIsSubmittingOrder: state => state.submittingOrderId !== null,
     selectIsCheckingPayment: state =>
       state.attempts.some(attempt => attempt.isChecking),
   },
@@ -95,5 +96,6 @@ export const {
   selectPaymentMethod,
   selectPaymentAttempts,
   selectSubmittingOrderId,
+  selectIsSubmittingOrder,
   selectIsCheckingPayment,
 } = paymentSlice.selectors;
