@@ -8,7 +8,8 @@ import {
 import { expect } from '../support/fixtures';
 import { getButton, getText } from '../support/userActions';
 
-const confirmationText = 'Your payment went through. The shop has your order.';
+const confirmationText =
+  'Your payment went through. Your order is under Orders.';
 
 test('a card payment leads to the order, and Back to Orders', async ({
   token,

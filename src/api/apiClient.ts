@@ -1,6 +1,6 @@
 import axios, { type AxiosInstance } from 'axios';
 
-export const requestTimeoutMs = 15_000;
+const requestTimeoutMs = 15_000;
 
 export function createApiClient(
   apiUrl: string,

@@ -28,7 +28,7 @@ export const orders = {
   },
   subline: {
     draft: 'Die Zahlung ist noch nicht bestätigt.',
-    paid: 'Bezahlt. Jetzt ist der Laden dran.',
+    paid: '{{mode}} {{time}} Uhr',
     accepted: '{{mode}} {{time}} Uhr',
     ready: 'Geh direkt zur App-Theke.',
     out_for_delivery: 'Deine Bestellung kommt zu dir.',
@@ -60,7 +60,7 @@ export const orders = {
   },
   notice: {
     acceptanceLate:
-      'Der Laden hat deine Bestellung noch nicht angenommen. Ruf kurz an, oder storniere kostenlos.',
+      'Der Laden hat deine Bestellung noch nicht angenommen. Ruf kurz an oder storniere kostenlos.',
     callShop: 'Anrufen',
     refundPending:
       'Deine Erstattung läuft. Sobald PayPal sie bestätigt, bekommst du eine E-Mail.',

@@ -9,14 +9,15 @@ export const payment = {
   openInBrowser: 'Im Browser öffnen',
   backToCart: 'Zurück zum Warenkorb',
   cancelled: 'Zahlung abgebrochen. Dein Warenkorb ist noch da.',
-  confirmed: 'Deine Zahlung ist angekommen. Die Bestellung ist beim Laden.',
+  confirmed:
+    'Deine Zahlung ist angekommen. Alles Weitere findest du unter „Bestellungen“.',
   loading: {
     title: 'Weiter zu PayPal',
     message: 'Deine Zahlungsdaten bleiben verschlüsselt bei PayPal.',
   },
   loadFailure: {
     title: 'PayPal lädt nicht',
-    message: 'Prüf deine Verbindung, oder bezahl im Browser weiter.',
+    message: 'Prüf deine Verbindung oder bezahl im Browser weiter.',
   },
   browser: {
     title: 'Weiter im Browser',

@@ -29,7 +29,7 @@ export const orders: typeof de = {
   },
   subline: {
     draft: 'The payment is not confirmed yet.',
-    paid: 'Paid. Waiting for the shop.',
+    paid: '{{mode}} {{time}}',
     accepted: '{{mode}} {{time}}',
     ready: 'Go straight to the app counter.',
     out_for_delivery: 'Your order is coming to you.',
@@ -51,8 +51,8 @@ export const orders: typeof de = {
       card: 'Paid by card',
     },
     refunded: 'Paid back',
-    refundedUnits_one: '{{count}} unit missing and refunded',
-    refundedUnits_other: '{{count}} units missing and refunded',
+    refundedUnits_one: '{{count}} item missing and refunded',
+    refundedUnits_other: '{{count}} items missing and refunded',
     pointsExpected: {
       pickup: 'Bonus points on pickup',
       delivery: 'Bonus points on delivery',

@@ -11,7 +11,7 @@ export const payment: typeof de = {
   openInBrowser: 'Open in browser',
   backToCart: 'Back to cart',
   cancelled: 'Payment cancelled. Your cart is still here.',
-  confirmed: 'Your payment went through. The shop has your order.',
+  confirmed: 'Your payment went through. Your order is under Orders.',
   loading: {
     title: 'Opening PayPal',
     message: 'PayPal keeps your payment details encrypted.',

@@ -12,7 +12,8 @@ import { AddressRow } from '../../profile/components/AddressRow';
 export function OrderBranchCard({ order }: { order: Order }): ReactNode {
   const { branch, dueAt, addressSnapshot } = order;
   const { t } = useTranslation();
-  const dueTime = useFormatters().formatDayAndTime(dueAt);
+  const { formatDayAndTime } = useFormatters();
+  const dueTime = formatDayAndTime(dueAt).replaceAll(', ', ',\u00a0');
   return (
     <RowCard>
       <ListRow

@@ -90,7 +90,7 @@ it('marks the refunded units of a line', async () => {
     }),
   );
 
-  expect(screen.getByText('1 unit missing and refunded')).toBeOnTheScreen();
+  expect(screen.getByText('1 item missing and refunded')).toBeOnTheScreen();
 });
 
 it('offers to call or cancel when the acceptance is late', async () => {
