@@ -4,16 +4,13 @@ import { typeCode } from '../support/counter';
 import { expect, test } from '../support/fixtures';
 import {
   fillFields,
-  getRadio,
   getButtonByPrefix,
+  getRadio,
+  saveForm,
   selectOption,
 } from '../support/forms';
 import { serverExecutablePath } from '../support/globalSetup';
-import {
-  createFirstCategory,
-  saveForm,
-  saveProductForm,
-} from '../support/menuAdmin';
+import { createFirstCategory, saveProductForm } from '../support/menuAdmin';
 import { payForCart } from '../support/payForCart';
 import type { TestApi } from '../support/TestApi';
 import { getButton, getText, openTab, signIn } from '../support/userActions';

@@ -3,15 +3,12 @@ import { getOrderCard } from '../support/counter';
 import { expect } from '../support/fixtures';
 import {
   fillFields,
-  getRadio,
   getButtonByPrefix,
+  getRadio,
+  saveForm,
   uploadFile,
 } from '../support/forms';
-import {
-  createFirstCategory,
-  saveForm,
-  saveProductForm,
-} from '../support/menuAdmin';
+import { createFirstCategory, saveProductForm } from '../support/menuAdmin';
 import { createEmptyBranch, test } from '../support/operator';
 import { payForCart } from '../support/payForCart';
 import { getButton, getText, openTab } from '../support/userActions';

@@ -29,6 +29,11 @@ export async function selectOption(
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
+export async function saveForm(page: Page): Promise<void> {
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Save')).toBeHidden();
+}
+
 export async function uploadFile(
   page: Page,
   buttonLabel: string,

@@ -1,11 +1,6 @@
-import { expect, type Page } from '@playwright/test';
-import { fillFields } from './forms';
+import type { Page } from '@playwright/test';
+import { fillFields, saveForm } from './forms';
 import { getButton, openTab } from './userActions';
-
-export async function saveForm(page: Page): Promise<void> {
-  await getButton(page, 'Save').click();
-  await expect(getButton(page, 'Save')).toBeHidden();
-}
 
 /** Ticks "None" for the food information of an item or component, and saves it. */
 export async function saveProductForm(page: Page): Promise<void> {
