@@ -6,8 +6,15 @@ import {
   useRef,
   type ReactNode,
   type Ref,
+  type RefObject,
 } from 'react';
-import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
+import {
+  Keyboard,
+  StyleSheet,
+  View,
+  type ScrollView,
+  type TextInput,
+} from 'react-native';
 import { spacing } from '../../theme';
 import { ScrollContent } from '../ScrollContent';
 
@@ -39,11 +46,17 @@ export function FormContent({ children }: { children: ReactNode }): ReactNode {
 
 interface FocusTargetProps {
   ref: Ref<{ focus: () => void }>;
+  /** Receives the focus. Without it, the keyboard is dismissed. */
+  inputRef?: RefObject<TextInput | null>;
   children: ReactNode;
 }
 
-/** Scrolls a field without a text input into view when the form focuses its first invalid field. */
-export function FocusTarget({ ref, children }: FocusTargetProps): ReactNode {
+/** Scrolls a field into view, with its label and error, when the form focuses it. */
+export function FocusTarget({
+  ref,
+  inputRef,
+  children,
+}: FocusTargetProps): ReactNode {
   const scrollToView = use(ScrollToViewContext);
   const viewRef = useRef<View>(null);
 
@@ -51,13 +64,17 @@ export function FocusTarget({ ref, children }: FocusTargetProps): ReactNode {
     ref,
     () => ({
       focus: () => {
-        Keyboard.dismiss();
+        if (inputRef) {
+          inputRef.current?.focus();
+        } else {
+          Keyboard.dismiss();
+        }
         if (viewRef.current) {
           scrollToView?.(viewRef.current);
         }
       },
     }),
-    [scrollToView],
+    [inputRef, scrollToView],
   );
 
   return (

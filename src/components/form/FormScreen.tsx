@@ -22,15 +22,14 @@ import { showToast } from '../Toast';
 import { useDisclosure } from '../useDisclosure';
 import { DeleteButton, type Deletion } from './DeleteButton';
 import { FormContent } from './FormContent';
+import type { MutationResult } from './types';
 
 interface FormScreenProps<Values extends FieldValues> {
   title: string;
   subtitle?: string;
   form: UseFormReturn<Values>;
   /** Sends the valid values and returns the mutation's result, or undefined when it sent nothing. */
-  onSubmit: (
-    values: Values,
-  ) => PromiseLike<{ error?: RequestError } | undefined>;
+  onSubmit: (values: Values) => PromiseLike<MutationResult | undefined>;
   submitLabel?: string;
   successMessage?: string;
   /** Leaves the screen after a save or a deletion. Goes back by default. */
@@ -39,7 +38,7 @@ interface FormScreenProps<Values extends FieldValues> {
   children: ReactNode;
 }
 
-type FormOutcome = 'saved' | 'deleted';
+export type FormOutcome = 'saved' | 'deleted';
 
 /** A screen that edits one record. It keeps the input after a failure and asks before discarding it. */
 export function FormScreen<Values extends FieldValues>({
@@ -107,7 +106,8 @@ export function FormScreen<Values extends FieldValues>({
         )}
         <Button
           label={submitLabel ?? t('common.save')}
-          isBusy={isSubmitting}
+          // A tap during the closing transition would create the record again.
+          isBusy={isSubmitting || outcome === 'saved'}
           onPress={form.handleSubmit(submitValues, reportInvalidFields)}
         />
       </DockedBar>

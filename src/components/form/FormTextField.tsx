@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import {
   useController,
   type FieldPath,
@@ -7,10 +7,12 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { TextField, type TextFieldProps } from '../TextField';
+import { FocusTarget } from './FormContent';
 import type { Validator } from './validators';
 
-interface FormTextFieldProps<
+export interface FormTextFieldProps<
   Values extends FieldValues,
 > extends TextFieldProps {
   form: UseFormReturn<Values>;
@@ -29,6 +31,7 @@ export function FormTextField<Values extends FieldValues>({
   ...props
 }: FormTextFieldProps<Values>): ReactNode {
   const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
 
   function validateText(text: string): string | undefined {
     if (text.trim() === '') {
@@ -53,14 +56,16 @@ export function FormTextField<Values extends FieldValues>({
   };
 
   return (
-    <TextField
-      ref={ref}
-      value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      error={fieldState.error?.message}
-      {...nextFieldProps}
-      {...props}
-    />
+    <FocusTarget ref={ref} inputRef={inputRef}>
+      <TextField
+        ref={inputRef}
+        value={value}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        error={fieldState.error?.message}
+        {...nextFieldProps}
+        {...props}
+      />
+    </FocusTarget>
   );
 }

@@ -6,17 +6,18 @@ import {
   useDeleteAddressMutation,
   useUpdateAddressMutation,
   type AddressSnapshot,
-  type RequestError,
 } from '../../api';
 import { Card } from '../../components/Card';
+import {
+  CityField,
+  PhoneField,
+  PostcodeField,
+  StreetField,
+} from '../../components/form/AddressFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormTextField } from '../../components/form/FormTextField';
-import {
-  validateName,
-  validateNote,
-  validatePhone,
-  validatePostcode,
-} from '../../components/form/validators';
+import type { MutationResult } from '../../components/form/types';
+import { validateNote } from '../../components/form/validators';
 import { useAddresses } from '../../store/cachedQueries';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -43,9 +44,7 @@ export function AddressFormScreen({
   const [updateAddress] = useUpdateAddressMutation();
   const [deleteAddress] = useDeleteAddressMutation();
 
-  function saveAddress(
-    values: AddressValues,
-  ): Promise<{ error?: RequestError }> {
+  function saveAddress(values: AddressValues): Promise<MutationResult> {
     const fields = {
       street: values.street.trim(),
       postcode: values.postcode.trim(),
@@ -78,43 +77,31 @@ export function AddressFormScreen({
       deletion={deletion}
     >
       <Card gap="lg">
-        <FormTextField
+        <StreetField
           form={form}
           name="street"
           nextField="postcode"
-          validate={validateName}
-          label={t('addresses.street')}
           autoComplete="street-address"
-          autoCapitalize="words"
         />
-        <FormTextField
+        <PostcodeField
           form={form}
           name="postcode"
           nextField="city"
-          validate={validatePostcode}
-          label={t('addresses.postcode')}
-          inputMode="numeric"
           autoComplete="postal-code"
         />
-        <FormTextField
+        <CityField
           form={form}
           name="city"
           nextField="phone"
-          validate={validateName}
-          label={t('addresses.city')}
           textContentType="addressCity"
-          autoCapitalize="words"
         />
       </Card>
       <Card gap="lg">
-        <FormTextField
+        <PhoneField
           form={form}
           name="phone"
           nextField="note"
-          validate={validatePhone}
-          label={t('addresses.phone')}
           hint={t('addresses.phoneHint')}
-          inputMode="tel"
           autoComplete="tel"
         />
         <FormTextField

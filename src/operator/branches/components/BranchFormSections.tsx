@@ -9,17 +9,18 @@ import {
 } from '../../../api';
 import { Card } from '../../../components/Card';
 import { getErrorText } from '../../../components/errorText';
+import {
+  PhoneField,
+  PostcodeField,
+  StreetField,
+} from '../../../components/form/AddressFields';
 import { toFieldOptions } from '../../../components/form/fieldOptions';
 import { FormImageField } from '../../../components/form/FormImageField';
 import { FormSection } from '../../../components/form/FormSection';
 import { FormSelectField } from '../../../components/form/FormSelectField';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { FormToggleField } from '../../../components/form/FormToggleField';
-import {
-  validateName,
-  validatePhone,
-  validatePostcode,
-} from '../../../components/form/validators';
+import { validateName } from '../../../components/form/validators';
 import { Notice } from '../../../components/Notice';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { OpeningHoursEditor } from '../../../staff/branchControls/components/OpeningHoursEditor';
@@ -67,13 +68,7 @@ export function IdentitySection({ form }: SectionProps): ReactNode {
         label={t('forms.name')}
         autoCapitalize="words"
       />
-      <FormTextField
-        form={form}
-        name="phone"
-        validate={validatePhone}
-        label={t('addresses.phone')}
-        inputMode="tel"
-      />
+      <PhoneField form={form} name="phone" />
       <FormImageField form={form} name="image" isCover fallback="storefront" />
     </Card>
   );
@@ -91,22 +86,8 @@ export function LocationSection({ form }: SectionProps): ReactNode {
         label={t('operator.town.label')}
         options={toFieldOptions(townsQuery.data?.data)}
       />
-      <FormTextField
-        form={form}
-        name="street"
-        nextField="postcode"
-        validate={validateName}
-        label={t('addresses.street')}
-        autoCapitalize="words"
-      />
-      <FormTextField
-        form={form}
-        name="postcode"
-        nextField="coordinates"
-        validate={validatePostcode}
-        label={t('addresses.postcode')}
-        inputMode="numeric"
-      />
+      <StreetField form={form} name="street" nextField="postcode" />
+      <PostcodeField form={form} name="postcode" nextField="coordinates" />
       <FormTextField
         form={form}
         name="coordinates"

@@ -11,7 +11,10 @@ import {
 } from '../../../api';
 import { Card } from '../../../components/Card';
 import { createDeletion } from '../../../components/form/createDeletion';
-import { FormScreen } from '../../../components/form/FormScreen';
+import {
+  FormScreen,
+  type FormOutcome,
+} from '../../../components/form/FormScreen';
 import { FormToggleField } from '../../../components/form/FormToggleField';
 import { RecordLoader } from '../../../components/form/RecordLoader';
 import type { MutationResult } from '../../../components/form/types';
@@ -64,7 +67,7 @@ function BranchForm({ branch }: { branch?: Branch }): ReactNode {
     return result;
   }
 
-  function leaveScreen(outcome: 'saved' | 'deleted'): void {
+  function leaveScreen(outcome: FormOutcome): void {
     if (outcome === 'deleted') {
       navigation.popToTop();
     } else if (createdBranchId) {

@@ -10,6 +10,11 @@ import {
   type Shop,
 } from '../../../api';
 import { Card } from '../../../components/Card';
+import {
+  CityField,
+  PostcodeField,
+  StreetField,
+} from '../../../components/form/AddressFields';
 import { createDeletion } from '../../../components/form/createDeletion';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { FormSection } from '../../../components/form/FormSection';
@@ -21,7 +26,6 @@ import type { MutationResult } from '../../../components/form/types';
 import {
   validateEmail,
   validateName,
-  validatePostcode,
 } from '../../../components/form/validators';
 import type { ScreenProps } from '../../../types/navigation';
 import {
@@ -110,30 +114,9 @@ function ShopForm({ shop }: { shop?: Shop }): ReactNode {
           label={t('operator.shop.legalName')}
           autoCapitalize="words"
         />
-        <FormTextField
-          form={form}
-          name="street"
-          nextField="postcode"
-          validate={validateName}
-          label={t('addresses.street')}
-          autoCapitalize="words"
-        />
-        <FormTextField
-          form={form}
-          name="postcode"
-          nextField="city"
-          validate={validatePostcode}
-          label={t('addresses.postcode')}
-          inputMode="numeric"
-        />
-        <FormTextField
-          form={form}
-          name="city"
-          nextField="vatId"
-          validate={validateName}
-          label={t('addresses.city')}
-          autoCapitalize="words"
-        />
+        <StreetField form={form} name="street" nextField="postcode" />
+        <PostcodeField form={form} name="postcode" nextField="city" />
+        <CityField form={form} name="city" nextField="vatId" />
         <FormTextField
           form={form}
           name="vatId"
