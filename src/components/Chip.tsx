@@ -44,6 +44,15 @@ export function Chip({
   );
 }
 
+/** Chips that wrap onto further lines. */
+export function ChipGroup({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Row wrap style={styles.group}>
+      {children}
+    </Row>
+  );
+}
+
 /** A row of chips that scrolls from edge to edge of the screen. */
 export function ChipBar({
   children,
@@ -88,6 +97,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primaryFill,
   },
   label: { flexShrink: 1 },
+  group: { columnGap: spacing.sm },
   bar: { flexGrow: 0, flexShrink: 0 },
   barContent: {
     gap: spacing.sm,

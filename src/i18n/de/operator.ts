@@ -147,7 +147,7 @@ export const operator = {
     summary: 'Einladen und entfernen',
     staffCount_zero: 'Noch niemand',
     staffCount_one: '{{count}} Person im Team',
-    staffCount_other: '{{count}} Mitarbeitende',
+    staffCount_other: '{{count}} Personen im Team',
     emptyTitle: 'Noch niemand im Team',
     emptyMessage:
       'Mit einem Einladungscode wird aus einem Konto ein Teammitglied.',

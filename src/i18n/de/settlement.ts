@@ -6,6 +6,7 @@ export const settlement = {
   emptyTitle: 'Nichts abzurechnen',
   emptyMessage:
     'In diesem Monat gab es keine Zahlungen, Erstattungen oder Gutscheine.',
+  showPreviousMonth: 'Vormonat ansehen',
   owedTotal: 'An Betriebe auszuzahlen',
   owedByShop: 'Auszahlung je Betrieb',
   owed: 'Auszuzahlen',

@@ -7,6 +7,7 @@ export const settlement: typeof de = {
   nextMonth: 'Next month',
   emptyTitle: 'Nothing to settle',
   emptyMessage: 'This month has no payments, refunds or vouchers.',
+  showPreviousMonth: 'View the month before',
   owedTotal: 'Owed to shops',
   owedByShop: 'Owed to each shop',
   owed: 'Amount owed',

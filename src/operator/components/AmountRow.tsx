@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Row } from '../../components/Layout';
-import { Text } from '../../components/Text';
+import { SummaryRow } from '../../cart/components/SummaryRow';
 import { useFormatters } from '../../i18n/formatters';
 
 interface AmountRowProps {
@@ -12,27 +10,12 @@ interface AmountRowProps {
 }
 
 export function AmountRow({
-  label,
   cents,
   isDeduction,
-  isTotal,
+  ...rowProps
 }: AmountRowProps): ReactNode {
   const { formatPrice } = useFormatters();
-  const variant = isTotal ? 'label' : 'body';
   // A negated 0 would be formatted with a minus sign.
   const signedCents = isDeduction && cents !== 0 ? -cents : cents;
-  return (
-    <Row accessible gap="md" align="flex-start">
-      <Text fill variant={variant} color={isTotal ? 'text' : 'textSecondary'}>
-        {label}
-      </Text>
-      <Text variant={variant} style={styles.amount}>
-        {formatPrice(signedCents)}
-      </Text>
-    </Row>
-  );
+  return <SummaryRow {...rowProps} value={formatPrice(signedCents)} />;
 }
-
-const styles = StyleSheet.create({
-  amount: { fontVariant: ['tabular-nums'] },
-});

@@ -33,7 +33,6 @@ export function SettlementReport({
   onRefresh,
 }: SettlementReportProps): ReactNode {
   const { t } = useTranslation();
-  const { formatPrice } = useFormatters();
   const shopSheet = useDisclosure<ShopSettlement>();
   const { totals, shops, days } = settlement;
 
@@ -57,10 +56,7 @@ export function SettlementReport({
           >
             <ListRow
               title={shop.name}
-              subtitle={t('settlement.orderCount', {
-                count: shop.totals.orderCount,
-              })}
-              value={formatPrice(shop.totals.owedCents)}
+              subtitle={<ShopFigures totals={shop.totals} />}
               onPress={() => shopSheet.open(shop)}
             />
           </CardSegment>
@@ -69,6 +65,20 @@ export function SettlementReport({
       />
       <ShopSettlementSheet sheet={shopSheet} />
     </>
+  );
+}
+
+/** Wraps, because the `value` of a `ListRow` would truncate a long amount. */
+function ShopFigures({ totals }: { totals: SettlementTotals }): ReactNode {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormatters();
+  return (
+    <Row wrap gap="xs" justify="space-between">
+      <Text color="textSecondary">
+        {t('settlement.orderCount', { count: totals.orderCount })}
+      </Text>
+      <Text variant="label">{formatPrice(totals.owedCents)}</Text>
+    </Row>
   );
 }
 

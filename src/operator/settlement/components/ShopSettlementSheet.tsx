@@ -2,12 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { BranchSettlement, ShopSettlement } from '../../../api';
-import { Chip } from '../../../components/Chip';
-import { Column, Row } from '../../../components/Layout';
+import { Chip, ChipGroup } from '../../../components/Chip';
+import { Column } from '../../../components/Layout';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import type { Disclosure } from '../../../components/useDisclosure';
-import { colors, radii, spacing } from '../../../theme';
+import { colors, radii } from '../../../theme';
 import { AmountRow } from '../../components/AmountRow';
 import { OwedAmounts } from './OwedAmounts';
 
@@ -33,7 +33,7 @@ function ShopAmounts({ shop }: { shop: ShopSettlement }): ReactNode {
   return (
     <>
       {shop.branches.length > 1 && (
-        <Row wrap style={styles.chips}>
+        <ChipGroup>
           {[undefined, ...shop.branches].map(branch => (
             <Chip
               key={branch?.branchId ?? 'all'}
@@ -43,7 +43,7 @@ function ShopAmounts({ shop }: { shop: ShopSettlement }): ReactNode {
               onPress={() => setSelectedBranch(branch)}
             />
           ))}
-        </Row>
+        </ChipGroup>
       )}
       <Text variant="label">
         {t('settlement.orderCount', { count: totals.orderCount })}
@@ -66,6 +66,5 @@ function ShopAmounts({ shop }: { shop: ShopSettlement }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chips: { columnGap: spacing.sm },
   fees: { borderRadius: radii.input, backgroundColor: colors.background },
 });

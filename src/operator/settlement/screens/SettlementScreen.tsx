@@ -7,20 +7,11 @@ import { EmptyState } from '../../../components/EmptyState';
 import { GradientHeader } from '../../../components/GradientHeader';
 import { QueryContent } from '../../../components/QueryContent';
 import { Screen } from '../../../components/Screen';
-import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
 import { useNow } from '../../../components/useNow';
-import { radii } from '../../../theme';
 import { MailSettlementButton } from '../components/MailSettlementButton';
 import { MonthSelector, toMonth } from '../components/MonthSelector';
 import { SettlementReport } from '../components/SettlementReport';
-
-const skeleton = (
-  <Skeleton>
-    <SkeletonBlock height={114} radius={radii.card} />
-    <SkeletonBlock height={284} radius={radii.card} />
-    <SkeletonBlock height={124} radius={radii.card} />
-  </Skeleton>
-);
+import { SettlementSkeleton } from '../components/SettlementSkeleton';
 
 export function SettlementScreen(): ReactNode {
   const { t } = useTranslation();
@@ -42,7 +33,7 @@ export function SettlementScreen(): ReactNode {
       </GradientHeader>
       <QueryContent
         query={{ ...query, data: query.currentData }}
-        skeleton={skeleton}
+        skeleton={<SettlementSkeleton />}
       >
         {settlement =>
           settlement.shops.length === 0 ? (
@@ -50,6 +41,11 @@ export function SettlementScreen(): ReactNode {
               illustration="receipt"
               title={t('settlement.emptyTitle')}
               message={t('settlement.emptyMessage')}
+              action={{
+                label: t('settlement.showPreviousMonth'),
+                variant: 'tint',
+                onPress: () => setMonth(toMonth(month, -1)),
+              }}
             />
           ) : (
             <>

@@ -1,30 +1,21 @@
 import { screen } from '@testing-library/react-native';
 import {
   buildOrderHistory,
-  orderSummary,
+  incident,
 } from '../../../../dev/fakeApi/fixtures/operator';
 import { buildStaffOrder } from '../../../../dev/fakeApi/fixtures/orders';
 import { fakeApi } from '../../../../dev/testing/renderApp';
 import { renderOperatorApp } from '../../../../dev/testing/renderOperatorApp';
-import {
-  fillField,
-  pressButton,
-  pressControl,
-} from '../../../../dev/testing/userActions';
+import { fillField, pressButton } from '../../../../dev/testing/userActions';
 import { i18n } from '../../../i18n';
 
 async function openIncident(history = buildOrderHistory()) {
-  fakeApi.setResponse('GET /operator/incidents', {
-    data: [
-      { kind: 'order_open', since: orderSummary.dueAt, order: orderSummary },
-    ],
-  });
+  fakeApi.setResponse('GET /operator/incidents', { data: [incident] });
   fakeApi.setResponse('GET /operator/orders', { data: [] });
   fakeApi.setResponse('GET /operator/orders/:id', history);
   await renderOperatorApp();
   await pressButton('Administration, 1 open incident');
   await pressButton(/Support/);
-  await pressControl('radio', 'Incidents');
   await pressButton(/Order still open/);
 }
 

@@ -18,11 +18,13 @@ import { OrderSummaryRow } from '../components/OrderSummaryRow';
 
 export function SupportScreen(): ReactNode {
   const { t } = useTranslation();
-  const [segment, setSegment] = useState<'orders' | 'incidents'>('orders');
   const [search, setSearch] = useState('');
   const debouncedSearch = useDebouncedValue(search.trim());
   const incidentsQuery = useIncidentsInfiniteQuery();
   const hasIncidents = Boolean(incidentsQuery.data?.pages[0]?.data.length);
+  const [segment, setSegment] = useState<'orders' | 'incidents'>(
+    hasIncidents ? 'incidents' : 'orders',
+  );
 
   return (
     <Screen>

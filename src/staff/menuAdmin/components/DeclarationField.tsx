@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
+import { Chip, ChipGroup } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
 import { FocusTarget } from '../../../components/form/FormContent';
 import { SelectButton } from '../../../components/form/SelectButton';
@@ -14,7 +14,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useDisclosure } from '../../../components/useDisclosure';
-import { minTouchSize, spacing } from '../../../theme';
+import { minTouchSize } from '../../../theme';
 import { toggleDeclaredValue } from '../foodValues';
 
 interface DeclarationFieldProps {
@@ -83,7 +83,7 @@ export function DeclarationField({
         title={label}
         footer={<Button label={t('common.done')} onPress={sheet.close} />}
       >
-        <Row wrap style={styles.chips}>
+        <ChipGroup>
           {options.map(option => (
             <Chip
               key={option.value}
@@ -92,7 +92,7 @@ export function DeclarationField({
               onPress={() => onChange(toggleDeclaredValue(value, option.value))}
             />
           ))}
-        </Row>
+        </ChipGroup>
       </Sheet>
     </FocusTarget>
   );
@@ -100,5 +100,4 @@ export function DeclarationField({
 
 const styles = StyleSheet.create({
   checkbox: { minHeight: minTouchSize },
-  chips: { columnGap: spacing.sm },
 });

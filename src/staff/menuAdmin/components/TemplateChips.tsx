@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Chip } from '../../../components/Chip';
+import { Chip, ChipGroup } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
-import { Row } from '../../../components/Layout';
-import { spacing } from '../../../theme';
 
 interface TemplateChipsProps<Template> {
   templates: Template[];
@@ -21,7 +18,7 @@ export function TemplateChips<Template extends { name: string }>({
   const { t } = useTranslation();
   return (
     <Field label={t('menuAdmin.templatesLabel')}>
-      <Row wrap style={styles.chips}>
+      <ChipGroup>
         {templates.map(template => (
           <Chip
             key={template.name}
@@ -31,11 +28,7 @@ export function TemplateChips<Template extends { name: string }>({
             onPress={() => onSelect(template)}
           />
         ))}
-      </Row>
+      </ChipGroup>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { columnGap: spacing.sm },
-});

@@ -79,7 +79,6 @@ function CategoryForm({
           validate={validateName}
           label={t('forms.name')}
           hint={t('menuAdmin.category.nameHint')}
-
           enterKeyHint="done"
         />
         {!category && (
