@@ -29,6 +29,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', workers: 1 },
     {
       name: 'screenshots-de',
       testDir: 'e2e/screenshots',

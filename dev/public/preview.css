@@ -77,3 +77,10 @@ body {
   white-space: pre-line;
   pointer-events: auto;
 }
+
+/* On a phone a covered screen keeps its layout. Without one, a list measures its rows as empty
+   and mounts them all. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
