@@ -8,12 +8,16 @@ import (
 	"gorm.io/gorm"
 
 	"frischweg.de/server/internal/model"
+	"frischweg.de/server/internal/ordering"
 )
 
 // DeleteProfile deletes the caller's account and anonymizes its orders and recommendations.
 // Foreign keys delete its sessions, addresses, favorites, point entries and pending mail.
 func (s *Service) DeleteProfile(ctx context.Context, caller model.Profile) error {
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := ordering.LockPaidOrders(tx, caller.ID); err != nil {
+			return err
+		}
 		profile, err := lockProfile(tx, caller.ID)
 		if err != nil {
 			return err

@@ -3,6 +3,7 @@ package account_test
 import (
 	"fmt"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -81,4 +82,20 @@ func TestDeleteProfileSucceedsWhileAppleIsUnavailable(t *testing.T) {
 	server.Fakes.Issuer.SetFaults(fakeissuer.Faults{IsUnavailable: true})
 
 	server.Guest.WithToken(session.Token).Delete("/profile").RequireSuccess()
+}
+
+func TestDeleteProfileDuringHandoverDoesNotDeadlock(t *testing.T) {
+	server := apitest.NewServer(t)
+	item := server.CreateItem(server.CreateBranch().ID)
+	customer, staff := server.NewCustomer(), server.NewStaff(item.BranchID)
+	order := customer.CreatePaidOrder(apitest.NewOrderRequest(item, 1))
+	staff.AdvanceOrder(order.ID, "accept", "ready")
+	server.Clock.Set(order.DueAt.Add(24 * time.Hour))
+
+	errorCodes := server.RaceRequests("point_entries",
+		func() *apitest.Response { return staff.PostOrderAction(order.ID, "collect", nil) },
+		func() *apitest.Response { return customer.Delete("/profile") },
+	)
+
+	assert.Equal(t, []apitypes.ErrorCode{"", ""}, errorCodes)
 }
