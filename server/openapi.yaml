@@ -1763,12 +1763,21 @@ components:
     LocalDate: { type: string, format: date }
     Month: { type: string, pattern: '^20\d\d-(0[1-9]|1[0-2])$' }
     ClockTime: { type: string, pattern: '^([01]\d|2[0-3]):[0-5]\d$' }
-    Name: { type: string, minLength: 1, maxLength: 80, pattern: '\S' }
+    Name:
+      type: string
+      minLength: 1
+      maxLength: 80
+      # Go's \s is ASCII only, so the pattern also lists the Unicode and zero-width spaces.
+      pattern: &nonBlankPattern '[^\s\v\u0085\u00A0\u1680\u2000-\u200D\u2028\u2029\u202F\u205F\u3000\uFEFF]'
     Description: { type: string, maxLength: 500 }
     Note: { type: string, maxLength: 140, x-error-code: note_too_long }
-    Reason: { type: string, minLength: 1, maxLength: 200, pattern: '\S' }
+    Reason:
+      { type: string, minLength: 1, maxLength: 200, pattern: *nonBlankPattern }
     Email:
-      { type: string, maxLength: 254, pattern: '^[^@\s]+@[^@\s]+\.[^@\s]+$' }
+      type: string
+      format: mail-address
+      maxLength: 254
+      pattern: '^[^@\s]+@[^@\s]+\.[^@\s]+$'
     Phone: { type: string, maxLength: 30, pattern: '^[+(]*\d[\d ()/.-]{4,}$' }
     Postcode: { type: string, pattern: '^\d{5}$' }
     VatId: { type: string, pattern: '^[A-Z]{2}[A-Z0-9]{2,12}$' }

@@ -3,7 +3,6 @@ package account
 import (
 	"cmp"
 	"context"
-	"net/mail"
 	"strings"
 
 	"frischweg.de/server/internal/apitypes"
@@ -38,9 +37,6 @@ func (s *Service) GetProfile(ctx context.Context, caller model.Profile) (apitype
 
 // UpdateProfile changes the properties that request contains.
 func (s *Service) UpdateProfile(ctx context.Context, caller model.Profile, request apitypes.ProfilePatch) (apitypes.Profile, error) {
-	if request.Email != nil && !isMailAddress(*request.Email) {
-		return apitypes.Profile{}, apperror.NewInvalidField("email", "must be one RFC 5322 address without a display name")
-	}
 	profile, err := database.UpdateByID(s.DB.WithContext(ctx), "profile", caller.ID, func(profile *model.Profile) error {
 		if request.DisplayName != nil {
 			profile.DisplayName = strings.TrimSpace(*request.DisplayName)
@@ -59,9 +55,4 @@ func (s *Service) UpdateProfile(ctx context.Context, caller model.Profile, reque
 	}
 	s.Events.PublishToProfile(profile.ID, profileChangedEvent)
 	return s.GetProfile(ctx, profile)
-}
-
-func isMailAddress(text string) bool {
-	parsed, err := mail.ParseAddress(text)
-	return err == nil && parsed.Address == text
 }

@@ -4,6 +4,7 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
+	"net/mail"
 	"net/url"
 	"strconv"
 	"strings"
@@ -32,9 +33,10 @@ var validationOptions = &openapi3filter.Options{
 	KeepValidatedValue:  true,
 	SchemaValidationOptions: []openapi3.SchemaValidationOption{
 		openapi3.WithStringFormatValidators(map[string]openapi3.StringFormatValidator{
-			"uuid":      openapi3.NewCallbackValidator(uuid.Validate),
-			"date":      newTimeValidator(time.DateOnly),
-			"date-time": newTimeValidator(time.RFC3339),
+			"uuid":         openapi3.NewCallbackValidator(uuid.Validate),
+			"date":         newTimeValidator(time.DateOnly),
+			"date-time":    newTimeValidator(time.RFC3339),
+			"mail-address": openapi3.NewCallbackValidator(validateMailAddress),
 		}),
 	},
 }
@@ -46,6 +48,13 @@ func newTimeValidator(layout string) openapi3.StringFormatValidator {
 		}
 		return nil
 	})
+}
+
+func validateMailAddress(value string) error {
+	if parsed, err := mail.ParseAddress(value); err != nil || parsed.Address != value {
+		return errors.New("expected one RFC 5322 address without a display name")
+	}
+	return nil
 }
 
 func validateRequest(c *gin.Context, operation *operation) error {

@@ -62,3 +62,12 @@ func TestValidationRejectsYearThatOverflowsInUTC(t *testing.T) {
 
 	apitest.NewServer(t).Guest.Post("/orders/quote", quote).RequireInvalidField("dueAt")
 }
+
+func TestValidationRejectsNameAndReasonOfOnlySpaces(t *testing.T) {
+	operator := apitest.NewServer(t).NewOperator()
+
+	for _, text := range []string{" ", "\v", "\u00a0", "\u2003\u202f", "\u200b", " \u3000\n"} {
+		operator.Patch("/profile", apitest.Object{"displayName": text}).RequireInvalidField("displayName")
+		operator.PostOrderAction(uuid.New(), "reject", apitypes.RefundRequest{Reason: text}).RequireInvalidField("reason")
+	}
+}

@@ -44,3 +44,9 @@ func TestUpdateShopPublishesBranchChanged(t *testing.T) {
 
 	assert.Equal(t, []apitypes.ServerEvent{{Type: apitypes.ServerEventTypeBranchChanged}}, f.DrainEvents(socket))
 }
+
+func TestCreateShopRejectsUndeliverableEmail(t *testing.T) {
+	body := mergeObjects(shopProperties, apitest.Object{"email": "info@eichenhof,laden.test"})
+
+	apitest.NewServer(t).NewOperator().Post("/shops", body).RequireInvalidField("email")
+}
