@@ -6,6 +6,9 @@ import (
 	"fmt"
 	"os"
 	"path/filepath"
+	"time"
+
+	"frischweg.de/server/dev/devserver"
 )
 
 func getAppPort() string {
@@ -43,4 +46,19 @@ func createDataDirectory(databaseURL string) (string, error) {
 	urlHash := sha256.Sum256([]byte(databaseURL))
 	dataDirectory := filepath.Join(cacheDirectory, "frischweg", fmt.Sprintf("%x", urlHash[:8]))
 	return dataDirectory, os.MkdirAll(dataDirectory, 0o700)
+}
+
+// applyClockSetting fixes clock at DEV_CLOCK, if that is set, so that the demo data is dated
+// relative to it.
+func applyClockSetting(clock *devserver.Clock) error {
+	value := os.Getenv("DEV_CLOCK")
+	if value == "" {
+		return nil
+	}
+	now, err := time.Parse(time.RFC3339, value)
+	if err != nil {
+		return fmt.Errorf("parse DEV_CLOCK: %w", err)
+	}
+	clock.Set(now)
+	return nil
 }

@@ -51,7 +51,7 @@ func insertHistory(ctx context.Context, tx *gorm.DB, server *devserver.Server, o
 	if err := insertVoucher(ctx, tx, server); err != nil {
 		return err
 	}
-	// The confirmations of these orders would bury the mail that a developer is looking for.
+	// GET /dev/mail lists only the mail that a developer causes.
 	return tx.Exec("DELETE FROM mail_outbox").Error
 }
 

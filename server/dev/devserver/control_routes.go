@@ -59,7 +59,7 @@ func (handle controlHandler) ServeHTTP(writer http.ResponseWriter, request *http
 		writer.WriteHeader(http.StatusBadRequest)
 		body = jsonObject{"message": err.Error()}
 	}
-	_ = json.NewEncoder(writer).Encode(body) // Fails only if the client has left.
+	_ = json.NewEncoder(writer).Encode(body) // Fails only if the client has disconnected.
 }
 
 func serveLegalPage(writer http.ResponseWriter, request *http.Request) {

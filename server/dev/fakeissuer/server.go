@@ -141,5 +141,5 @@ func (s *Server) serveKeys(writer http.ResponseWriter, _ *http.Request) {
 func writeJSON(writer http.ResponseWriter, status int, body any) {
 	writer.Header().Set("Content-Type", "application/json")
 	writer.WriteHeader(status)
-	_ = json.NewEncoder(writer).Encode(body) // Fails only if the client has left.
+	_ = json.NewEncoder(writer).Encode(body) // Fails only if the client has disconnected.
 }

@@ -3,7 +3,6 @@ package account
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 
@@ -66,10 +65,8 @@ func (s *Service) DeleteAddress(ctx context.Context, caller model.Profile, id uu
 }
 
 func trimAddress(address *model.Address) {
-	address.Street = strings.TrimSpace(address.Street)
-	address.City = strings.TrimSpace(address.City)
-	address.Phone = strings.TrimSpace(address.Phone)
-	address.Note = trimOptional(address.Note)
+	patch.TrimFields(&address.Street, &address.City, &address.Phone)
+	address.Note = patch.TrimToNil(address.Note)
 }
 
 func convertAddress(address model.Address) apitypes.Address {

@@ -83,7 +83,7 @@ func (s *Service) issueOneTimeCode(ctx context.Context, attempt model.SignInAtte
 func (s *Service) upsertProfile(ctx context.Context, issuerURL string, identity oidc.Identity) (uuid.UUID, error) {
 	profile := model.NewProfile(issuerURL, identity.Subject)
 	profile.DisplayName = identity.Name
-	profile.Email = trimOptional(&identity.Email)
+	profile.Email = patch.TrimToNil(&identity.Email)
 	if identity.RefreshToken != "" {
 		var err error
 		if profile.EncryptedRefreshToken, err = s.encryptRefreshToken(identity.RefreshToken); err != nil {

@@ -15,7 +15,7 @@ import (
 	"frischweg.de/server/internal/model"
 )
 
-// minExportInterval keeps a profile from flooding its email address, which is not verified.
+// minExportInterval limits the mail to a profile's email address, which is not verified.
 const minExportInterval = 5 * time.Minute
 
 // DataExport is everything that the database holds about a person, except credentials.

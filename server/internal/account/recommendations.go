@@ -2,7 +2,6 @@ package account
 
 import (
 	"context"
-	"strings"
 
 	"github.com/google/uuid"
 
@@ -67,9 +66,8 @@ func (s *Service) DeleteRecommendation(ctx context.Context, id uuid.UUID) error 
 }
 
 func trimRecommendation(recommendation *model.Recommendation) {
-	recommendation.ShopName = strings.TrimSpace(recommendation.ShopName)
-	recommendation.TownName = strings.TrimSpace(recommendation.TownName)
-	recommendation.Note = trimOptional(recommendation.Note)
+	patch.TrimFields(&recommendation.ShopName, &recommendation.TownName)
+	recommendation.Note = patch.TrimToNil(recommendation.Note)
 }
 
 func convertRecommendation(recommendation model.Recommendation) apitypes.Recommendation {

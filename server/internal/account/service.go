@@ -2,7 +2,6 @@
 package account
 
 import (
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -34,12 +33,4 @@ type Service struct {
 
 func lockProfile(tx *gorm.DB, id uuid.UUID) (model.Profile, error) {
 	return database.FindByID[model.Profile](tx.Clauses(database.RowLock), "profile", id)
-}
-
-// trimOptional returns nil for text that is nil or blank.
-func trimOptional(text *string) *string {
-	if text == nil || strings.TrimSpace(*text) == "" {
-		return nil
-	}
-	return new(strings.TrimSpace(*text))
 }

@@ -12,8 +12,8 @@ import (
 	"frischweg.de/server/internal/database"
 )
 
-// statusClientClosedRequest is nginx's status for a client that left. It keeps those requests out
-// of the server errors in logs and metrics.
+// statusClientClosedRequest is nginx's status for a client that disconnected. It keeps those
+// requests out of the server errors in logs and metrics.
 const statusClientClosedRequest = 499
 
 // respondWithError converts err to the response and stops the handler chain.

@@ -74,7 +74,7 @@ func (s eventStream) serve(ctx context.Context, heartbeats <-chan time.Time) {
 	if errors.Is(err, events.ErrSessionEnded) || apperror.HasCode(err, apitypes.ErrorCodeUnauthorized) {
 		closeCode = closeCodeUnauthorized
 	}
-	// The write fails if the peer has already left.
+	// The write fails if the peer has already disconnected.
 	_ = s.connection.WriteControl(websocket.CloseMessage, websocket.FormatCloseMessage(closeCode, ""), time.Now().Add(socketTimeout))
 }
 
@@ -136,7 +136,7 @@ func (s eventStream) recheckSession(ctx context.Context, sessionID uuid.UUID, su
 	return err
 }
 
-// discardMessages processes pongs and close frames, and closes subscription when the peer is gone.
+// discardMessages processes pongs and close frames, and closes subscription on a disconnect.
 func (s eventStream) discardMessages(subscription *events.Subscription) {
 	defer subscription.Close()
 

@@ -1,4 +1,5 @@
-// Package patch copies the optional and nullable properties of a request into a model.
+// Package patch copies the optional and nullable properties of a request into a model, and trims
+// their text.
 package patch
 
 import "github.com/oapi-codegen/nullable"

@@ -24,7 +24,7 @@ const (
 	EventKindApproval EventKind = "approval"
 	// EventKindCapture means that the capture CaptureID of the order ProviderOrderID changed.
 	EventKindCapture EventKind = "capture"
-	// EventKindRefund means that ProviderRefundID refunded or reversed the capture CaptureID.
+	// EventKindRefund means that the capture CaptureID was refunded or reversed.
 	EventKindRefund EventKind = "refund"
 	// EventKindOther is an event type that needs no action.
 	EventKindOther EventKind = "other"
@@ -33,10 +33,9 @@ const (
 // Event names a resource that changed. It has no status, because events arrive late, repeatedly
 // and out of order: the receiver reads the current state from PayPal.
 type Event struct {
-	Kind             EventKind
-	ProviderOrderID  string
-	CaptureID        string
-	ProviderRefundID string
+	Kind            EventKind
+	ProviderOrderID string
+	CaptureID       string
 	// CustomID is the payment's id, or the refund's id for a refund that this server requested.
 	CustomID uuid.UUID
 }
@@ -130,7 +129,6 @@ func (b eventBody) toEvent() Event {
 		event.CaptureID = resource.ID
 	case "PAYMENT.CAPTURE.REFUNDED", "PAYMENT.CAPTURE.REVERSED":
 		event.Kind = EventKindRefund
-		event.ProviderRefundID = resource.ID
 		_, event.CaptureID, _ = strings.Cut(findLink(resource.Links, "up"), "/captures/")
 	}
 	return event

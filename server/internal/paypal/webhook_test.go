@@ -84,7 +84,7 @@ func TestVerifyWebhookReturnsReferencesOfEachEventKind(t *testing.T) {
 		},
 		{
 			"PAYMENT.CAPTURE.REVERSED", `{"id":"REFUND","links":[{"rel":"up","href":"https://paypal.example/v2/payments/captures/CAPTURE"}]}`,
-			paypal.Event{Kind: paypal.EventKindRefund, CaptureID: "CAPTURE", ProviderRefundID: "REFUND"},
+			paypal.Event{Kind: paypal.EventKindRefund, CaptureID: "CAPTURE"},
 		},
 		{"CUSTOMER.DISPUTE.CREATED", `{"custom_id":"other-shop-17"}`, paypal.Event{Kind: paypal.EventKindOther}},
 	} {
