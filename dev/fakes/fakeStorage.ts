@@ -31,8 +31,8 @@ export function serializePersistedState(
 ): [string, string][] {
   return Object.entries(slices).map(([name, state]) => {
     const fields = Object.entries({
-      ...state,
       _persist: { version: 1, rehydrated: true },
+      ...state,
     });
     const serializedFields = fields.map(([field, value]) => [
       field,

@@ -16,8 +16,8 @@ export function createPersistedReducer<State extends object>(
     key,
     version: persistedStateVersion,
     whitelist: persistedFields,
+    // With a timeout, a slow read would be replaced by the initial state and then overwritten.
     timeout: 0,
   };
-  // With a timeout, a slow read would be replaced by the initial state and then overwritten.
   return persistReducer(config, reducer) as unknown as Reducer<State>;
 }
