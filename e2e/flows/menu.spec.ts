@@ -73,3 +73,12 @@ test('the allergen filter still applies after a restart', async () => {
   await expect(getText(page, /^Your filter hides \d+ items/)).toBeVisible();
   await expect(getRow(page, 'Kaiserbrötchen')).toBeHidden();
 });
+
+test('a double tap in the item sheet adds the item once', async () => {
+  await getRow(page, 'Kaiserbrötchen').click();
+
+  await getButton(page, 'Add · €0.55').dblclick();
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(getButton(page, 'Cart, 1 item')).toBeVisible();
+});

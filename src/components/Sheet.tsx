@@ -9,9 +9,11 @@ import {
   createContext,
   useEffect,
   useEffectEvent,
+  useImperativeHandle,
   useRef,
   useState,
   type ReactNode,
+  type Ref,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -53,6 +55,7 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const modalRef = useRef<BottomSheetModal>(null);
+  const dialogRef = useRef<DialogHandle>(null);
   const isPresentedRef = useRef(false);
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
@@ -68,8 +71,12 @@ export function Sheet({
     if (!isOpen) {
       return;
     }
+    function setIsClosing(isClosing: boolean): void {
+      dialogRef.current?.setIsClosing(isClosing);
+    }
     const modal = modalRef.current;
     Keyboard.dismiss();
+    setIsClosing(false);
     modal?.present();
     isPresentedRef.current = true;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
@@ -77,6 +84,7 @@ export function Sheet({
     );
     return () => {
       subscription.remove();
+      setIsClosing(true);
       // Dismissing a modal that a gesture has already dismissed would block its next presentation.
       if (isPresentedRef.current) {
         modal?.dismiss();
@@ -107,7 +115,7 @@ export function Sheet({
       onDismiss={handleDismiss}
     >
       <IsInSheetContext value>
-        <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
+        <Dialog ref={dialogRef} title={title}>
           <BottomSheetScrollView focusable keyboardShouldPersistTaps="handled">
             {hero ?? (
               <View style={styles.header}>
@@ -142,9 +150,40 @@ export function Sheet({
             onPress={onClose}
             style={styles.closeButton}
           />
-        </View>
+        </Dialog>
       </IsInSheetContext>
     </BottomSheetModal>
+  );
+}
+
+interface DialogHandle {
+  setIsClosing: (isClosing: boolean) => void;
+}
+
+/**
+ * Ignores taps while the sheet closes, so that a double tap submits once. It has a handle because
+ * the modal passes no new props to its content after `dismiss`.
+ */
+function Dialog({
+  ref,
+  title,
+  children,
+}: {
+  ref: Ref<DialogHandle>;
+  title: string;
+  children: ReactNode;
+}): ReactNode {
+  const [isClosing, setIsClosing] = useState(false);
+  useImperativeHandle(ref, () => ({ setIsClosing }), []);
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      style={[styles.dialog, isClosing && styles.closing]}
+    >
+      {children}
+    </View>
   );
 }
 
@@ -174,6 +213,7 @@ const topCorners = {
 const styles = StyleSheet.create({
   background: { ...topCorners, backgroundColor: colors.surface },
   dialog: { ...topCorners, flex: 1, overflow: 'hidden' },
+  closing: { pointerEvents: 'box-only' },
   header: {
     gap: spacing.sm,
     paddingTop: spacing.sm,
