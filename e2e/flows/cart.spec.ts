@@ -16,7 +16,9 @@ test('items worth 7.50 € cost 7.79 € and earn 7 points', async ({
   await expect(page.getByLabel('Items €7.50')).toBeVisible();
   await expect(page.getByLabel('Service fee €0.29')).toBeVisible();
   await expect(page.getByLabel('Total incl. VAT €7.79')).toBeVisible();
-  await expect(getText(page, 'You earn 7 bonus points')).toBeVisible();
+  await expect(getText(page, 'You earn 7 bonus points')).toBeInViewport({
+    ratio: 1,
+  });
 });
 
 test('the fee is still 0.29 € for items worth 42.00 €', async ({
@@ -112,7 +114,7 @@ test('a sell-out flags an open cart until the line is removed', async ({
 test('a snack edited from the cart replaces its line', async ({ openCart }) => {
   const page = await openCart();
 
-  await getButton(page, /^Dein Snack · /).click();
+  await getButton(page, /^Dein Snack\s+€/).click();
   await getButton(page, 'Change ingredients').click();
   await getText(page, 'Laugenbrötchen').click();
   await getButton(page, 'Save').click();

@@ -7,6 +7,12 @@ test('sign-in', async ({ openApp, captureScreen }) => {
   await captureScreen(page, 'sign-in');
 });
 
+test('expired session', async ({ openApp, captureScreen, t }) => {
+  const page = await openApp({ token: 'revoked-token' });
+  await expect(getText(page, t('errors.unauthorized'))).toBeVisible();
+  await captureScreen(page, 'sign-in-expired');
+});
+
 test('town picker', async ({ openApp, captureScreen, t }) => {
   const page = await openApp();
   await getButton(page, t('auth.browse')).click();

@@ -69,6 +69,8 @@ test('addresses', async ({ api, openApp, captureScreen, t }) => {
 
   await getButton(page, t('common.save')).click();
   await expect(getText(page, t('common.validation.postcode'))).toBeVisible();
+  // Hovering waits until the toast has stopped moving.
+  await page.getByRole('alert').last().hover();
   await captureScreen(page, 'addresses-form-invalid');
 
   await page.getByLabel(t('addresses.postcode')).fill('40213');
@@ -81,5 +83,6 @@ test('addresses', async ({ api, openApp, captureScreen, t }) => {
     .fill('2. Stock, bei Hoffmann klingeln');
   await getButton(page, t('common.save')).click();
   await expect(getButton(page, /Fleischhauer/)).toBeVisible();
+  await expect(getText(page, t('common.saved'))).toBeHidden();
   await captureScreen(page, 'addresses');
 });

@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, shadows } from '../theme';
+import { colors, radii, shadows, spacing } from '../theme';
 import { Divider } from './Divider';
 import { Column, type LayoutProps } from './Layout';
 
@@ -9,9 +9,16 @@ export function Card({ style, ...props }: LayoutProps): ReactNode {
 }
 
 /** A card of rows that are separated by lines. */
-export function RowCard({ children }: { children: ReactNode }): ReactNode {
+export function RowCard({
+  isFlat,
+  children,
+}: {
+  /** Without card and inset, for the white background of a sheet. */
+  isFlat?: boolean;
+  children: ReactNode;
+}): ReactNode {
   return (
-    <View style={cardStyles.card}>
+    <View style={isFlat ? cardStyles.flat : cardStyles.card}>
       {Children.map(Children.toArray(children), (row, index) => (
         <>
           {index > 0 && <Divider />}
@@ -54,6 +61,7 @@ export const cardStyles = StyleSheet.create({
     borderRadius: radii.card,
     boxShadow: shadows.card,
   },
+  flat: { marginHorizontal: -spacing.md },
   segment: { backgroundColor: colors.surface, boxShadow: shadows.cardSegment },
   firstSegment: {
     borderTopLeftRadius: radii.card,

@@ -19,7 +19,7 @@ export function OfflineBanner({
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatDayAndTime } = useFormatters();
+  const { formatShortDayAndTime } = useFormatters();
   const isOffline = useAppSelector(selectIsOffline);
   const lastResponseAtMs = useAppSelector(selectLastResponseAtMs);
   if (!isOffline) {
@@ -33,7 +33,7 @@ export function OfflineBanner({
         {lastResponseAtMs !== null && (
           <Text color="textInverse">
             {t('common.lastOnline', {
-              time: formatDayAndTime(lastResponseAtMs),
+              time: formatShortDayAndTime(lastResponseAtMs),
             })}
           </Text>
         )}

@@ -75,6 +75,37 @@ export function ListSkeleton({
   );
 }
 
+interface GridSkeletonProps {
+  columnCount: number;
+  rowCount: number;
+  tileHeight: number;
+  gap: keyof typeof spacing;
+}
+
+/** For a parent that already has the standard gutter. */
+export function GridSkeleton({
+  columnCount,
+  rowCount,
+  tileHeight,
+  gap,
+}: GridSkeletonProps): ReactNode {
+  return (
+    <View style={styles.grid}>
+      <Skeleton>
+        <Row gap={gap}>
+          {Array.from({ length: columnCount }, (_column, columnIndex) => (
+            <Column key={columnIndex} fill gap={gap}>
+              {Array.from({ length: rowCount }, (_row, rowIndex) => (
+                <SkeletonBlock key={rowIndex} height={tileHeight} />
+              ))}
+            </Column>
+          ))}
+        </Row>
+      </Skeleton>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
@@ -83,5 +114,6 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     overflow: 'hidden',
   },
+  grid: { margin: -spacing.lg },
   block: { backgroundColor: colors.border },
 });

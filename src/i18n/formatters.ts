@@ -18,6 +18,8 @@ export interface Formatters {
   formatDay: (input: MomentInput) => string;
   /** "heute, 06:45" */
   formatDayAndTime: (input: MomentInput) => string;
+  /** "06:45" for today, and "morgen, 06:45" for another day. */
+  formatShortDayAndTime: (input: MomentInput) => string;
   /** Formats with a moment pattern, such as `dddd`. */
   formatPattern: (input: MomentInput, pattern: string) => string;
 }
@@ -60,13 +62,21 @@ function createFormatters(language: Language): Formatters {
     );
   }
 
+  function formatDayAndTime(input: MomentInput): string {
+    return `${formatDay(input)}, ${formatTime(input)}`;
+  }
+
   return {
     formatPrice: cents => priceFormat.format(cents / 100),
     formatNumber: value => numberFormat.format(value),
     formatTime,
     formatDate,
     formatDay,
-    formatDayAndTime: input => `${formatDay(input)}, ${formatTime(input)}`,
+    formatDayAndTime,
+    formatShortDayAndTime: input =>
+      countDaysFromNow(input, Date.now()) === 0
+        ? formatTime(input)
+        : formatDayAndTime(input),
     formatPattern,
   };
 }

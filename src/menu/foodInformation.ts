@@ -1,4 +1,11 @@
-import { enumValues, type Allergen, type Diet, type Item } from '../api';
+import {
+  enumValues,
+  type Additive,
+  type Allergen,
+  type Diet,
+  type Item,
+} from '../api';
+import { i18n } from '../i18n';
 
 /** The food information of an item, a component or an order line. */
 export type FoodDeclaration = Pick<Item, 'allergens' | 'additives' | 'diet'>;
@@ -34,4 +41,16 @@ export function findFilteredAllergens(
   allergenFilter: Allergen[],
 ): Allergen[] {
   return food.allergens.filter(allergen => allergenFilter.includes(allergen));
+}
+
+export function formatAllergens(allergens: Allergen[]): string {
+  return allergens
+    .map(allergen => i18n.t(`food.allergen.${allergen}`))
+    .join(', ');
+}
+
+export function formatAdditives(additives: Additive[]): string {
+  return additives
+    .map(additive => i18n.t(`food.additive.${additive}`))
+    .join(', ');
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Branch } from '../api';
 import { useNow } from '../components/useNow';
-import { countDaysFromNow, toBerlinTime } from '../i18n/berlinTime';
+import { toBerlinTime } from '../i18n/berlinTime';
 import { useFormatters } from '../i18n/formatters';
 
 export interface BranchStatus {
@@ -20,21 +20,15 @@ export function useBranchStatus({
   prepMinutes,
 }: Branch): BranchStatus {
   const { t } = useTranslation();
-  const { formatTime, formatDayAndTime } = useFormatters();
+  const { formatTime, formatShortDayAndTime } = useFormatters();
   const nowMs = useNow();
   const scheduledOnlyHint = t('shops.status.scheduledOnly');
-
-  function formatUpcomingTime(instant: string): string {
-    return countDaysFromNow(instant, nowMs) === 0
-      ? formatTime(instant)
-      : formatDayAndTime(instant);
-  }
 
   if (!isOpen) {
     return {
       label: nextOpeningAt
         ? t('shops.status.closedUntil', {
-            time: formatUpcomingTime(nextOpeningAt),
+            time: formatShortDayAndTime(nextOpeningAt),
           })
         : t('shops.status.closed'),
       tone: 'warning',
@@ -44,7 +38,7 @@ export function useBranchStatus({
   if (pausedUntil) {
     return {
       label: t('shops.status.pausedUntil', {
-        time: formatUpcomingTime(pausedUntil),
+        time: formatShortDayAndTime(pausedUntil),
       }),
       tone: 'warning',
       pickupHint: scheduledOnlyHint,

@@ -5,8 +5,8 @@ import type { QueryState, Reward, RewardList } from '../../api';
 import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { QueryContent } from '../../components/QueryContent';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
-import { radii, spacing } from '../../theme';
+import { GridSkeleton } from '../../components/Skeleton';
+import { spacing } from '../../theme';
 import { RewardCard } from './RewardCard';
 
 interface RewardGridProps {
@@ -22,7 +22,12 @@ export function RewardGrid({
 }: RewardGridProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <QueryContent query={query} skeleton={<GridSkeleton />}>
+    <QueryContent
+      query={query}
+      skeleton={
+        <GridSkeleton columnCount={2} rowCount={2} tileHeight={212} gap="md" />
+      }
+    >
       {({ data: rewards }) =>
         rewards.length === 0 ? (
           <Notice tone="primary" icon="gift" message={t('bonus.noRewards')} />
@@ -44,24 +49,7 @@ export function RewardGrid({
   );
 }
 
-function GridSkeleton(): ReactNode {
-  return (
-    <View style={styles.skeleton}>
-      <Skeleton>
-        <Row wrap style={styles.grid}>
-          {Array.from({ length: 4 }, (_, index) => (
-            <View key={index} style={styles.cell}>
-              <SkeletonBlock height={212} radius={radii.card} />
-            </View>
-          ))}
-        </Row>
-      </Skeleton>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   grid: { margin: -spacing.md / 2 },
   cell: { flexDirection: 'row', width: '50%', padding: spacing.md / 2 },
-  skeleton: { margin: -spacing.lg },
 });

@@ -8,7 +8,10 @@ import { Text } from '../../components/Text';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../i18n/formatters';
-import { combineFoodInformation } from '../../menu/foodInformation';
+import {
+  combineFoodInformation,
+  formatAllergens,
+} from '../../menu/foodInformation';
 import { useAppDispatch } from '../../store/hooks';
 import {
   calculateUnitCents,
@@ -45,7 +48,12 @@ export function CartLineRow({
   const { width, fontScale } = useWindowDimensions();
   const isWide = width / fontScale >= minWidthForInlineStepper;
   const price = formatPrice(qty * calculateUnitCents(line));
-  const editableTitle = isWide ? `${item.name} · ${price}` : item.name;
+  const editableTitle = (
+    <>
+      {item.name}
+      {isWide && <Text>{`\u2002${price}`}</Text>}
+    </>
+  );
   const stepper = !isReadOnly && (
     <QuantityStepper
       isRemovable
@@ -105,8 +113,8 @@ function LineThumbnail({
       />
       <View style={styles.badge}>
         <Icon
-          name={isReadOnly ? 'information-circle' : 'pencil'}
-          size={12}
+          name={isReadOnly ? 'information-circle-outline' : 'create-outline'}
+          size={14}
           color="primaryText"
         />
       </View>
@@ -119,15 +127,13 @@ function LineFacts({ line }: { line: CartLine }): ReactNode {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const { allergens } = combineFoodInformation(line.item, line.components);
-  const allergenNames = allergens
-    .map(allergen => t(`food.allergen.${allergen}`))
-    .join(', ');
   const facts = [
     line.qty > 1 &&
       t('cart.line.unitPrice', {
         price: formatPrice(calculateUnitCents(line)),
       }),
-    allergenNames && t('cart.line.allergens', { names: allergenNames }),
+    allergens.length > 0 &&
+      t('menu.food.contains', { allergens: formatAllergens(allergens) }),
   ].filter(Boolean);
   return (
     facts.length > 0 && (
@@ -147,14 +153,13 @@ const styles = StyleSheet.create({
   },
   stepperRow: {
     marginTop: -spacing.sm,
-    marginBottom: -spacing.xs,
     marginLeft: thumbnailSize + spacing.md,
   },
   badge: {
     position: 'absolute',
     right: -spacing.xs,
     bottom: -spacing.xs,
-    padding: 3,
+    padding: spacing.xxs,
     borderRadius: radii.round,
     borderWidth: 1,
     borderColor: colors.primaryBorder,

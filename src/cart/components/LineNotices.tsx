@@ -6,6 +6,7 @@ import { useFormatters } from '../../i18n/formatters';
 import {
   combineFoodInformation,
   findFilteredAllergens,
+  formatAllergens,
 } from '../../menu/foodInformation';
 import { useMenu } from '../../store/cachedQueries';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -33,17 +34,17 @@ export function LineNotices(props: LineNoticesProps): ReactNode {
   if (line.problem) {
     return <ProblemNotice {...props} problem={line.problem} />;
   }
-  const allergenNames = findFilteredAllergens(
+  const filteredAllergens = findFilteredAllergens(
     combineFoodInformation(line.item, line.components),
     allergenFilter,
-  ).map(allergen => t(`food.allergen.${allergen}`));
+  );
   return (
     <>
-      {allergenNames.length > 0 && (
+      {filteredAllergens.length > 0 && (
         <Notice
           tone="warning"
           message={t('cart.line.filteredAllergens', {
-            names: allergenNames.join(', '),
+            names: formatAllergens(filteredAllergens),
           })}
         />
       )}

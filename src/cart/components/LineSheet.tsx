@@ -78,8 +78,8 @@ export function LineSheet({
           form={form}
           name="note"
           validate={validateNote}
-          label={t('cart.line.noteLabel')}
-          placeholder={t('cart.line.notePlaceholder')}
+          label={t('menu.item.note')}
+          placeholder={t('menu.item.notePlaceholder')}
           icon="create-outline"
           enterKeyHint="done"
           onSubmitEditing={() => saveNote()}

@@ -4,7 +4,7 @@ import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 
 interface LineSummaryProps {
-  title: string;
+  title: ReactNode;
   /** Shown at the end of the title's row. */
   price?: string;
   components: { name: string }[];

@@ -4,13 +4,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ErrorCode, Slot } from '../../api';
 import { Row } from '../../components/Layout';
 import { OptionTile } from '../../components/OptionTile';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/formatters';
-import { colors, minTouchSize, spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 
 const largeFontScale = 1.3;
-const skeletonTileCount = 20;
 
 const reasonLabels: Partial<
   Record<ErrorCode, 'full' | 'tooSoon' | 'paused' | 'soldOut'>
@@ -58,22 +56,6 @@ export function SlotGrid({
   );
 }
 
-export function SlotGridSkeleton(): ReactNode {
-  return (
-    <View style={styles.skeleton}>
-      <Skeleton>
-        <Row wrap style={styles.grid}>
-          {Array.from({ length: skeletonTileCount }, (_, index) => (
-            <View key={index} style={[styles.cell, styles.skeletonCell]}>
-              <SkeletonBlock height={minTouchSize} />
-            </View>
-          ))}
-        </Row>
-      </Skeleton>
-    </View>
-  );
-}
-
 interface SlotTileProps {
   slot: Slot;
   isSelected: boolean;
@@ -116,8 +98,6 @@ const styles = StyleSheet.create({
   grid: { margin: -spacing.xs },
   disabled: { opacity: 0.4, pointerEvents: 'none' },
   cell: { padding: spacing.xs },
-  skeleton: { margin: -spacing.lg },
-  skeletonCell: { width: '25%' },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

@@ -8,13 +8,14 @@ import { IconCircle } from '../../components/IconCircle';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
+import { GridSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { capitalizeFirstLetter, useFormatters } from '../../i18n/formatters';
 import { useAppDispatch } from '../../store/hooks';
 import { fulfillmentChanged } from '../../store/slices/cartSlice';
 import { useSlotPicker } from '../useSlotPicker';
 import { DayPicker } from './DayPicker';
-import { SlotGrid, SlotGridSkeleton } from './SlotGrid';
+import { SlotGrid } from './SlotGrid';
 
 interface SlotSheetProps {
   request: QuoteRequest;
@@ -86,7 +87,9 @@ export function SlotSheet({
             action={{ label: t('common.retry'), onPress: query.refetch }}
           />
         )}
-        {!hasFailed && !query.data && <SlotGridSkeleton />}
+        {!hasFailed && !query.data && (
+          <GridSkeleton columnCount={4} rowCount={5} tileHeight={44} gap="sm" />
+        )}
         {!hasFailed && query.data && (
           <>
             <DaySummary slotList={query.data} />

@@ -160,7 +160,7 @@ it('lists the allergens of all components on the line', async () => {
 it('names the additives in the line’s sheet', async () => {
   await openCart({ lines: [snack] });
 
-  await pressButton(/Dein Snack · /);
+  await pressButton(/Dein Snack €/);
 
   expect(await screen.findByText(/nitrite/)).toBeOnTheScreen();
 });
@@ -176,7 +176,7 @@ it('marks a line that contains a filtered allergen', async () => {
 it('sends a trimmed note with its line', async () => {
   await openCart();
 
-  await pressButton(/Laugenbrezel · /);
+  await pressButton(/Laugenbrezel €/);
   await fillField('Note for the shop', ' well done ');
   await pressButton('Save');
   await screen.findByText('“well done”');

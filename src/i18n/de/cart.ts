@@ -29,13 +29,10 @@ export const cart = {
   },
   line: {
     unitPrice: 'je {{price}}',
-    allergens: 'Enthält: {{names}}',
-    filteredAllergens: 'Steht in deinem Allergenfilter: {{names}}',
+    filteredAllergens: 'In deinem Allergenfilter: {{names}}',
     priceChanged: 'Neuer Preis: {{price}} statt {{previousPrice}}',
     openHint: 'Zeigt Zusatzstoffe und deinen Wunsch',
     editSnack: 'Zutaten ändern',
-    noteLabel: 'Wunsch an den Laden',
-    notePlaceholder: 'z. B. „bitte geschnitten“',
     quotedNote: '„{{note}}“',
     problem: {
       unavailable: '{{name}} ist nicht mehr verfügbar.',

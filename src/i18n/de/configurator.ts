@@ -19,7 +19,6 @@ export const configurator = {
   price: 'Dein Preis',
   showSummary: 'Dein Preis: {{price}}, Details',
   basePrice: 'Basispreis',
-  total: 'Gesamt inkl. MwSt.',
   next: 'Weiter',
   add: 'Hinzufügen',
   unavailableTitle: 'Gerade keine Snacks',

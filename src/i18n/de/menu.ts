@@ -35,7 +35,7 @@ export const menu = {
     unavailable: 'Zurzeit nicht verfügbar',
     leadTime_one: 'Bitte mindestens {{count}} Stunde vorher bestellen.',
     leadTime_other: 'Bitte mindestens {{count}} Stunden vorher bestellen.',
-    note: 'Dein Wunsch',
+    note: 'Wunsch an den Laden',
     notePlaceholder: 'z. B. „bitte geschnitten“',
     add: 'Hinzufügen · {{price}}',
     offline: 'Zum Hinzufügen brauchst du eine Verbindung.',

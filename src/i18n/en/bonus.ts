@@ -6,7 +6,7 @@ export const bonus: typeof de = {
   nextReward_one: '{{count}} more point for “{{name}}”',
   nextReward_other: '{{count}} more points for “{{name}}”',
   signIn: 'Sign in to collect points',
-  voucherHint: 'Show it at the counter',
+  voucherHint: 'Show it to staff',
   rewards: 'Rewards',
   noRewards: 'New rewards are on their way. Your points are kept.',
   missingPoints_one: '{{count}} more point',

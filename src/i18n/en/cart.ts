@@ -29,13 +29,10 @@ export const cart: typeof de = {
   },
   line: {
     unitPrice: '{{price}} each',
-    allergens: 'Contains: {{names}}',
     filteredAllergens: 'In your allergen filter: {{names}}',
     priceChanged: 'New price: {{price}}, was {{previousPrice}}',
     openHint: 'Shows the additives and your note',
     editSnack: 'Change ingredients',
-    noteLabel: 'Note for the shop',
-    notePlaceholder: 'e.g. “sliced, please”',
     quotedNote: '“{{note}}”',
     problem: {
       unavailable: '{{name}} is no longer available.',

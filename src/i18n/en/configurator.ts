@@ -20,7 +20,6 @@ export const configurator: typeof de = {
   price: 'Your price',
   showSummary: 'Your price: {{price}}, details',
   basePrice: 'Base price',
-  total: 'Total incl. VAT',
   next: 'Next',
   add: 'Add',
   unavailableTitle: 'No snacks right now',

@@ -36,7 +36,7 @@ export const menu: typeof de = {
     unavailable: 'Currently unavailable',
     leadTime_one: 'Please order at least {{count}} hour ahead.',
     leadTime_other: 'Please order at least {{count}} hours ahead.',
-    note: 'Your request',
+    note: 'Note for the shop',
     notePlaceholder: 'e.g. “sliced, please”',
     add: 'Add · {{price}}',
     offline: 'You need a connection to add items.',

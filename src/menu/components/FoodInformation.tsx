@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { capitalizeFirstLetter } from '../../i18n/formatters';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/slices/settingsSlice';
-import type { FoodDeclaration } from '../foodInformation';
+import { formatAdditives, type FoodDeclaration } from '../foodInformation';
 
 /** Lists allergens and additives, and marks the allergens that are in the person's filter. */
 export function FoodInformation({
@@ -16,9 +16,7 @@ export function FoodInformation({
 }): ReactNode {
   const { t } = useTranslation();
   const { allergenFilter } = useAppSelector(selectSettings);
-  const additives = food.additives
-    .map(additive => t(`food.additive.${additive}`))
-    .join(', ');
+  const additives = formatAdditives(food.additives);
   return (
     <Column gap="md">
       <Column gap="xs">

@@ -10,7 +10,11 @@ import { useFormatters } from '../../i18n/formatters';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/slices/settingsSlice';
 import { colors, spacing, type ColorName } from '../../theme';
-import { findFilteredAllergens, matchesDiet } from '../foodInformation';
+import {
+  findFilteredAllergens,
+  formatAllergens,
+  matchesDiet,
+} from '../foodInformation';
 
 const imageHeightFraction = 0.42;
 const maxImageHeight = 60;
@@ -80,14 +84,14 @@ export function ComponentTile({
 function FilterWarning({ component }: { component: Component }): ReactNode {
   const { t } = useTranslation();
   const { dietFilter, allergenFilter } = useAppSelector(selectSettings);
-  const allergens = findFilteredAllergens(component, allergenFilter).map(
-    allergen => t(`food.allergen.${allergen}`),
-  );
+  const allergens = findFilteredAllergens(component, allergenFilter);
   if (allergens.length > 0) {
     return (
       <Caption
         color="danger"
-        text={t('menu.food.contains', { allergens: allergens.join(', ') })}
+        text={t('menu.food.contains', {
+          allergens: formatAllergens(allergens),
+        })}
       />
     );
   }

@@ -2,7 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { combineFoodInformation } from '../foodInformation';
+import {
+  combineFoodInformation,
+  formatAdditives,
+  formatAllergens,
+} from '../foodInformation';
 import { useToday } from '../useToday';
 import type { Snack } from './selections';
 
@@ -11,12 +15,8 @@ export function SnackNotices({ item, components }: Snack): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const food = combineFoodInformation(item, components);
-  const allergens = food.allergens
-    .map(allergen => t(`food.allergen.${allergen}`))
-    .join(', ');
-  const additives = food.additives
-    .map(additive => t(`food.additive.${additive}`))
-    .join(', ');
+  const allergens = formatAllergens(food.allergens);
+  const additives = formatAdditives(food.additives);
   const soldOutNames = [item, ...components]
     .filter(({ soldOutDate }) => soldOutDate === today)
     .map(({ name }) => name);

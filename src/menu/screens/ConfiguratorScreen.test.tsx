@@ -94,7 +94,7 @@ it('changes only the components of an edited cart line', async () => {
     cart: { branch, lines: [{ ...line, key: createLineKey(line) }] },
   });
   await pressButton('Cart, 2 items');
-  await pressButton(/Dein Snack · /);
+  await pressButton(/Dein Snack €/);
   await pressButton('Change ingredients');
 
   await pressControl('tab', 'Belag');

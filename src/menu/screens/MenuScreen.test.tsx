@@ -22,7 +22,7 @@ function setMenuItems(...menuItems) {
 
 async function addLoafWithNote() {
   await pressButton('Roggenmischbrot');
-  await fillField('Your request', ' sliced ');
+  await fillField('Note for the shop', ' sliced ');
   await pressButton('Add · €4.20');
 }
 
@@ -56,12 +56,12 @@ it('adds an item with its trimmed note', async () => {
 it('keeps the note when the item sheet is closed without adding', async () => {
   await openMenu();
   await pressButton(/^Roggenmischbrot/);
-  await fillField('Your request', 'sliced');
+  await fillField('Note for the shop', 'sliced');
   await pressButton('Close');
 
   await pressButton(/^Roggenmischbrot/);
 
-  expect(await screen.findByLabelText('Your request')).toHaveDisplayValue(
+  expect(await screen.findByLabelText('Note for the shop')).toHaveDisplayValue(
     'sliced',
   );
 });

@@ -15,7 +15,7 @@ export function LegalSheet(sheetState: SheetState): ReactNode {
     <Sheet {...sheetState} title={t('profile.legal.title')}>
       <QueryContent query={useConfig()}>
         {config => (
-          <RowCard>
+          <RowCard isFlat>
             <ListRow
               icon="mail-outline"
               title={t('profile.legal.support')}

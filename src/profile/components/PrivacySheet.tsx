@@ -33,7 +33,7 @@ export function PrivacySheet(sheetState: SheetState): ReactNode {
 
   return (
     <Sheet {...sheetState} title={t('profile.privacy.title')}>
-      <RowCard>
+      <RowCard isFlat>
         <ListRow
           icon="bug-outline"
           title={t('profile.privacy.crashReports')}
