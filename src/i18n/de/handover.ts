@@ -11,6 +11,9 @@ export const handover = {
     delivered: 'Code stimmt · als geliefert gebucht',
     collectedWithoutCode: 'Ohne Code als abgeholt gebucht',
     notReady: 'Code stimmt · noch nicht bereit',
+    unconfirmed: 'Vermutlich schon als abgeholt gebucht',
+    unconfirmedHint:
+      'Beim ersten Versuch brach die Verbindung ab. Frag nach dem Namen und such die Bestellung.',
     otherOrder: 'Achtung: Der Code gehört nicht zu Nr. {{number}}.',
     otherDay: 'Bestellt für {{time}}',
     alreadyPaid: 'Bereits bezahlt',

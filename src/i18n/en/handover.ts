@@ -13,6 +13,9 @@ export const handover: typeof de = {
     delivered: 'Code is right · marked as delivered',
     collectedWithoutCode: 'Marked as collected without a code',
     notReady: 'Code is right · not ready yet',
+    unconfirmed: 'Probably marked as collected already',
+    unconfirmedHint:
+      'The connection dropped on the first try. Ask for the name and look up the order.',
     otherOrder: 'Careful: this code does not belong to No. {{number}}.',
     otherDay: 'Ordered for {{time}}',
     alreadyPaid: 'Already paid',

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import {
   getErrorCode,
   getErrorDetails,
+  isConnectionError,
   useHandOverOrderMutation,
   type HandoverRequest,
   type RequestError,
@@ -20,6 +21,8 @@ interface PickupState {
 
 interface PickupHandover extends PickupState {
   isBusy: boolean;
+  /** The code is unknown after a request that got no response, which may have completed its order. */
+  isPossiblyCollected: boolean;
   submitCode: (code: string) => Promise<void>;
   /** Hands over the order of the last code, although it is not ready. */
   completeMissingSteps: () => Promise<void>;
@@ -48,14 +51,22 @@ export function usePickupHandover(branchId: string): PickupHandover {
   const [handOverOrder, { isLoading, originalArgs }] =
     useHandOverOrderMutation();
   const [state, setState] = useState<PickupState>({});
+  const [unconfirmedCode, setUnconfirmedCode] = useState<string>();
 
   async function sendRequest(handoverRequest: HandoverRequest): Promise<void> {
-    setState(toPickupState(await handOverOrder({ handoverRequest })));
+    const response = await handOverOrder({ handoverRequest });
+    setState(toPickupState(response));
+    if (isConnectionError(response.error)) {
+      setUnconfirmedCode(handoverRequest.code);
+    }
   }
 
   return {
     ...state,
     isBusy: isLoading,
+    isPossiblyCollected:
+      getErrorCode(state.error) === 'pickup_code_unknown' &&
+      originalArgs?.handoverRequest.code === unconfirmedCode,
     async submitCode(code) {
       setState({});
       await sendRequest({ code, branchId });

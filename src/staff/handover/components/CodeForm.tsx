@@ -21,6 +21,8 @@ interface CodeFormProps {
   isBusy: boolean;
   error?: RequestError;
   result?: ReactNode;
+  /** True while `result` belongs to no code. */
+  isInputHidden?: boolean;
   /** The step that `result` still needs. Without one, the main button starts the next code. */
   confirmation?: ButtonProps;
   onSubmit: (code: string) => void;
@@ -37,6 +39,7 @@ export function CodeForm({
   isBusy,
   error,
   result,
+  isInputHidden,
   confirmation,
   onSubmit,
   onReset,
@@ -76,14 +79,16 @@ export function CodeForm({
   return (
     <>
       <ScrollContent contentContainerStyle={styles.content}>
-        <CodeInput
-          ref={inputRef}
-          autoFocus
-          label={label}
-          value={code}
-          hasError={error !== undefined && !canRetry}
-          onChange={changeCode}
-        />
+        {!isInputHidden && (
+          <CodeInput
+            ref={inputRef}
+            autoFocus
+            label={label}
+            value={code}
+            hasError={error !== undefined && !canRetry}
+            onChange={changeCode}
+          />
+        )}
         {result ?? (
           <>
             {isBusy && <Spinner size="large" style={styles.spinner} />}

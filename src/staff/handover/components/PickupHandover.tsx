@@ -13,6 +13,7 @@ import { CodeForm } from './CodeForm';
 import { CodePrompt } from './CodePrompt';
 import { OrderResult } from './OrderResult';
 import { ReadyOrdersSheet } from './ReadyOrdersSheet';
+import { UnconfirmedResult } from './UnconfirmedResult';
 
 interface PickupHandoverProps {
   branchId: string;
@@ -55,6 +56,17 @@ export function PickupHandover({
     handover.resetState();
   }
 
+  function renderResult(): ReactNode {
+    if (handover.isPossiblyCollected) {
+      return <UnconfirmedResult branchId={branchId} />;
+    }
+    return (
+      handover.result && (
+        <OrderResult {...handover.result} expectedOrder={expectedOrder} />
+      )
+    );
+  }
+
   return (
     <>
       <CodeForm
@@ -73,12 +85,9 @@ export function PickupHandover({
           />
         }
         isBusy={handover.isBusy}
-        error={handover.error}
-        result={
-          handover.result && (
-            <OrderResult {...handover.result} expectedOrder={expectedOrder} />
-          )
-        }
+        error={handover.isPossiblyCollected ? undefined : handover.error}
+        result={renderResult()}
+        isInputHidden={handover.result?.outcome === 'collectedWithoutCode'}
         confirmation={
           handover.result?.outcome === 'notReady' ? confirmation : undefined
         }

@@ -60,6 +60,19 @@ describe('pickup code', () => {
     expect(await screen.findByText('No. 14')).toBeOnTheScreen();
   });
 
+  it('does not report a wrong code when a lost request may have used it', async () => {
+    fakeApi.dropResponses(handoverRoute);
+    await fillField(codeLabel, 'K7M4XP');
+    await screen.findByText(/can’t be reached/);
+    fakeApi.setError(handoverRoute, 404, 'pickup_code_unknown');
+
+    await pressButton('Try again');
+
+    expect(
+      await screen.findByText('Probably marked as collected already'),
+    ).toBeOnTheScreen();
+  });
+
   it('completes no missing step without the confirmation', async () => {
     fakeApi.setError(handoverRoute, 409, 'order_not_ready', {
       order: paidOrder,
