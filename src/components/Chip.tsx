@@ -13,6 +13,8 @@ interface ChipProps {
   /** `radio` when exactly one chip of a set is selected. */
   role?: 'checkbox' | 'radio';
   icon?: IconName;
+  /** Uses the warning tone while the chip is not selected. */
+  isHighlighted?: boolean;
   onLayout?: ViewProps['onLayout'];
 }
 
@@ -22,9 +24,11 @@ export function Chip({
   onPress,
   role = 'checkbox',
   icon,
+  isHighlighted,
   onLayout,
 }: ChipProps): ReactNode {
-  const color = isSelected ? 'textInverse' : 'text';
+  const unselectedColor = isHighlighted ? 'warning' : 'text';
+  const color = isSelected ? 'textInverse' : unselectedColor;
   return (
     <Touchable
       role={role}
@@ -34,7 +38,13 @@ export function Chip({
       onLayout={onLayout}
       style={styles.target}
     >
-      <Row style={[styles.chip, isSelected && styles.selected]}>
+      <Row
+        style={[
+          styles.chip,
+          isHighlighted && styles.highlighted,
+          isSelected && styles.selected,
+        ]}
+      >
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text variant="bodyStrong" color={color} style={styles.label}>
           {label}
@@ -91,6 +101,10 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
+  },
+  highlighted: {
+    borderColor: colors.warning,
+    backgroundColor: colors.warningTint,
   },
   selected: {
     borderColor: colors.primaryFill,

@@ -14,6 +14,8 @@ interface GradientHeaderProps {
   leading?: ReactNode;
   /** `IconButton`s with the variant `onHeader`. */
   actions?: ReactNode;
+  /** False on a screen that has its own connection warning. */
+  hasOfflineBanner?: boolean;
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
@@ -22,6 +24,7 @@ export function GradientHeader({
   title,
   leading,
   actions,
+  hasOfflineBanner = true,
   children,
   style,
 }: GradientHeaderProps): ReactNode {
@@ -35,7 +38,7 @@ export function GradientHeader({
       ]}
     >
       <ScreenStatusBar barStyle="light-content" />
-      <OfflineBanner style={styles.offlineBanner} />
+      {hasOfflineBanner && <OfflineBanner style={styles.offlineBanner} />}
       {title !== undefined && (
         <Row gap="sm" style={styles.titleRow}>
           {leading}

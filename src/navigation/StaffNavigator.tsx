@@ -1,6 +1,10 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUnansweredOrders } from '../staff/alerts/useUnansweredOrders';
 import { MenuAdminScreen } from '../staff/menuAdmin/screens/MenuAdminScreen';
 import { QueueScreen } from '../staff/queue/screens/QueueScreen';
 import { selectStaffBranchId } from '../staff/selectStaffBranchId';
@@ -14,19 +18,33 @@ import { createTabOptions, useTabBarOptions } from './tabOptions';
 
 const Tabs = createBottomTabNavigator<StaffTabParams>();
 
-function StaffTabs(): ReactNode {
+function useQueueTabOptions(branchId: string): BottomTabNavigationOptions {
   const { t } = useTranslation();
-  const tabBarOptions = useTabBarOptions();
-  const branchId = useAppSelector(selectStaffBranchId);
-  if (!branchId) {
-    return null;
+  const count = useUnansweredOrders(branchId).length;
+  const options = createTabOptions(t('common.tabs.queue'), 'list');
+  if (count === 0) {
+    return options;
   }
+  return {
+    ...options,
+    tabBarBadge: count,
+    tabBarAccessibilityLabel: t('queue.tabWithNewOrders', { count }),
+  };
+}
+
+function StaffTabs(): ReactNode {
+  const branchId = useAppSelector(selectStaffBranchId);
   return (
-    <Tabs.Navigator key={branchId} screenOptions={tabBarOptions}>
-      <Tabs.Screen
-        name="QueueTab"
-        options={createTabOptions(t('common.tabs.queue'), 'list')}
-      >
+    branchId !== undefined && <BranchTabs key={branchId} branchId={branchId} />
+  );
+}
+
+function BranchTabs({ branchId }: { branchId: string }): ReactNode {
+  const { t } = useTranslation();
+  const queueTabOptions = useQueueTabOptions(branchId);
+  return (
+    <Tabs.Navigator screenOptions={useTabBarOptions()}>
+      <Tabs.Screen name="QueueTab" options={queueTabOptions}>
         {() => <QueueScreen branchId={branchId} />}
       </Tabs.Screen>
       <Tabs.Screen

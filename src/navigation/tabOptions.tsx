@@ -23,6 +23,12 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
       marginHorizontal: -spacing.lg,
       maxWidth: 120,
     },
+    tabBarBadgeStyle: {
+      end: -spacing.md,
+      fontFamily: typography.captionStrong.fontFamily,
+      color: colors.textInverse,
+      backgroundColor: colors.danger,
+    },
     tabBarStyle: {
       height: tabBarHeight + insets.bottom,
       paddingTop: spacing.xxs,

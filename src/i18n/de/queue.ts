@@ -1,5 +1,7 @@
 export const queue = {
   enterCode: 'Code eingeben',
+  refresh: 'Aktualisieren',
+  tabWithNewOrders: 'Bestellungen, {{count}} neu',
   connection: {
     connecting: 'Verbindet',
     connected: 'Verbunden',
@@ -13,11 +15,11 @@ export const queue = {
   },
   filter: { new: 'Neu', today: 'Heute', tomorrow: 'Morgen', later: 'Später' },
   empty: {
-    new: 'Alles angenommen',
     today: 'Heute ist nichts offen',
     tomorrow: 'Noch nichts für morgen',
     later: 'Noch nichts für später',
     message: 'Neue Bestellungen erscheinen hier.',
+    showNew: 'Neue Bestellungen ansehen',
     showFinished: 'Erledigte ansehen',
     showToday: 'Heute anzeigen',
   },
@@ -100,13 +102,13 @@ export const queue = {
     packed: 'alles gepackt',
     emptyTitle: 'Nichts vorbestellt',
     emptyMessage: 'Für diesen Tag gibt es noch keine Bestellung.',
-    refresh: 'Aktualisieren',
   },
   alerts: {
     newOrder: 'Neue Bestellung Nr. {{number}}',
     reminder_one: '{{count}} Bestellung wartet auf dich',
     reminder_other: '{{count}} Bestellungen warten auf dich',
     connectionLost: 'Keine Verbindung. Neue Bestellungen kommen verspätet an.',
+    queueStale: 'Die Liste ist nicht aktuell. Es können Bestellungen fehlen.',
     permissionDenied:
       'Mitteilungen sind aus. Du könntest Bestellungen verpassen.',
     openSettings: 'Einschalten',

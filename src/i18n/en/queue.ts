@@ -2,6 +2,8 @@ import type { queue as de } from '../de/queue';
 
 export const queue: typeof de = {
   enterCode: 'Enter code',
+  refresh: 'Refresh',
+  tabWithNewOrders: 'Queue, {{count}} new',
   connection: {
     connecting: 'Connecting',
     connected: 'Connected',
@@ -15,11 +17,11 @@ export const queue: typeof de = {
   },
   filter: { new: 'New', today: 'Today', tomorrow: 'Tomorrow', later: 'Later' },
   empty: {
-    new: 'Everything is accepted',
     today: 'Nothing open today',
     tomorrow: 'Nothing for tomorrow yet',
     later: 'Nothing for later yet',
     message: 'New orders appear here.',
+    showNew: 'View new orders',
     showFinished: 'View finished orders',
     showToday: 'Show today',
   },
@@ -103,13 +105,13 @@ export const queue: typeof de = {
     packed: 'all packed',
     emptyTitle: 'Nothing ordered',
     emptyMessage: 'There is no order for this day yet.',
-    refresh: 'Refresh',
   },
   alerts: {
     newOrder: 'New order No. {{number}}',
     reminder_one: '{{count}} order is waiting for you',
     reminder_other: '{{count}} orders are waiting for you',
     connectionLost: 'Connection lost. New orders will arrive late.',
+    queueStale: 'The list is out of date. Orders may be missing.',
     permissionDenied: 'Notifications are off. You may miss orders.',
     openSettings: 'Turn on',
   },

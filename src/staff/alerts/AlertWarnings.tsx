@@ -5,20 +5,30 @@ import { Notice } from '../../components/Notice';
 import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme';
+import { useQueue } from '../queue/useQueue';
 import { selectStaffBranchId } from '../selectStaffBranchId';
 import { selectConnectionStatus } from './selectConnectionStatus';
 import { useAlertPermission } from './useAlertPermission';
 
 /** Names each reason why a new order could go unnoticed. */
-export function AlertWarnings(): ReactNode {
+export function AlertWarnings({ branchId }: { branchId: string }): ReactNode {
   const { t } = useTranslation();
   const isDisconnected =
     useAppSelector(selectConnectionStatus) === 'disconnected';
   const receivesAlerts = useAppSelector(selectStaffBranchId) !== undefined;
+  const queueQuery = useQueue(branchId);
+  const isQueueStale = Boolean(queueQuery.data && queueQuery.error);
   return (
     <>
       {isDisconnected && (
         <Warning tone="danger" message={t('queue.alerts.connectionLost')} />
+      )}
+      {!isDisconnected && isQueueStale && (
+        <Warning
+          tone="danger"
+          message={t('queue.alerts.queueStale')}
+          action={{ label: t('queue.refresh'), onPress: queueQuery.refetch }}
+        />
       )}
       {receivesAlerts && <PermissionWarning />}
     </>

@@ -4,7 +4,11 @@ import {
   buildSession,
 } from '../../../dev/fakeApi/fixtures/account';
 import { branch } from '../../../dev/fakeApi/fixtures/catalog';
-import { otherPaidOrder, paidOrder } from '../../../dev/fakeApi/fixtures/queue';
+import {
+  acceptedOrder,
+  otherPaidOrder,
+  paidOrder,
+} from '../../../dev/fakeApi/fixtures/queue';
 import { fakeApi, renderApp, services } from '../../../dev/testing/renderApp';
 import {
   buildStaffProfile,
@@ -62,6 +66,41 @@ it('alerts while the staff member uses the customer tabs', async () => {
   receiveOrder(paidOrder);
 
   await waitFor(() => expect(getAlertedOrderIds()).toEqual([paidOrder.id]));
+});
+
+it('alerts while another request is pending', async () => {
+  fakeApi.setResponse('PATCH /branches/:id', () => new Promise(() => {}));
+  await renderCounter();
+  await pressButton('Branch controls');
+  await pressButton('30 min');
+
+  receiveOrder(paidOrder);
+
+  await waitFor(() => expect(getAlertedOrderIds()).toEqual([paidOrder.id]));
+});
+
+it('shows a new order as a toast when the permission is denied', async () => {
+  services.notifications.getPermission.mockResolvedValue('denied');
+  await renderCustomerView();
+
+  receiveOrder(paidOrder);
+
+  expect(await screen.findByText('New order No. 14')).toBeOnTheScreen();
+});
+
+it('counts the unanswered orders on the Queue tab', async () => {
+  await renderCounter([acceptedOrder, otherPaidOrder]);
+
+  expect(await screen.findByLabelText('Queue, 1 new')).toBeOnTheScreen();
+});
+
+it('warns when the loaded queue cannot be refetched', async () => {
+  await renderCounter();
+  fakeApi.setError('GET /branches/:id/queue', 500, 'internal_error');
+
+  services.push.emitEvent({ type: 'order_received', branchId: branch.id });
+
+  expect(await screen.findByText(/The list is out of date/)).toBeOnTheScreen();
 });
 
 describe('when the connection drops and two orders are paid', () => {

@@ -1,13 +1,14 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useStackNavigation } from '../../components/useStackNavigation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { settingsChanged } from '../../store/slices/settingsSlice';
-import { isUnanswered } from '../queue/queueRules';
+import { useServerEvents } from '../../store/useServerEvents';
 import { useQueue } from '../queue/useQueue';
 import { selectStaffBranchId } from '../selectStaffBranchId';
 import { useAlertPress } from './useAlertPress';
 import { useKeepAwake } from './useKeepAwake';
 import { useNewOrderAlerts } from './useNewOrderAlerts';
+import { useUnansweredOrders } from './useUnansweredOrders';
 
 /** Mounted beside the navigators, so that it runs on every screen while a staff member is signed in. */
 export function StaffAlerts(): ReactNode {
@@ -23,12 +24,8 @@ function BranchAlerts({ branchId }: { branchId: string }): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useStackNavigation();
   const isCustomerView = useAppSelector(state => state.settings.isCustomerView);
-  // The queue is the source, because events sent while the socket was closed are lost.
-  const { data: orders } = useQueue(branchId);
-  const unansweredOrders = useMemo(
-    () => orders?.filter(isUnanswered) ?? [],
-    [orders],
-  );
+  const unansweredOrders = useUnansweredOrders(branchId);
+  const queueQuery = useQueue(branchId);
 
   function openQueue(): void {
     if (isCustomerView) {
@@ -38,6 +35,12 @@ function BranchAlerts({ branchId }: { branchId: string }): ReactNode {
     }
   }
 
+  // RTK Query delays the event's invalidation while any request is pending, such as an upload.
+  useServerEvents(({ type }) => {
+    if (type === 'order_received') {
+      void queueQuery.refetch();
+    }
+  });
   useNewOrderAlerts(unansweredOrders);
   useAlertPress(openQueue);
   useKeepAwake();

@@ -1,31 +1,14 @@
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
-import { useServices } from '../../services/ServicesContext';
+import { useEffect } from 'react';
 import type { PermissionStatus } from '../../services/types';
+import { useNotificationPermission } from '../../services/useNotificationPermission';
 
-/** Requests the notification permission, and reads it again after each return from Settings. */
-export function useAlertPermission(): PermissionStatus {
-  const { notifications, crashReports } = useServices();
-  const [permission, setPermission] =
-    useState<PermissionStatus>('undetermined');
-
+/** Returns the notification permission, and requests it if it was never requested. */
+export function useAlertPermission(): PermissionStatus | undefined {
+  const { permission, requestPermission } = useNotificationPermission();
   useEffect(() => {
-    notifications
-      .getPermission()
-      .then(status =>
-        status === 'undetermined' ? notifications.requestPermission() : status,
-      )
-      .then(setPermission, crashReports.recordError);
-
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        notifications
-          .getPermission()
-          .then(setPermission, crashReports.recordError);
-      }
-    });
-    return () => subscription.remove();
-  }, [notifications, crashReports]);
-
+    if (permission === 'undetermined') {
+      void requestPermission();
+    }
+  }, [permission, requestPermission]);
   return permission;
 }

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StaffOrder } from '../../api';
+import { showToast } from '../../components/Toast';
 import { useFormatters } from '../../i18n/formatters';
 import { useServices } from '../../services/ServicesContext';
 import { countRemainingUnits } from '../queue/queueRules';
@@ -22,6 +23,12 @@ export function useNewOrderAlerts(unansweredOrders: StaffOrder[]): void {
   const knownOrderIdsRef = useRef<string[]>([]);
   const hasUnansweredOrders = unansweredOrders.length > 0;
 
+  async function showToastIfDenied(message: string): Promise<void> {
+    if ((await notifications.getPermission()) === 'denied') {
+      showToast(message, 'info');
+    }
+  }
+
   function showAlert(order: StaffOrder, title: string): void {
     const body = [
       t(`common.orderMode.${order.mode}`),
@@ -37,6 +44,7 @@ export function useNewOrderAlerts(unansweredOrders: StaffOrder[]): void {
         body,
       })
       .catch(crashReports.recordError);
+    showToastIfDenied(title).catch(crashReports.recordError);
   }
 
   const syncAlerts = useEffectEvent((orders: StaffOrder[]) => {

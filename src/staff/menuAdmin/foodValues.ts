@@ -1,6 +1,6 @@
 import type { Additive, Allergen, Diet } from '../../api';
+import { toggleValue } from '../../components/form/toggleValue';
 import type { FoodDeclaration } from '../../menu/foodInformation';
-import { toggleValue } from '../branchControls/toggleValue';
 
 /** Null is a list that nobody has filled in yet. An empty list was ticked as "none". */
 export interface FoodValues {

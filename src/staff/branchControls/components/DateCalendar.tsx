@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LocalDate } from '../../../api';
+import { toggleValue } from '../../../components/form/toggleValue';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
@@ -10,7 +11,6 @@ import { toBerlinDate, toBerlinTime } from '../../../i18n/berlinTime';
 import { useFormatters } from '../../../i18n/formatters';
 import { colors, minTouchSize, radii } from '../../../theme';
 import { listCalendarWeeks } from '../calendarWeeks';
-import { toggleValue } from '../toggleValue';
 
 const maxCellFontScale = 1.3;
 

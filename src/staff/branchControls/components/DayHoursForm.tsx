@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { OpeningRanges } from '../../../api';
 import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
+import { Chip, ChipGroup } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
-import { Row } from '../../../components/Layout';
-import { spacing } from '../../../theme';
+import { toggleValue } from '../../../components/form/toggleValue';
 import {
   areRangesValid,
   scheduleDays,
@@ -16,7 +14,6 @@ import {
   type RangeInput,
   type ScheduleDay,
 } from '../openingRanges';
-import { toggleValue } from '../toggleValue';
 import { OpeningRangesField } from './OpeningRangesField';
 
 interface DayHoursValues {
@@ -60,7 +57,7 @@ export function DayHoursForm({
         name="days"
         render={({ field }) => (
           <Field label={t('branchControls.hours.copyTo')}>
-            <Row wrap style={styles.days}>
+            <ChipGroup>
               {otherDays.map(otherDay => (
                 <Chip
                   key={otherDay}
@@ -71,7 +68,7 @@ export function DayHoursForm({
                   }
                 />
               ))}
-            </Row>
+            </ChipGroup>
           </Field>
         )}
       />
@@ -84,7 +81,3 @@ export function DayHoursForm({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  days: { columnGap: spacing.sm },
-});

@@ -10,6 +10,7 @@ import {
 import { Card } from '../../../components/Card';
 import { Field } from '../../../components/Field';
 import type { Deletion } from '../../../components/form/DeleteButton';
+import { FocusTarget } from '../../../components/form/FormContent';
 import { FormScreen } from '../../../components/form/FormScreen';
 import type { ScreenProps } from '../../../types/navigation';
 import { useToday } from '../../../menu/useToday';
@@ -136,22 +137,20 @@ function HoursOverrideForm({
           control={form.control}
           name="dates"
           rules={{ validate: validateDates }}
-          render={({ field, fieldState }) => (
-            <Field
-              label={t('dates')}
-              hint={
-                field.value.length > 0
-                  ? t('dateCount', { count: field.value.length })
-                  : t('datesHint')
-              }
-              error={fieldState.error?.message}
-            >
-              <DateCalendar
-                today={today}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            </Field>
+          render={({ field: { ref, value, onChange }, fieldState }) => (
+            <FocusTarget ref={ref}>
+              <Field
+                label={t('dates')}
+                hint={
+                  value.length > 0
+                    ? t('dateCount', { count: value.length })
+                    : t('datesHint')
+                }
+                error={fieldState.error?.message}
+              >
+                <DateCalendar today={today} value={value} onChange={onChange} />
+              </Field>
+            </FocusTarget>
           )}
         />
       </Card>

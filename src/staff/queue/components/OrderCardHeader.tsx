@@ -8,6 +8,7 @@ import { Column, Row } from '../../../components/Layout';
 import { OrderStatusBadge } from '../../../components/OrderStatusBadge';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../components/useNow';
+import { countDaysFromNow } from '../../../i18n/berlinTime';
 import { useFormatters } from '../../../i18n/formatters';
 import { isOpenOrder } from '../../../orders/orderState';
 import { spacing } from '../../../theme';
@@ -79,12 +80,12 @@ function DueText({ order }: { order: StaffOrder }): ReactNode {
   const minutesText = isOpenOrder(order)
     ? formatMinutesUntil(order.dueAt, nowMs)
     : undefined;
-  return (
-    <Text color="textSecondary">
-      {t(`common.orderMode.${order.mode}`)} ·{' '}
-      {minutesText ?? formatDay(order.dueAt)}
-    </Text>
-  );
+  const text = `${t(`common.orderMode.${order.mode}`)} · ${minutesText ?? formatDay(order.dueAt)}`;
+  // The large due time alone would be read as a time of today.
+  if (countDaysFromNow(order.dueAt, nowMs) > 0) {
+    return <Badge tone="primary" icon="calendar" label={text} />;
+  }
+  return <Text color="textSecondary">{text}</Text>;
 }
 
 const styles = StyleSheet.create({

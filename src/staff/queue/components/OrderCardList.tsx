@@ -20,12 +20,15 @@ interface OrderCardListProps extends Pick<
   'onRefresh' | 'emptyState' | 'onEndReached' | 'ListFooterComponent'
 > {
   orders: StaffOrder[];
+  /** A change resets the scroll position, and keeps the sheets and the double-tap guard. */
+  listKey?: string;
   warningsByOrderId?: Record<string, string[]>;
 }
 
 /** Order cards with the sheets and dialogs that they open. A tablet gets two columns. */
 export function OrderCardList({
   orders,
+  listKey,
   warningsByOrderId,
   ...listProps
 }: OrderCardListProps): ReactNode {
@@ -45,6 +48,7 @@ export function OrderCardList({
       }
     >
       <List
+        key={listKey}
         {...listProps}
         data={orders}
         numColumns={columnCount}

@@ -50,7 +50,7 @@ export function ProductionTotals({
           title={t('queue.production.emptyTitle')}
           message={t('queue.production.emptyMessage')}
           action={{
-            label: t('queue.production.refresh'),
+            label: t('queue.refresh'),
             icon: 'refresh',
             variant: 'tint',
             onPress: onRefresh,

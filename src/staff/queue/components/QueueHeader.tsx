@@ -26,6 +26,7 @@ export function QueueHeader({ branchId }: { branchId: string }): ReactNode {
   const { data: branch } = useBranch(branchId);
   return (
     <GradientHeader
+      hasOfflineBanner={false}
       leading={!isTab && <BackButton variant="onHeader" />}
       title={
         <>

@@ -1,13 +1,15 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ButtonProps } from '../../../components/Button';
 import { Chip, ChipBar } from '../../../components/Chip';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryContent } from '../../../components/QueryContent';
 import { useStackNavigation } from '../../../components/useStackNavigation';
 import { useAlertPress } from '../../alerts/useAlertPress';
 import { useToday } from '../../../menu/useToday';
-import { groupOrders, queueFilters, type QueueFilter } from '../queueRules';
+import { groupOrders, queueFilters } from '../queueRules';
 import { useQueue } from '../useQueue';
+import { useQueueFilter } from '../useQueueFilter';
 import { OrderCardList } from './OrderCardList';
 import { OrderCardSkeleton } from './OrderCardSkeleton';
 
@@ -16,25 +18,39 @@ export function QueueOrders({ branchId }: { branchId: string }): ReactNode {
   const navigation = useStackNavigation();
   const queueQuery = useQueue(branchId);
   const today = useToday();
-  const [selectedFilter, setSelectedFilter] = useState<QueueFilter>('today');
   const groups = useMemo(
     () => groupOrders(queueQuery.data ?? [], today),
     [queueQuery.data, today],
   );
-  const hasNewFilter = groups.new.length > 0 || selectedFilter === 'new';
-  const filters = queueFilters.filter(
-    filter => filter !== 'new' || hasNewFilter,
+  const hasNewOrders = groups.new.length > 0;
+  const [selectedFilter, setSelectedFilter] = useQueueFilter(
+    today,
+    queueQuery.data !== undefined && !hasNewOrders,
   );
-  const emptyAction =
-    selectedFilter === 'today'
-      ? {
-          label: t('queue.empty.showFinished'),
-          onPress: () => navigation.navigate('QueueSearch', { branchId }),
-        }
-      : {
-          label: t('queue.empty.showToday'),
-          onPress: () => setSelectedFilter('today'),
-        };
+  const filters = queueFilters.filter(
+    filter => filter !== 'new' || hasNewOrders,
+  );
+
+  function getEmptyAction(): ButtonProps {
+    if (hasNewOrders) {
+      return {
+        label: t('queue.empty.showNew'),
+        onPress: () => setSelectedFilter('new'),
+      };
+    }
+    if (selectedFilter === 'today') {
+      return {
+        label: t('queue.empty.showFinished'),
+        variant: 'link',
+        onPress: () => navigation.navigate('QueueSearch', { branchId }),
+      };
+    }
+    return {
+      label: t('queue.empty.showToday'),
+      variant: 'link',
+      onPress: () => setSelectedFilter('today'),
+    };
+  }
 
   useAlertPress(() => setSelectedFilter('new'));
 
@@ -49,22 +65,25 @@ export function QueueOrders({ branchId }: { branchId: string }): ReactNode {
                 role="radio"
                 label={`${t(`queue.filter.${filter}`)} · ${groups[filter].length}`}
                 icon={filter === 'new' ? 'notifications' : undefined}
+                isHighlighted={filter === 'new'}
                 isSelected={filter === selectedFilter}
                 onPress={() => setSelectedFilter(filter)}
               />
             ))}
           </ChipBar>
           <OrderCardList
-            key={selectedFilter}
+            listKey={selectedFilter}
             orders={groups[selectedFilter]}
             onRefresh={queueQuery.refetch}
             emptyState={
-              <EmptyState
-                illustration="paper-bag-empty"
-                title={t(`queue.empty.${selectedFilter}`)}
-                message={t('queue.empty.message')}
-                action={{ ...emptyAction, variant: 'link' }}
-              />
+              selectedFilter !== 'new' && (
+                <EmptyState
+                  illustration="paper-bag-empty"
+                  title={t(`queue.empty.${selectedFilter}`)}
+                  message={t('queue.empty.message')}
+                  action={getEmptyAction()}
+                />
+              )
             }
           />
         </>

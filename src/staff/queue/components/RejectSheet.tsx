@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   limits,
   useRejectOrderMutation,
@@ -9,16 +8,14 @@ import {
   type StaffOrder,
 } from '../../../api';
 import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
+import { Chip, ChipGroup } from '../../../components/Chip';
 import { getErrorText } from '../../../components/errorText';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { createLengthValidator } from '../../../components/form/validators';
-import { Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { useFormatters } from '../../../i18n/formatters';
 import { useAppDispatch } from '../../../store/hooks';
-import { spacing } from '../../../theme';
 import { reportRefund } from '../orderThunks';
 import type { OrderDisclosure } from '../useOrderDisclosure';
 
@@ -79,7 +76,7 @@ function RejectForm({
 
   return (
     <>
-      <Row wrap style={styles.presets}>
+      <ChipGroup>
         {presetReasons.map(reason => (
           <Chip
             key={reason}
@@ -91,7 +88,7 @@ function RejectForm({
             }
           />
         ))}
-      </Row>
+      </ChipGroup>
       <FormTextField
         form={form}
         name="reason"
@@ -112,7 +109,3 @@ function RejectForm({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  presets: { columnGap: spacing.sm },
-});

@@ -81,6 +81,14 @@ it('lists a later order only under Later', async () => {
   expect(await screen.findByText('No. 14')).toBeOnTheScreen();
 });
 
+it('leads from an empty day to the new order of a later day', async () => {
+  await renderCounter([{ ...paidOrder, dueAt: '2099-01-01T08:00:00Z' }]);
+
+  await pressButton('View new orders');
+
+  expect(await screen.findByText('No. 14')).toBeOnTheScreen();
+});
+
 it('loads the queue on a retry after a failure', async () => {
   fakeApi.setError('GET /branches/:id/queue', 500, 'internal_error');
   await renderApp({ profile: buildStaffProfile() });

@@ -8,7 +8,7 @@ export function QueueScreen({ branchId }: { branchId: string }): ReactNode {
   return (
     <Screen>
       <QueueHeader branchId={branchId} />
-      <AlertWarnings />
+      <AlertWarnings branchId={branchId} />
       <QueueOrders branchId={branchId} />
     </Screen>
   );
