@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import type { Page } from '@playwright/test';
+import { payForCart } from '../support/checkout';
 import { typeCode } from '../support/counter';
 import { expect, test } from '../support/fixtures';
 import {
@@ -11,7 +12,6 @@ import {
 } from '../support/forms';
 import { serverExecutablePath } from '../support/globalSetup';
 import { createFirstCategory, saveProductForm } from '../support/menuAdmin';
-import { payForCart } from '../support/payForCart';
 import type { TestApi } from '../support/TestApi';
 import { getButton, getText, openTab, signIn } from '../support/userActions';
 

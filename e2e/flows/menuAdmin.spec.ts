@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { payForCart } from '../support/checkout';
 import { getOrderCard } from '../support/counter';
 import { expect } from '../support/fixtures';
 import {
@@ -10,7 +11,6 @@ import {
 } from '../support/forms';
 import { createFirstCategory, saveProductForm } from '../support/menuAdmin';
 import { createEmptyBranch, test } from '../support/operator';
-import { payForCart } from '../support/payForCart';
 import { getButton, getText, openTab } from '../support/userActions';
 
 test('a customer orders a snack from a menu built in an empty branch', async ({

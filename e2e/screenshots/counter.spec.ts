@@ -45,6 +45,13 @@ test('queue and its sheets', async ({ counter, openApp, captureScreen, t }) => {
   await expect(getText(page, t('queue.empty.later'))).toBeVisible();
   await captureScreen(page, 'queue-empty');
 
+  await counter.createOrder({ dueAt: '2027-03-11T07:00:00+01:00' });
+  await page
+    .getByRole('radio', { name: `${t('queue.filter.new')} · 2` })
+    .click();
+  await getText(page, 'Clara Vogel').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'queue-new');
+
   await counter.createOrder({ dueAt: '2027-03-09T12:00:00+01:00' });
   await page.setViewportSize({ width: 1024, height: 768 });
   await page
@@ -64,7 +71,6 @@ test('queue states', async ({
   context,
   t,
 }) => {
-  const bread = await api.findItem(counter.branch.id, 'Dinkelvollkornbrot');
   const token = await api.createSession({
     role: 'customer',
     displayName: 'Annegret Müller-Lüdenscheidt von Oberhausen',
@@ -72,7 +78,7 @@ test('queue states', async ({
   const note =
     'Bitte dünn schneiden und einzeln verpacken, eins ist für die Nachbarin';
   const order = await counter.createOrder(
-    { lines: [{ itemId: bread.id, qty: 12, note }] },
+    { lines: [{ name: 'Dinkelvollkornbrot', qty: 12, note }] },
     token,
   );
   await counter.sendAsStaff(`POST /orders/${order.id}/line-refunds`, {
@@ -106,6 +112,9 @@ test('queue states', async ({
   await captureScreen(page, 'queue-loading');
   releaseQueue();
   await expect(getOrderCard(page, order)).toBeVisible();
+  await expect(
+    getText(page, t('queue.alerts.newOrder', { number: 2 })),
+  ).toBeVisible();
   await captureScreen(page, 'queue-overdue-long-text');
 
   await page.goto(new URL('/', page.url()).href);
@@ -114,8 +123,12 @@ test('queue states', async ({
   await expect(getText(page, t('queue.alerts.connectionLost'))).toBeVisible();
   await captureScreen(page, 'queue-offline');
   await context.setOffline(false);
+  await expect(getText(page, t('queue.alerts.connectionLost'))).toBeHidden();
 
   await failRequests(page, /queue$/);
+  await counter.applyActions(order, 'ready');
+  await expect(getText(page, t('queue.alerts.queueStale'))).toBeVisible();
+  await captureScreen(page, 'queue-stale');
   await page.reload();
   await expect(getButton(page, t('common.retry'))).toBeVisible();
   await captureScreen(page, 'queue-error');
@@ -203,6 +216,15 @@ test('handover', async ({ counter, openApp, captureScreen, t }) => {
   await captureWithText(
     'handover-without-code-done',
     t('handover.pickup.collectedWithoutCode'),
+  );
+
+  await getButton(page, t('handover.nextCode')).click();
+  await page.route(/handover$/, route => route.abort(), { times: 1 });
+  await typeCode(page, order.pickupCode);
+  await getButton(page, t('common.retry')).click();
+  await captureWithText(
+    'handover-unconfirmed',
+    t('handover.pickup.unconfirmed'),
   );
 
   await page.getByRole('radio', { name: t('handover.voucher.tab') }).click();

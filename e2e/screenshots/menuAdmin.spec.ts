@@ -8,17 +8,12 @@ const menuPath = /\/menu$/;
 
 test('menu admin lists', async ({
   openApp,
-  api,
   counter,
   captureScreen,
   t,
   context,
 }) => {
-  const { id: itemId } = await api.findItem(
-    counter.branch.id,
-    'Kaiserbrötchen',
-  );
-  await counter.createOrder({ lines: [{ itemId, qty: 4 }] });
+  await counter.createOrder({ lines: [{ name: 'Kaiserbrötchen', qty: 4 }] });
   const page = await openApp({ token: counter.staffToken });
   await openTab(page, t('common.tabs.menu'));
   await page.getByRole('switch', { name: 'Kaiserbrötchen' }).click();

@@ -62,10 +62,6 @@ test('settlement', async ({
   t,
   now,
 }) => {
-  const { id: itemId } = await api.findItem(
-    counter.branch.id,
-    'Buttercroissant',
-  );
   const quantitiesFromMonday = [38, 44, 41, 52, 66, 84];
   for (const weekIndex of [0, 1, 2, 3]) {
     for (const [weekdayIndex, qty] of quantitiesFromMonday.entries()) {
@@ -74,7 +70,7 @@ test('settlement', async ({
         body: { now: new Date(Date.UTC(2027, 1, dayOfMonth, 9)) },
       });
       await counter.createOrder(
-        { lines: [{ itemId, qty: qty + weekIndex * 4 }] },
+        { lines: [{ name: 'Buttercroissant', qty: qty + weekIndex * 4 }] },
         await api.createSession(),
       );
     }

@@ -21,6 +21,8 @@ interface CartSpec {
   lines?: LineSpec[];
 }
 
+export type OrderSpec = CartSpec & Partial<Omit<QuoteRequest, 'lines'>>;
+
 interface OpenCartOptions extends CartSpec {
   /** Without a token the customer is a guest. */
   token?: string;
@@ -73,11 +75,7 @@ async function buildCart(
 export async function placeOrder(
   api: TestApi,
   token: string,
-  {
-    branchName,
-    lines,
-    ...request
-  }: CartSpec & Partial<Omit<QuoteRequest, 'lines'>> = {},
+  { branchName, lines, ...request }: OrderSpec = {},
 ): Promise<Order> {
   const cart = await buildCart(api, { branchName, lines });
   return api.createPaidOrder(token, {
@@ -155,6 +153,13 @@ export function getApprovalButton(
   outcome: 'approved' | 'cancelled' | 'failed',
 ): Locator {
   return page.frameLocator('iframe').locator(`button[value=${outcome}]`);
+}
+
+/** Opens the cart from a menu and approves its payment. */
+export async function payForCart(page: Page): Promise<void> {
+  await getButton(page, /^Cart, /).click();
+  await getButton(page, /^Order and pay/).click();
+  await getApprovalButton(page, 'approved').click();
 }
 
 export const test = base.extend<{

@@ -1,15 +1,19 @@
 import type { Locator, Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import type {
-  Address,
   Branch,
   Order,
-  QuoteRequest,
   Redemption,
   RewardList,
   StaffOrder,
   StaffOrderList,
 } from '../../src/api/generated';
+import {
+  advanceOrder,
+  createAddress,
+  placeOrder,
+  type OrderSpec,
+} from './checkout';
 import { test as base } from './fixtures';
 import type { TestApi } from './TestApi';
 import { getButton, openTab } from './userActions';
@@ -23,33 +27,19 @@ class Counter {
     readonly customerToken: string,
   ) {}
 
-  /** Pays for five croissants, which cost 7.50 €, unless `cart` has other lines. */
-  async createOrder(
-    cart: Partial<QuoteRequest> = {},
+  /** Pays for five croissants, which cost 7.50 €, unless `spec` has other lines. */
+  createOrder(
+    spec: OrderSpec = {},
     token = this.customerToken,
   ): Promise<Order> {
-    const croissant = await this.api.findItem(
-      this.branch.id,
-      'Buttercroissant',
-    );
-    return this.api.createPaidOrder(token, {
-      branchId: this.branch.id,
-      mode: 'pickup',
-      lines: [{ itemId: croissant.id, qty: 5 }],
-      ...cart,
+    return placeOrder(this.api, token, {
+      lines: [{ name: 'Buttercroissant', qty: 5 }],
+      ...spec,
     });
   }
 
   async createDelivery(dueAt: string): Promise<Order> {
-    const address = await this.api.send<Address>('POST /addresses', {
-      token: this.customerToken,
-      body: {
-        street: 'Uferweg 3',
-        postcode: '40213',
-        city: 'Düsseldorf',
-        phone: '0211 555123',
-      },
-    });
+    const address = await createAddress(this.api, this.customerToken);
     return this.createOrder({ mode: 'delivery', dueAt, addressId: address.id });
   }
 
@@ -65,10 +55,8 @@ class Counter {
     });
   }
 
-  async applyActions(order: Order, ...actions: string[]): Promise<void> {
-    for (const action of actions) {
-      await this.sendAsStaff(`POST /orders/${order.id}/${action}`);
-    }
+  applyActions(order: Order, ...actions: string[]): Promise<void> {
+    return advanceOrder(this.api, order, actions);
   }
 
   getOrder({ id }: Order): Promise<Order> {

@@ -50,6 +50,24 @@ async function waitForImages(page: Page): Promise<void> {
   });
 }
 
+/** Toasts and sheets are animated in JavaScript, which the screenshot's `animations` option ignores. */
+async function waitForOverlayAnimations(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    const readPositions = () =>
+      [...document.querySelectorAll('[role=alert], [role=dialog]')]
+        .map(element => element.getBoundingClientRect().y)
+        .join();
+    const minStableFrameCount = 3;
+    let stableFrameCount = 0;
+    while (stableFrameCount < minStableFrameCount) {
+      const positions = readPositions();
+      await new Promise(requestAnimationFrame);
+      stableFrameCount =
+        readPositions() === positions ? stableFrameCount + 1 : 0;
+    }
+  });
+}
+
 async function findSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
@@ -108,6 +126,7 @@ export const test = base.extend<Fixtures>({
   captureScreen: ({ locale }, use) =>
     use(async (page, name) => {
       await waitForImages(page);
+      await waitForOverlayAnimations(page);
       await page.screenshot({
         path: `build/screenshots/${locale}/${name}.png`,
         animations: 'disabled',
