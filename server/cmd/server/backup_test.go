@@ -31,7 +31,7 @@ func startFromBackup(t *testing.T, server *apitest.Server) string {
 	workingDirectory, restoredURL := t.TempDir(), apitest.CreateEmptyDatabase(t)
 	runDocumentedCommand(t, "pg_dump", workingDirectory, "DATABASE_URL="+server.Settings["DATABASE_URL"])
 	runDocumentedCommand(t, "pg_restore", workingDirectory, "NEW_DATABASE_URL="+restoredURL)
-	return startProcess(t, server, map[string]string{"DATABASE_URL": restoredURL}).url
+	return binary.StartProcess(t, server, map[string]string{"DATABASE_URL": restoredURL}).URL
 }
 
 func TestRestoredDatabaseServesSameOrders(t *testing.T) {

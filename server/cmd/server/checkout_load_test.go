@@ -34,9 +34,9 @@ func startCheckoutLoad(t *testing.T, replicas cluster) *checkoutLoad {
 	for range loadCustomerCount {
 		customer := replicas.NewCustomer()
 		actions = append(actions, func() {
-			for _, replica := range []*process{replicas.first, replicas.second} {
+			for _, replica := range []*apitest.Process{replicas.first, replicas.second} {
 				request := apitest.NewOrderRequest(replicas.item, 1)
-				if tryCheckout(customer.WithBaseURL(replica.url), request) {
+				if tryCheckout(customer.WithBaseURL(replica.URL), request) {
 					load.recordConfirmation(request.ID)
 				}
 			}
@@ -80,7 +80,7 @@ func (l *checkoutLoad) listConfirmedOrderIDs() []uuid.UUID {
 func (l *checkoutLoad) waitForMoreOrders(t *testing.T) {
 	t.Helper()
 	expectedCount := len(l.listConfirmedOrderIDs()) + 2*loadCustomerCount
-	waitUntil(t, func() bool { return len(l.listConfirmedOrderIDs()) >= expectedCount })
+	apitest.WaitUntil(t, func() bool { return len(l.listConfirmedOrderIDs()) >= expectedCount })
 }
 
 // repeatInBackground repeats each action in its own goroutine. stop waits for them to return.

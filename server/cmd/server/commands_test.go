@@ -27,14 +27,14 @@ func TestBinaryLinksNoDevPackageOrFake(t *testing.T) {
 }
 
 func TestServeWithoutSettingsNamesThem(t *testing.T) {
-	output, err := buildCommand(t, nil, "serve").CombinedOutput()
+	output, err := binary.BuildCommand(t, nil, "serve").CombinedOutput()
 
 	require.Error(t, err)
 	assert.Regexp(t, `(?s)SESSION_SECRET.*DATABASE_URL.*PAYPAL_CLIENT_ID`, string(output))
 }
 
 func TestUnknownCommandPrintsUsage(t *testing.T) {
-	output, err := buildCommand(t, nil, "start").CombinedOutput()
+	output, err := binary.BuildCommand(t, nil, "start").CombinedOutput()
 
 	require.Error(t, err)
 	assert.Contains(t, string(output), "Usage:")
@@ -43,7 +43,7 @@ func TestUnknownCommandPrintsUsage(t *testing.T) {
 func TestMigrateNeedsOnlyDatabaseURL(t *testing.T) {
 	databaseURL := apitest.CreateEmptyDatabase(t)
 
-	runCommand(t, buildCommand(t, map[string]string{"DATABASE_URL": databaseURL}, "migrate"))
+	runCommand(t, binary.BuildCommand(t, map[string]string{"DATABASE_URL": databaseURL}, "migrate"))
 
 	server := apitest.NewServer(t, apitest.WithSetting("DATABASE_URL", databaseURL))
 	assert.Len(t, apitest.Decode[apitypes.TownList](server.Guest.Get("/towns")).Data, 18)
@@ -53,7 +53,7 @@ func TestInviteOperatorPrintsCodeThatGrantsRole(t *testing.T) {
 	server := apitest.NewServer(t)
 	server.Clock.Reset()
 
-	output := runCommand(t, buildCommand(t, server.Settings, "invite-operator"))
+	output := runCommand(t, binary.BuildCommand(t, server.Settings, "invite-operator"))
 
 	response := server.NewCustomer().Post("/profile/invitation", apitypes.CodeEntry{Code: regexp.MustCompile(`[A-Z2-9]{12}`).FindString(output)})
 	assert.Equal(t, apitypes.RoleOperator, apitest.Decode[apitypes.Profile](response).Role)

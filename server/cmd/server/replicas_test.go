@@ -23,7 +23,7 @@ type cluster struct {
 	*apitest.Server
 
 	item                      model.Item
-	first, second             *process
+	first, second             *apitest.Process
 	databaseProxy, redisProxy *proxy
 }
 
@@ -36,8 +36,8 @@ func startCluster(t *testing.T) cluster {
 	return cluster{
 		Server:        server,
 		item:          createAlwaysAvailableItem(server),
-		first:         startProcess(t, server, overrides),
-		second:        startProcess(t, server, overrides),
+		first:         binary.StartProcess(t, server, overrides),
+		second:        binary.StartProcess(t, server, overrides),
 		databaseProxy: databaseProxy,
 		redisProxy:    redisProxy,
 	}
@@ -59,20 +59,20 @@ func startRedisProxy(t *testing.T, redisURL string) *proxy {
 // subscribes to Redis in the background, so the first events can be lost.
 func (c cluster) waitForRelay() {
 	customer := c.NewCustomer()
-	socket := customer.WithBaseURL(c.second.url).OpenSocket()
-	stop := repeatInBackground(func() { customer.WithBaseURL(c.first.url).Patch("/profile", apitest.Object{}) })
+	socket := customer.WithBaseURL(c.second.URL).OpenSocket()
+	stop := repeatInBackground(func() { customer.WithBaseURL(c.first.URL).Patch("/profile", apitest.Object{}) })
 	defer stop()
 	socket.WaitForEvent(apitypes.ServerEventTypeProfileChanged)
 }
 
 func (c cluster) payOnFirstReplica() apitypes.Order {
-	return c.NewCustomer().WithBaseURL(c.first.url).CreatePaidOrder(apitest.NewOrderRequest(c.item, 1))
+	return c.NewCustomer().WithBaseURL(c.first.URL).CreatePaidOrder(apitest.NewOrderRequest(c.item, 1))
 }
 
 func TestOrderPaidOnOneReplicaReachesSocketOnOther(t *testing.T) {
 	replicas := startCluster(t)
 	replicas.waitForRelay()
-	socket := replicas.NewStaff(replicas.item.BranchID).WithBaseURL(replicas.second.url).OpenSocket()
+	socket := replicas.NewStaff(replicas.item.BranchID).WithBaseURL(replicas.second.URL).OpenSocket()
 
 	order := replicas.payOnFirstReplica()
 
@@ -83,9 +83,9 @@ func TestSignOutOnOneReplicaClosesSocketOnOther(t *testing.T) {
 	replicas := startCluster(t)
 	replicas.waitForRelay()
 	customer := replicas.NewCustomer()
-	socket := customer.WithBaseURL(replicas.second.url).OpenSocket()
+	socket := customer.WithBaseURL(replicas.second.URL).OpenSocket()
 
-	customer.WithBaseURL(replicas.first.url).Delete("/auth/session").RequireSuccess()
+	customer.WithBaseURL(replicas.first.URL).Delete("/auth/session").RequireSuccess()
 
 	assert.Equal(t, 4401, socket.WaitForClose())
 }
@@ -97,7 +97,7 @@ func TestOrderPaidDuringRedisOutageIsMailedAfterwards(t *testing.T) {
 
 	replicas.redisProxy.reconnect()
 
-	waitUntil(t, func() bool { return len(replicas.Fakes.SMTP.ListMessages()) > 0 })
+	apitest.WaitUntil(t, func() bool { return len(replicas.Fakes.SMTP.ListMessages()) > 0 })
 	assert.Contains(t, replicas.Fakes.SMTP.ListMessages()[0].Text, *order.PickupCode)
 }
 
@@ -113,10 +113,10 @@ func TestFaultsUnderLoadLoseNoConfirmedOrderOrMoney(t *testing.T) {
 		load.waitForMoreOrders(t)
 		replicas.redisProxy.reconnect()
 	}
-	require.NoError(t, replicas.first.command.Process.Kill())
+	require.NoError(t, replicas.first.Command.Process.Kill())
 	load.waitForMoreOrders(t)
 	load.stop()
-	waitUntil(t, func() bool {
+	apitest.WaitUntil(t, func() bool {
 		return replicas.App.RunJobsOnce(t.Context()) == nil && replicas.DB.Exec("SELECT FROM payments WHERE status = 'pending'").RowsAffected == 0
 	})
 

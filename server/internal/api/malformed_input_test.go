@@ -16,7 +16,10 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"frischweg.de/server/dev/apitest"
+	"frischweg.de/server/dev/operationtable"
 )
+
+type object = apitest.Object
 
 // toleratedInputs are well-formed and succeed: a filter matches nothing, a quote or slot list allows
 // for deleted entries of a stored cart, pickup ignores addressId, and the client makes some ids.
@@ -34,21 +37,21 @@ var toleratedInputs = map[string][]string{
 func TestEveryOperationRejectsMalformedInputWithoutChanges(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	for _, operation := range listDeclaredOperations(t) {
+	for _, operation := range operationtable.ListOperations(t) {
 		t.Run(operation.OperationID, func(t *testing.T) {
-			row, hasRow := operationTable[operation.OperationID]
-			require.True(t, hasRow, "operationTable has no row for this operation")
-			f := newFixture(t, server)
-			client := f.operator
-			if row.access == owner {
-				client = f.customer
+			f := operationtable.NewFixture(t, server)
+			client := f.Operator
+			if operation.IsOwnerOnly() {
+				client = f.Customer
 			}
-			inputs := buildMalformedInputs(t, operation, row.buildInput(f))
-			maps.DeleteFunc(inputs, func(name string, _ input) bool { return slices.Contains(toleratedInputs[operation.OperationID], name) })
+			inputs := buildMalformedInputs(t, operation, operation.BuildInput(f))
+			maps.DeleteFunc(inputs, func(name string, _ operationtable.Input) bool {
+				return slices.Contains(toleratedInputs[operation.OperationID], name)
+			})
 			tablesBefore := f.DumpTables()
 
 			for name, arguments := range inputs {
-				response := operation.send(client, arguments)
+				response := operation.Send(client, arguments)
 				isClientError := response.ErrorCode() != "" && response.Status < http.StatusInternalServerError
 				assert.True(t, isClientError, "%s got %d %.200s", name, response.Status, response.Body)
 			}
@@ -59,19 +62,19 @@ func TestEveryOperationRejectsMalformedInputWithoutChanges(t *testing.T) {
 }
 
 // buildMalformedInputs returns variants of valid by name. Each has one defect.
-func buildMalformedInputs(t *testing.T, operation declaredOperation, valid input) map[string]input {
+func buildMalformedInputs(t *testing.T, operation operationtable.Operation, valid operationtable.Input) map[string]operationtable.Input {
 	t.Helper()
-	inputs := map[string]input{}
-	addVariant := func(name string, change func(*input)) {
+	inputs := map[string]operationtable.Input{}
+	addVariant := func(name string, change func(*operationtable.Input)) {
 		variant := valid
 		change(&variant)
 		inputs[name] = variant
 	}
 
-	addVariant("undeclared query parameter with NUL", func(variant *input) { variant.query = replaceValue(valid.query, "other", "\x00") })
-	if strings.Contains(operation.path, "{id}") {
+	addVariant("undeclared query parameter with NUL", func(variant *operationtable.Input) { variant.Query = replaceValue(valid.Query, "other", "\x00") })
+	if strings.Contains(operation.Path, "{id}") {
 		for name, text := range buildMalformedStrings(openapi3.NewUUIDSchema()) {
-			addVariant("path id "+name, func(variant *input) { variant.id = text })
+			addVariant("path id "+name, func(variant *operationtable.Input) { variant.ID = text })
 		}
 	}
 	for _, parameter := range operation.Parameters {
@@ -80,15 +83,15 @@ func buildMalformedInputs(t *testing.T, operation declaredOperation, valid input
 			schema = schema.Items.Value
 		}
 		for name, text := range buildMalformedStrings(schema) {
-			addVariant("query "+parameter.Value.Name+" "+name, func(variant *input) {
-				variant.query = replaceValue(valid.query, parameter.Value.Name, text)
+			addVariant("query "+parameter.Value.Name+" "+name, func(variant *operationtable.Input) {
+				variant.Query = replaceValue(valid.Query, parameter.Value.Name, text)
 			})
 		}
 	}
 	if operation.RequestBody != nil {
-		addVariant("wrong Content-Type", func(variant *input) { variant.body, variant.contentType = []byte("{}"), "text/plain" })
-		for name, body := range buildMalformedBodies(t, operation.RequestBody.Value, valid.body) {
-			addVariant("body "+name, func(variant *input) { variant.body = body })
+		addVariant("wrong Content-Type", func(variant *operationtable.Input) { variant.Body, variant.ContentType = []byte("{}"), "text/plain" })
+		for name, body := range buildMalformedBodies(t, operation.RequestBody.Value, valid.Body) {
+			addVariant("body "+name, func(variant *operationtable.Input) { variant.Body = body })
 		}
 	}
 	return inputs
