@@ -120,6 +120,7 @@ func (c *Client) TrySend(method, path string, body any) (*Response, error) {
 	if err != nil {
 		return nil, err
 	}
+	startedAt := time.Now()
 	httpResponse, err := c.httpClient.Do(request)
 	if err != nil {
 		return nil, err
@@ -129,7 +130,9 @@ func (c *Client) TrySend(method, path string, body any) (*Response, error) {
 	if err != nil {
 		return nil, err
 	}
-	response := &Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, Body: responseBody, t: c.t}
+	response := &Response{
+		Status: httpResponse.StatusCode, Header: httpResponse.Header, Body: responseBody, Duration: time.Since(startedAt), t: c.t,
+	}
 	if err := validateResponse(request, response); err != nil {
 		c.t.Errorf("response %d to %s %s violates openapi.yaml: %v", response.Status, method, path, err)
 	}

@@ -8,6 +8,7 @@ import (
 	"net/http"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
@@ -26,6 +27,8 @@ type Response struct {
 	Status int
 	Header http.Header
 	Body   []byte
+	// Duration is the time from sending the request to reading the last byte.
+	Duration time.Duration
 
 	t testing.TB
 }

@@ -59,6 +59,17 @@ func (s *Socket) WaitForEvent(eventType apitypes.ServerEventType) apitypes.Serve
 	}
 }
 
+// HandleEvents passes every event to handle until the socket closes. It can run in any goroutine.
+func (s *Socket) HandleEvents(handle func(apitypes.ServerEvent)) {
+	for s.connection.SetReadDeadline(time.Now().Add(Timeout)) == nil {
+		var event apitypes.ServerEvent
+		if s.connection.ReadJSON(&event) != nil {
+			return
+		}
+		handle(event)
+	}
+}
+
 // WaitForClose skips events until the server closes the socket, and returns the close code.
 func (s *Socket) WaitForClose() int {
 	s.t.Helper()

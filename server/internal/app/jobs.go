@@ -7,8 +7,8 @@ import (
 	"frischweg.de/server/internal/jobs"
 )
 
-// listJobs ends with the mail, so that one pass also sends what the earlier jobs enqueue.
-func (a *App) listJobs() []jobs.Job {
+// ListJobs ends with the mail, so that one pass also sends what the earlier jobs enqueue.
+func (a *App) ListJobs() []jobs.Job {
 	return []jobs.Job{
 		{Name: "ReconcilePayments", Interval: 15 * time.Second, Run: a.Orders.ReconcilePayments},
 		{Name: "ExpireDrafts", Interval: 30 * time.Second, Run: a.Orders.ExpireDrafts},
@@ -22,10 +22,10 @@ func (a *App) listJobs() []jobs.Job {
 
 // RunJobsOnce runs every periodic job once.
 func (a *App) RunJobsOnce(ctx context.Context) error {
-	return jobs.RunOnce(ctx, a.listJobs())
+	return jobs.RunOnce(ctx, a.ListJobs())
 }
 
 // RunJobsPeriodically runs every periodic job on its schedule until ctx is cancelled.
 func (a *App) RunJobsPeriodically(ctx context.Context) error {
-	return jobs.RunPeriodically(ctx, a.Config.RedisURL, a.listJobs())
+	return jobs.RunPeriodically(ctx, a.Config.RedisURL, a.ListJobs())
 }
