@@ -32,7 +32,7 @@ func Open(ctx context.Context, databaseURL string, maxConnections int) (*gorm.DB
 		connectionConfig.ConnectTimeout = defaultConnectTimeout
 	}
 
-	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanTimestampsAsUTC))
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerCodecs))
 	pool.SetMaxOpenConns(maxConnections)
 	pool.SetMaxIdleConns(maxConnections)
 	pool.SetConnMaxIdleTime(connectionMaxIdleTime)
@@ -64,8 +64,9 @@ func NewID() uuid.UUID {
 	return uuid.Must(uuid.NewV7())
 }
 
-// scanTimestampsAsUTC makes responses independent of the time zone of the process.
-func scanTimestampsAsUTC(_ context.Context, connection *pgx.Conn) error {
+func registerCodecs(_ context.Context, connection *pgx.Conn) error {
+	connection.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
+	// UTC makes responses independent of the time zone of the process.
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
