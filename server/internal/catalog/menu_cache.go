@@ -17,6 +17,8 @@ import (
 const (
 	menuCacheBytes  = 12 << 20
 	menuLoadTimeout = 10 * time.Second
+	// A request can wait for two version reads within its own timeout.
+	menuVersionTimeout = 5 * time.Second
 )
 
 type menuKey struct {
@@ -26,8 +28,9 @@ type menuKey struct {
 
 // menuCache holds at most menuCacheBytes of menus. Its zero value is ready to use.
 type menuCache struct {
-	once    sync.Once
-	entries *otter.Cache[menuKey, *Menu]
+	once     sync.Once
+	entries  *otter.Cache[menuKey, *Menu]
+	versions sharedReads[int]
 }
 
 func (c *menuCache) getEntries() *otter.Cache[menuKey, *Menu] {
@@ -45,17 +48,31 @@ func estimateMenuBytes(_ menuKey, menu *Menu) uint32 {
 	return uint32(3*len(menu.JSON) + len(menu.GzippedJSON))
 }
 
-// GetMenu returns the current menu of a branch. A cached menu costs one query.
+// GetMenu returns the current menu of a branch. A cached menu costs one query, which concurrent
+// requests for the same branch share.
 func (s *Service) GetMenu(ctx context.Context, branchID uuid.UUID) (*Menu, error) {
+	version, err := s.menus.versions.getValue(branchID.String(), func() (int, error) {
+		return s.readMenuVersion(ctx, branchID)
+	})
+	if err != nil {
+		return nil, err
+	}
+	return s.GetMenuAtVersion(ctx, branchID, version)
+}
+
+func (s *Service) readMenuVersion(ctx context.Context, branchID uuid.UUID) (int, error) {
+	ctx, cancel := detachSharedQuery(ctx, menuVersionTimeout)
+	defer cancel()
+
 	var version int
 	err := s.DB.WithContext(ctx).Raw("SELECT menu_version FROM branches WHERE id = ?", branchID).Row().Scan(&version)
 	if errors.Is(err, sql.ErrNoRows) {
-		return nil, apperror.NewNotFound("branch", branchID)
+		return 0, apperror.NewNotFound("branch", branchID)
 	}
 	if err != nil {
-		return nil, fmt.Errorf("read menu version of branch %s: %w", branchID, err)
+		return 0, fmt.Errorf("read menu version of branch %s: %w", branchID, err)
 	}
-	return s.GetMenuAtVersion(ctx, branchID, version)
+	return version, nil
 }
 
 // GetMenuAtVersion returns the menu for a MenuVersion that the caller has just read, or a newer
@@ -67,8 +84,7 @@ func (s *Service) GetMenuAtVersion(ctx context.Context, branchID uuid.UUID, vers
 }
 
 func (s *Service) loadMenu(ctx context.Context, key menuKey) (*Menu, error) {
-	// Concurrent requests share this load, so it must outlive the request that started it.
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), menuLoadTimeout)
+	ctx, cancel := detachSharedQuery(ctx, menuLoadTimeout)
 	defer cancel()
 
 	// The previous version is never read again, and would otherwise stay until it is evicted.
@@ -79,4 +95,9 @@ func (s *Service) loadMenu(ctx context.Context, key menuKey) (*Menu, error) {
 		return nil, err
 	}
 	return buildMenu(snapshot)
+}
+
+// detachSharedQuery lets a query that several requests wait for outlive the one that started it.
+func detachSharedQuery(ctx context.Context, timeout time.Duration) (context.Context, context.CancelFunc) {
+	return context.WithTimeout(context.WithoutCancel(ctx), timeout)
 }
