@@ -28,6 +28,7 @@ CREATE TABLE orders (
     paid_at            timestamptz,
     shop_notified_at   timestamptz,
     overdue_flagged_at timestamptz,
+    lines_version      integer NOT NULL DEFAULT 0,
     CONSTRAINT orders_paid_fields_check
         CHECK (num_nulls(paid_at, order_number, pickup_code, payment_ref) IN (0, 4)),
     CONSTRAINT orders_paid_status_check
@@ -66,6 +67,20 @@ CREATE TABLE order_lines (
     illustration_key text,
     UNIQUE (order_id, line_index)
 );
+
+-- lines_version is the key under which replicas cache an order's lines. Lines are inserted only
+-- together with their order, and the trigger covers every later writer.
+-- +goose StatementBegin
+CREATE FUNCTION increment_lines_version() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE orders SET lines_version = lines_version + 1 WHERE id = NEW.order_id;
+    RETURN NULL;
+END
+$$;
+-- +goose StatementEnd
+
+CREATE TRIGGER order_lines_version_trigger AFTER UPDATE ON order_lines
+    FOR EACH ROW EXECUTE FUNCTION increment_lines_version();
 
 CREATE TABLE order_events (
     id         bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
@@ -161,3 +176,4 @@ CREATE INDEX refunds_failed_idx ON refunds (created_at) WHERE status = 'failed';
 
 -- +goose Down
 DROP TABLE refunds, payments, order_number_counters, order_events, order_lines, orders;
+DROP FUNCTION increment_lines_version;

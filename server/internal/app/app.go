@@ -89,6 +89,7 @@ func (a *App) buildServices(now func() time.Time) error {
 		Events:    a.Events,
 		Catalog:   a.Catalog,
 		PayPal:    paypal.NewClient(paypal.Config(a.Config.PayPal)),
+		Lines:     ordering.NewLineCache(),
 		PublicURL: a.Config.PublicURL,
 	}
 

@@ -40,6 +40,9 @@ type Order struct {
 	ShopNotifiedAt   *time.Time
 	OverdueFlaggedAt *time.Time
 
+	// LinesVersion is incremented by a trigger on every update of one of the Lines.
+	LinesVersion int `gorm:"->"`
+
 	Lines    []OrderLine
 	Events   []OrderEvent
 	Payments []Payment

@@ -23,7 +23,7 @@ func (s *Service) ListAffectedOrders(ctx context.Context, caller model.Profile, 
 	if err != nil {
 		return apitypes.AffectedOrderList{}, err
 	}
-	orders, err := listOpenOrders(s.DB.WithContext(ctx), &branch)
+	orders, err := s.listOpenOrders(s.DB.WithContext(ctx), &branch)
 	if err != nil {
 		return apitypes.AffectedOrderList{}, err
 	}

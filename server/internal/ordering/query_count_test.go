@@ -42,3 +42,13 @@ func TestQueueQueryCount(t *testing.T) {
 
 	assert.Len(t, queries, 5, "session, branch, orders, lines and pending refunds")
 }
+
+func TestQueueDoesNotReadUnchangedLinesAgain(t *testing.T) {
+	f := newOrderFixture(t)
+	f.customer.CreatePaidOrder(f.newThreeLineRequest())
+	expected := f.getQueue()
+
+	queries := f.RecordQueries(func() { require.Equal(t, expected, f.getQueue()) })
+
+	assert.Len(t, queries, 4, "session, branch, orders and pending refunds")
+}

@@ -18,6 +18,10 @@ import (
 // branchSearchPeriod limits SearchBranchOrders, so that its cost does not grow with a branch's age.
 const branchSearchPeriod = 30 * 24 * time.Hour
 
+// staffOrderColumns are the columns that convertStaffOrder and the LineCache read.
+const staffOrderColumns = `id, branch_id, order_number, customer_name, mode, status, due_at, paid_at, address_snapshot,
+	items_cents, fee_cents, total_cents, refunded_cents, lines_version`
+
 // GetQueue returns all open orders of a branch by due time.
 func (s *Service) GetQueue(ctx context.Context, caller model.Profile, branchID uuid.UUID) (apitypes.StaffOrderList, error) {
 	db := s.DB.WithContext(ctx)
@@ -25,7 +29,7 @@ func (s *Service) GetQueue(ctx context.Context, caller model.Profile, branchID u
 	if err != nil {
 		return apitypes.StaffOrderList{}, err
 	}
-	orders, err := listOpenOrders(db, &branch)
+	orders, err := s.listOpenOrders(db, &branch)
 	if err != nil {
 		return apitypes.StaffOrderList{}, err
 	}
@@ -64,14 +68,24 @@ func (s *Service) SearchBranchOrders(ctx context.Context, caller model.Profile, 
 	return apitypes.StaffOrderList{Data: convertStaffOrders(page.Rows, caller, s.Now()), NextCursor: page.NextCursor}, nil
 }
 
-func listOpenOrders(db *gorm.DB, branch *model.Branch) ([]model.Order, error) {
+// listOpenOrders returns orders with what convertStaffOrder reads.
+func (s *Service) listOpenOrders(db *gorm.DB, branch *model.Branch) ([]model.Order, error) {
 	var orders []model.Order
-	err := preloadCounterDetails(db).Where("branch_id = ?", branch.ID).Where(isOpenSQL).Order("due_at, order_number").Find(&orders).Error
+	err := db.Select(staffOrderColumns).Where("branch_id = ?", branch.ID).Where(isOpenSQL).Order("due_at, order_number").Find(&orders).Error
 	if err != nil {
 		return nil, fmt.Errorf("list open orders of branch %s: %w", branch.ID, err)
 	}
+	var refunds []model.Refund
+	if err := db.Find(&refunds, "branch_id = ? AND status = 'pending'", branch.ID).Error; err != nil {
+		return nil, fmt.Errorf("list pending refunds of branch %s: %w", branch.ID, err)
+	}
+	for _, refund := range refunds {
+		if order := findElement(orders, func(order model.Order) bool { return order.ID == refund.OrderID }); order != nil {
+			order.Refunds = append(order.Refunds, refund)
+		}
+	}
 	setBranch(orders, branch)
-	return orders, nil
+	return orders, s.Lines.loadLines(db, orders)
 }
 
 // preloadCounterDetails loads what convertStaffOrder reads, except for the branch.

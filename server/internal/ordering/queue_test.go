@@ -151,3 +151,13 @@ func TestPauseAndSellOutAffectOnlyUnpreparedOrders(t *testing.T) {
 	assert.Equal(t, apitypes.OrderStatusPaid, affected[0].Order.Status)
 	assert.Equal(t, []apitypes.Problem{{Code: apitypes.ErrorCodeBranchPaused}, {Code: apitypes.ErrorCodeItemSoldOut, LineIndex: new(0)}}, affected[0].Problems)
 }
+
+func TestQueueShowsLineChangedByAnotherReplica(t *testing.T) {
+	f := newOrderFixture(t)
+	f.customer.CreatePaidOrder(f.newRequest())
+	require.Zero(t, f.getQueue()[0].Lines[0].RefundedQty)
+
+	require.NoError(t, f.DB.Exec("UPDATE order_lines SET refunded_qty = 1").Error)
+
+	assert.Equal(t, 1, f.getQueue()[0].Lines[0].RefundedQty)
+}

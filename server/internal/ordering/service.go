@@ -33,6 +33,7 @@ type Service struct {
 	Events  *events.Broker
 	Catalog *catalog.Service
 	PayPal  *paypal.Client
+	Lines   *LineCache
 	// PublicURL is the address of this server, without a trailing slash. PayPal redirects to it.
 	PublicURL string
 }
