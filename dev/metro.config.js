@@ -3,7 +3,7 @@ const { mergeConfig } = require('@react-native/metro-config');
 const phoneConfig = require('../metro.config');
 const { createPreviewRoutes } = require('./previewRoutes');
 
-const { APP_PORT = 8090, PORT = 8080 } = process.env;
+const { PORT = 8080 } = process.env;
 
 module.exports = mergeConfig(phoneConfig, {
   resolver: {
@@ -17,7 +17,6 @@ module.exports = mergeConfig(phoneConfig, {
       ),
   },
   server: {
-    port: Number(APP_PORT),
     enhanceMiddleware: metroMiddleware =>
       createPreviewRoutes({
         apiUrl: `http://localhost:${PORT}`,

@@ -84,3 +84,10 @@ body {
   display: flex !important;
   visibility: hidden;
 }
+
+#root:empty::before {
+  margin: auto;
+  color: #5e6770;
+  font: 14px Inter-Medium;
+  content: 'Bundling the app. The first time takes a minute.';
+}
