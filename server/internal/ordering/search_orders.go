@@ -71,9 +71,21 @@ func buildSearchQuery(db *gorm.DB, search string) (*gorm.DB, error) {
 		}
 	}
 
+	return buildCustomerQuery(db, search)
+}
+
+func buildCustomerQuery(db *gorm.DB, search string) (*gorm.DB, error) {
 	customers := db.Model(&model.Profile{}).Select("id")
 	for word := range strings.FieldsSeq(strings.ToLower(strings.ReplaceAll(search, ",", " "))) {
 		customers = customers.Where(matchesCustomerSQL, database.BuildContainsPattern(word))
+	}
+	// For a single customer, the index returns a page without sorting the whole history.
+	var customerIDs []uuid.UUID
+	if err := db.Raw("? LIMIT 2", customers).Scan(&customerIDs).Error; err != nil {
+		return nil, fmt.Errorf("find customers by name or email: %w", err)
+	}
+	if len(customerIDs) < 2 {
+		return db.Where("profile_id IN ?", customerIDs).Where(hasCaptureSQL), nil
 	}
 	return db.Where("profile_id IN (?)", customers).Where(hasCaptureSQL), nil
 }
