@@ -41,7 +41,7 @@ CREATE INDEX orders_open_profile_id_idx ON orders (profile_id)
     WHERE status IN ('paid', 'accepted', 'ready', 'out_for_delivery');
 CREATE INDEX orders_open_branch_id_due_at_idx ON orders (branch_id, due_at)
     WHERE status IN ('paid', 'accepted', 'ready', 'out_for_delivery');
-CREATE INDEX orders_profile_id_created_at_idx ON orders (profile_id, created_at, id) INCLUDE (paid_at);
+CREATE INDEX orders_profile_id_created_at_idx ON orders (profile_id, created_at, id);
 CREATE INDEX orders_branch_id_due_at_idx ON orders (branch_id, due_at, id);
 CREATE INDEX orders_created_at_idx ON orders (created_at, id);
 CREATE INDEX orders_order_number_idx ON orders (order_number, created_at, id)
@@ -98,6 +98,12 @@ CREATE TABLE order_number_counters (
     due_date    date NOT NULL,
     last_number integer NOT NULL,
     PRIMARY KEY (branch_id, due_date)
+);
+
+-- Not a column of profiles: a capture holds its draft's lock, and a checkout locks the profile first.
+CREATE TABLE paid_order_counters (
+    profile_id  uuid PRIMARY KEY REFERENCES profiles ON DELETE CASCADE,
+    order_count integer NOT NULL
 );
 
 CREATE TABLE payments (
@@ -175,5 +181,5 @@ CREATE INDEX refunds_completed_at_idx ON refunds (completed_at) WHERE completed_
 CREATE INDEX refunds_failed_idx ON refunds (created_at) WHERE status = 'failed';
 
 -- +goose Down
-DROP TABLE refunds, payments, order_number_counters, order_events, order_lines, orders;
+DROP TABLE refunds, payments, paid_order_counters, order_number_counters, order_events, order_lines, orders;
 DROP FUNCTION increment_lines_version;

@@ -18,11 +18,12 @@ const openOrderRetention = 24 * time.Hour
 
 // CountPaidOrders returns the number of orders that a customer has paid.
 func (s *Service) CountPaidOrders(ctx context.Context, profileID uuid.UUID) (int, error) {
-	var orderCount int64
-	if err := selectPaidOrders(s.DB.WithContext(ctx), profileID).Count(&orderCount).Error; err != nil {
+	var orderCount int
+	err := s.DB.WithContext(ctx).Raw("SELECT order_count FROM paid_order_counters WHERE profile_id = ?", profileID).Scan(&orderCount).Error
+	if err != nil {
 		return 0, fmt.Errorf("count orders of profile %s: %w", profileID, err)
 	}
-	return int(orderCount), nil
+	return orderCount, nil
 }
 
 // ExportOrders returns every order of a customer, unpaid ones included, newest first.

@@ -54,10 +54,14 @@ func (u *orderUpdate) confirmOrder() error {
 	order.PickupCode = new(codes.Generate(codes.PickupLength))
 
 	err := u.tx.Raw(`
+		WITH counted AS (
+			INSERT INTO paid_order_counters AS counters (profile_id, order_count) VALUES (?, 1)
+			ON CONFLICT (profile_id) DO UPDATE SET order_count = counters.order_count + 1
+		)
 		INSERT INTO order_number_counters AS counters (branch_id, due_date, last_number) VALUES (?, ?, 1)
 		ON CONFLICT (branch_id, due_date) DO UPDATE SET last_number = counters.last_number + 1
 		RETURNING last_number`,
-		order.BranchID, schedule.GetDate(order.DueAt).Time).Row().Scan(&order.OrderNumber)
+		order.ProfileID, order.BranchID, schedule.GetDate(order.DueAt).Time).Row().Scan(&order.OrderNumber)
 	if err != nil {
 		return fmt.Errorf("assign number to order %s: %w", order.ID, err)
 	}
