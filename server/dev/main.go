@@ -64,7 +64,7 @@ func serveScratchDatabase(ctx context.Context, serverURL string, shouldSeed bool
 		return err
 	}
 	fmt.Println("Scratch database:", scratch.URL)
-	return errors.Join(serve(ctx, readSettings(scratch.URL), shouldSeed), scratch.Drop(ctx))
+	return errors.Join(serveAPI(ctx, readSettings(scratch.URL), shouldSeed), scratch.Drop(ctx))
 }
 
 func servePersistentDatabase(ctx context.Context, databaseURL string, shouldSeed bool) error {
@@ -77,10 +77,10 @@ func servePersistentDatabase(ctx context.Context, databaseURL string, shouldSeed
 	}
 	settings := readSettings(databaseURL)
 	settings[devserver.DataDirectorySetting] = dataDirectory
-	return serve(ctx, settings, shouldSeed)
+	return serveAPI(ctx, settings, shouldSeed)
 }
 
-func serve(ctx context.Context, settings map[string]string, shouldSeed bool) error {
+func serveAPI(ctx context.Context, settings map[string]string, shouldSeed bool) error {
 	port := cmp.Or(os.Getenv("PORT"), "8080")
 	listener, err := net.Listen("tcp", net.JoinHostPort("127.0.0.1", port))
 	if err != nil {

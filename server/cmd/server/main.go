@@ -25,8 +25,8 @@ Settings are environment variables. migrate and invite-operator need only DATABA
 `
 
 var commands = map[string]func(ctx context.Context, environment map[string]string) error{
-	"serve":           serve,
-	"migrate":         migrate,
+	"serve":           serveAPI,
+	"migrate":         runMigrations,
 	"invite-operator": inviteOperator,
 }
 
@@ -44,7 +44,7 @@ func main() {
 	}
 }
 
-func migrate(ctx context.Context, environment map[string]string) error {
+func runMigrations(ctx context.Context, environment map[string]string) error {
 	cfg, err := config.LoadDatabase(environment)
 	if err != nil {
 		return err

@@ -17,7 +17,7 @@ import (
 	"frischweg.de/server/internal/database"
 )
 
-func serve(ctx context.Context, environment map[string]string) error {
+func serveAPI(ctx context.Context, environment map[string]string) error {
 	cfg, err := config.Load(environment)
 	if err != nil {
 		return err
