@@ -36,7 +36,7 @@ export const settingsSlice = createSlice({
     ) => ({ ...state, ...payload }),
   },
   extraReducers: builder => {
-    // When this session expires, the app must return to Sign-in: account screens cannot load for a guest.
+    // An expiry must lead back to Sign-in, because account screens cannot load for a guest.
     builder.addCase(sessionStarted, state => {
       state.hasSkippedSignIn = false;
     });

@@ -10,6 +10,7 @@ import {
   type Branch,
 } from '../../../api';
 import { Card } from '../../../components/Card';
+import { getChangedFields } from '../../../components/form/changedFields';
 import { createDeletion } from '../../../components/form/createDeletion';
 import {
   FormScreen,
@@ -58,11 +59,13 @@ function BranchForm({ branch }: { branch?: Branch }): ReactNode {
   const [deleteBranch] = useDeleteBranchMutation();
 
   async function saveBranch(values: BranchValues): Promise<MutationResult> {
-    const fields = toBranchFields(values);
     if (branch) {
-      return updateBranch({ id: branch.id, branchPatch: fields });
+      return updateBranch({
+        id: branch.id,
+        branchPatch: getChangedFields(form, toBranchFields),
+      });
     }
-    const result = await createBranch({ newBranch: fields });
+    const result = await createBranch({ newBranch: toBranchFields(values) });
     setCreatedBranchId(result.data?.id);
     return result;
   }

@@ -11,6 +11,7 @@ import {
   type Reward,
 } from '../../../api';
 import { Card } from '../../../components/Card';
+import { getChangedFields } from '../../../components/form/changedFields';
 import { createDeletion } from '../../../components/form/createDeletion';
 import { formatPriceInput } from '../../../components/form/formatInput';
 import {
@@ -95,13 +96,12 @@ function RewardForm({ reward }: { reward?: Reward }): ReactNode {
   const [deleteReward] = useDeleteRewardMutation();
 
   function saveReward(values: RewardValues): Promise<MutationResult> {
-    const fields = toRewardFields(values);
-    if (!reward) {
-      return createReward({ newReward: fields });
-    }
-    // Sending an unchanged stock would undo the redemptions made since it was read.
-    const stock = fields.stock === reward.stock ? undefined : fields.stock;
-    return updateReward({ id: reward.id, rewardPatch: { ...fields, stock } });
+    return reward
+      ? updateReward({
+          id: reward.id,
+          rewardPatch: getChangedFields(form, toRewardFields),
+        })
+      : createReward({ newReward: toRewardFields(values) });
   }
 
   return (

@@ -6,8 +6,10 @@ import {
   useDeleteComponentMutation,
   useUpdateComponentMutation,
   type Component,
+  type NewComponent,
 } from '../../../api';
 import { Card } from '../../../components/Card';
+import { getChangedFields } from '../../../components/form/changedFields';
 import { createDeletion } from '../../../components/form/createDeletion';
 import { toFieldOptions } from '../../../components/form/fieldOptions';
 import { formatPriceInput } from '../../../components/form/formatInput';
@@ -41,6 +43,16 @@ interface ComponentValues extends FoodValues {
 }
 
 const layerIllustrations = { ...rollTopIllustrations, ...fillingIllustrations };
+
+function toComponentFields(values: ComponentValues): NewComponent {
+  return {
+    ...toFoodDeclaration(values),
+    groupId: values.groupId,
+    name: values.name.trim(),
+    priceCents: parseValidPrice(values.price),
+    illustrationKey: values.illustrationKey,
+  };
+}
 
 export function ComponentFormScreen({
   route,
@@ -78,16 +90,12 @@ function ComponentForm({
   const [deleteComponent] = useDeleteComponentMutation();
 
   function saveComponent(values: ComponentValues): Promise<MutationResult> {
-    const fields = {
-      ...toFoodDeclaration(values),
-      groupId: values.groupId,
-      name: values.name.trim(),
-      priceCents: parseValidPrice(values.price),
-      illustrationKey: values.illustrationKey,
-    };
     return component
-      ? updateComponent({ id: component.id, componentPatch: fields })
-      : createComponent({ newComponent: fields });
+      ? updateComponent({
+          id: component.id,
+          componentPatch: getChangedFields(form, toComponentFields),
+        })
+      : createComponent({ newComponent: toComponentFields(values) });
   }
 
   return (

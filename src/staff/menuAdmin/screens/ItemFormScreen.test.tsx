@@ -31,6 +31,18 @@ it('saves a price typed with a comma and a euro sign', async () => {
   ]);
 });
 
+it('sends only the fields that were edited', async () => {
+  await openItemForm();
+
+  await fillField('Name', 'Kaisersemmel');
+  await pressButton('Save');
+
+  await screen.findByText('Saved');
+  expect(fakeApi.getRequests('PATCH /items/:id')[0].body).toEqual({
+    name: 'Kaisersemmel',
+  });
+});
+
 it('refuses a new item without food information', async () => {
   await openMenuAdmin();
   await pressButton('New item');

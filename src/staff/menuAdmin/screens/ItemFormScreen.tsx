@@ -9,6 +9,7 @@ import {
   type Item,
 } from '../../../api';
 import { Card } from '../../../components/Card';
+import { getChangedFields } from '../../../components/form/changedFields';
 import { createDeletion } from '../../../components/form/createDeletion';
 import { toFieldOptions } from '../../../components/form/fieldOptions';
 import { FormImageField } from '../../../components/form/FormImageField';
@@ -57,10 +58,12 @@ function ItemForm({
   const [deleteItem] = useDeleteItemMutation();
 
   function saveItem(values: ItemValues): Promise<MutationResult> {
-    const fields = toItemFields(values);
     return item
-      ? updateItem({ id: item.id, itemPatch: fields })
-      : createItem({ newItem: { ...fields, isConfigurable } });
+      ? updateItem({
+          id: item.id,
+          itemPatch: getChangedFields(form, toItemFields),
+        })
+      : createItem({ newItem: { ...toItemFields(values), isConfigurable } });
   }
 
   return (
