@@ -79,11 +79,13 @@ func buildCustomerQuery(db *gorm.DB, search string) (*gorm.DB, error) {
 	for word := range strings.FieldsSeq(strings.ToLower(strings.ReplaceAll(search, ",", " "))) {
 		customers = customers.Where(matchesCustomerSQL, database.BuildContainsPattern(word))
 	}
-	// For a single customer, the index returns a page without sorting the whole history.
+	// Without MATERIALIZED, the LIMIT makes PostgreSQL scan all profiles instead of the search index.
 	var customerIDs []uuid.UUID
-	if err := db.Raw("? LIMIT 2", customers).Scan(&customerIDs).Error; err != nil {
+	err := db.Raw("WITH matches AS MATERIALIZED (?) SELECT id FROM matches LIMIT 2", customers).Scan(&customerIDs).Error
+	if err != nil {
 		return nil, fmt.Errorf("find customers by name or email: %w", err)
 	}
+	// For a single customer, the index returns a page without sorting the whole history.
 	if len(customerIDs) < 2 {
 		return db.Where("profile_id IN ?", customerIDs).Where(hasCaptureSQL), nil
 	}
