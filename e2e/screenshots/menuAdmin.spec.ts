@@ -88,6 +88,8 @@ test('item form', async ({ openApp, counter, captureScreen, t }) => {
   await getButton(page, t('menuAdmin.item.delete')).click();
   await captureScreen(page, 'menu-admin-item-delete');
   await getButton(page, t('common.cancel')).click();
+  // The closed dialog returns the focus, which scrolls the form.
+  await expect(getButton(page, t('menuAdmin.item.delete'))).toBeFocused();
 
   await getButton(page, t('common.save')).click();
   await expect(

@@ -41,7 +41,7 @@ export function CodeSquares({
         >
           <Text
             variant="display"
-            maxFontSizeMultiplier={1.2}
+
             color={hasError ? 'danger' : 'text'}
           >
             {code[index]}

@@ -6,6 +6,7 @@ import { IconCircle } from './IconCircle';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useIsTextLarge';
 
 interface ListRowProps {
   title: string;
@@ -31,9 +32,10 @@ export function ListRow({
   isDimmed,
   onPress,
 }: ListRowProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const content = (
     <Row gap="md" style={styles.content}>
-      {icon ? <IconCircle icon={icon} /> : leading}
+      {icon && !isTextLarge ? <IconCircle icon={icon} /> : leading}
       <Column fill gap="xxs">
         <Text variant="label" color={isDimmed ? 'textSecondary' : 'text'}>
           {title}

@@ -5,7 +5,7 @@ import {
 } from 'react-native';
 import {
   colors,
-  maxFontScale,
+  getMaxFontScale,
   typography,
   type ColorName,
   type TextVariant,
@@ -29,7 +29,8 @@ export function Text({
 }: TextProps): ReactNode {
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScale}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      android_hyphenationFrequency="normal"
       {...props}
       style={[
         typography[variant],

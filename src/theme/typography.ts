@@ -46,3 +46,11 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 export const maxFontScale = 2;
+
+const maxScaledFontSize = 36;
+
+/** Large type grows less than body text, as it does in both systems. */
+export function getMaxFontScale(variant: TextVariant): number {
+  const scale = maxScaledFontSize / typography[variant].fontSize;
+  return Math.min(Math.max(scale, 1), maxFontScale);
+}

@@ -46,7 +46,7 @@ export function SignInScreen(): ReactNode {
         <Column gap="md" padding="xl">
           <Row gap="md" justify="center">
             <Artwork source={appMark} style={styles.mark} />
-            <Text variant="display" role="heading" maxFontSizeMultiplier={1.3}>
+            <Text variant="display" role="heading">
               Frischweg
             </Text>
           </Row>

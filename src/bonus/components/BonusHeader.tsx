@@ -32,11 +32,7 @@ export function BonusHeader({ profile, rewards }: BonusHeaderProps): ReactNode {
             <Text variant="label" role="heading" color="textInverse">
               {t('bonus.balance')}
             </Text>
-            <Text
-              variant="numeral"
-              color="textInverse"
-              maxFontSizeMultiplier={1}
-            >
+            <Text variant="numeral" color="textInverse">
               {formatNumber(pointBalance)}
             </Text>
           </Column>

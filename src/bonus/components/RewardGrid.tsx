@@ -6,6 +6,7 @@ import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { QueryContent } from '../../components/QueryContent';
 import { GridSkeleton } from '../../components/Skeleton';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
 import { spacing } from '../../theme';
 import { RewardCard } from './RewardCard';
 
@@ -21,6 +22,7 @@ export function RewardGrid({
   onRedeem,
 }: RewardGridProps): ReactNode {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   return (
     <QueryContent
       query={query}
@@ -34,7 +36,10 @@ export function RewardGrid({
         ) : (
           <Row wrap align="stretch" style={styles.grid}>
             {rewards.map(reward => (
-              <View key={reward.id} style={styles.cell}>
+              <View
+                key={reward.id}
+                style={[styles.cell, isTextLarge && styles.fullWidth]}
+              >
                 <RewardCard
                   reward={reward}
                   pointBalance={pointBalance}
@@ -52,4 +57,5 @@ export function RewardGrid({
 const styles = StyleSheet.create({
   grid: { margin: -spacing.md / 2 },
   cell: { flexDirection: 'row', width: '50%', padding: spacing.md / 2 },
+  fullWidth: { width: '100%' },
 });

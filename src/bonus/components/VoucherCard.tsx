@@ -7,6 +7,7 @@ import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
 import { colors, radii, spacing } from '../../theme';
 
 interface VoucherCardProps {
@@ -16,6 +17,7 @@ interface VoucherCardProps {
 
 export function VoucherCard({ voucher, onPress }: VoucherCardProps): ReactNode {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   return (
     <Touchable
       aria-label={`${t('bonus.redeemedTitle')}: ${voucher.rewardName}, ${spellCode(voucher.code)}`}
@@ -24,7 +26,7 @@ export function VoucherCard({ voucher, onPress }: VoucherCardProps): ReactNode {
     >
       <Thumbnail owner={voucher} fallback="gift-box" />
       <Row fill wrap gap="xs">
-        <Column style={styles.name}>
+        <Column style={isTextLarge ? styles.fullWidth : styles.name}>
           <Text variant="bodyStrong">{voucher.rewardName}</Text>
           <Text variant="caption" color="textSecondary">
             {t('bonus.voucherHint')}
@@ -52,5 +54,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primaryTint,
   },
   name: { flexGrow: 1, flexBasis: 110 },
+  fullWidth: { width: '100%' },
   code: { letterSpacing: 0.8 },
 });

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ErrorCode, Slot } from '../../api';
 import { Row } from '../../components/Layout';
 import { OptionTile } from '../../components/OptionTile';
 import { Text } from '../../components/Text';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
 import { useFormatters } from '../../i18n/formatters';
 import { colors, spacing } from '../../theme';
-
-const largeFontScale = 1.3;
 
 const reasonLabels: Partial<
   Record<ErrorCode, 'full' | 'tooSoon' | 'paused' | 'soldOut'>
@@ -35,8 +34,7 @@ export function SlotGrid({
   disabled,
   onSelect,
 }: SlotGridProps): ReactNode {
-  const width =
-    useWindowDimensions().fontScale > largeFontScale ? '50%' : '25%';
+  const width = useIsTextLarge() ? '50%' : '25%';
   return (
     <Row
       wrap

@@ -50,7 +50,11 @@ export function LiveOrderCard(): ReactNode {
               >
                 {order.branch.name}
               </Text>
-              <Text variant="caption" color="textSecondary">
+              <Text
+                variant="caption"
+                color="textSecondary"
+                style={styles.orderNumber}
+              >
                 · {t('common.orderNumber', { number: order.orderNumber })}
               </Text>
             </Row>
@@ -92,6 +96,7 @@ const styles = StyleSheet.create({
   },
   content: { padding: 10 },
   branchName: { flexShrink: 1 },
+  orderNumber: { flexShrink: 0 },
   dueTime: {
     paddingHorizontal: spacing.md,
     paddingVertical: 3,

@@ -11,6 +11,7 @@ import { Text } from '../../components/Text';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { useStackNavigation } from '../../components/useStackNavigation';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
 import { capitalizeFirstLetter, useFormatters } from '../../i18n/formatters';
 import { getUsablePickupCode, isOpenOrder } from '../orderState';
 import { ReorderButton } from './ReorderButton';
@@ -19,6 +20,7 @@ const maxThumbnailCount = 3;
 
 export function OrderCard({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const { formatDayAndTime, formatPrice } = useFormatters();
   const navigation = useStackNavigation();
   const dueTime = formatDayAndTime(order.dueAt);
@@ -34,7 +36,7 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
           <Row gap="md">
             <Thumbnail owner={order.branch} fallback="storefront" />
             <Row fill wrap gap="xs">
-              <Column style={styles.title}>
+              <Column style={isTextLarge ? styles.fullWidth : styles.title}>
                 <Text variant="label">{order.branch.name}</Text>
                 <Text variant="caption" color="textSecondary">
                   {isOpenOrder(order)
@@ -125,6 +127,7 @@ function OrderCardActions({
 
 const styles = StyleSheet.create({
   title: { flexGrow: 1, flexBasis: 110 },
+  fullWidth: { width: '100%' },
   thumbnails: { gap: 6 },
   action: { flexGrow: 1, minWidth: '45%' },
 });

@@ -50,7 +50,6 @@ export function OrderHero({ order }: { order: Order }): ReactNode {
             variant={isNarrow ? 'title' : 'display'}
             role="heading"
             color="textInverse"
-            maxFontSizeMultiplier={1.3}
           >
             {t(`orders.headline.${state}`)}
           </Text>
