@@ -3,14 +3,25 @@ import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 
 interface ModalProps {
   ref: Ref<{ present: () => void; dismiss: () => void }>;
+  onChange: (index: number) => void;
   children: ReactNode;
 }
 
-export function BottomSheetModal({ ref, children }: ModalProps): ReactNode {
-  const [isPresented, setIsPresented] = useState(false);
+export function BottomSheetModal({
+  ref,
+  onChange,
+  children,
+}: ModalProps): ReactNode {
+  const [index, setIndex] = useState(-1);
+
+  function snapToIndex(nextIndex: number): void {
+    setIndex(nextIndex);
+    onChange(nextIndex);
+  }
+
   useImperativeHandle(ref, () => ({
-    present: () => setIsPresented(true),
-    dismiss: () => setIsPresented(false),
+    present: () => snapToIndex(0),
+    dismiss: () => snapToIndex(-1),
   }));
-  return isPresented && children;
+  return index >= 0 && children;
 }

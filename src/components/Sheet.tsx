@@ -56,7 +56,7 @@ export function Sheet({
   const { t } = useTranslation();
   const modalRef = useRef<BottomSheetModal>(null);
   const dialogRef = useRef<DialogHandle>(null);
-  const isPresentedRef = useRef(false);
+  const [isExpanded, setIsExpanded] = useState(false);
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -74,26 +74,27 @@ export function Sheet({
     function setIsClosing(isClosing: boolean): void {
       dialogRef.current?.setIsClosing(isClosing);
     }
-    const modal = modalRef.current;
     Keyboard.dismiss();
     setIsClosing(false);
-    modal?.present();
-    isPresentedRef.current = true;
+    modalRef.current?.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
       handleBackPress(),
     );
     return () => {
       subscription.remove();
       setIsClosing(true);
-      // Dismissing a modal that a gesture has already dismissed would block its next presentation.
-      if (isPresentedRef.current) {
-        modal?.dismiss();
-      }
     };
   }, [isOpen]);
 
+  // The modal gets stuck if it is dismissed before it has expanded, or after a gesture closed it.
+  useEffect(() => {
+    if (!isOpen && isExpanded) {
+      modalRef.current?.dismiss();
+    }
+  }, [isOpen, isExpanded]);
+
   function handleDismiss(): void {
-    isPresentedRef.current = false;
+    setIsExpanded(false);
     onClose();
   }
 
@@ -112,6 +113,7 @@ export function Sheet({
       handleComponent={null}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
+      onChange={index => setIsExpanded(index >= 0)}
       onDismiss={handleDismiss}
     >
       <IsInSheetContext value>

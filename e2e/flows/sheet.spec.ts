@@ -1,0 +1,52 @@
+import { expect, test } from '../support/fixtures';
+import { getButton, openTab } from '../support/userActions';
+
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
+function closeNextSheetOnMount() {
+  const observer = new MutationObserver(() => {
+    const closeButton = document.querySelector<HTMLElement>(
+      '[role="dialog"] [aria-label="Close"]',
+    );
+    if (closeButton) {
+      observer.disconnect();
+      closeButton.click();
+      document.body.dataset.isCloseClicked = 'true';
+    }
+  });
+  observer.observe(document.body, { subtree: true, childList: true });
+}
+
+test('a sheet closes when Close is pressed before it has expanded', async ({
+  api,
+  openApp,
+}) => {
+  const page = await openApp({ token: await api.createSession() });
+  await openTab(page, 'Profile');
+  await page.evaluate(closeNextSheetOnMount);
+
+  await getButton(page, 'Privacy').click();
+
+  await expect(page.locator('body')).toHaveAttribute('data-is-close-clicked');
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a sheet opens again after its backdrop closed it', async ({
+  api,
+  openApp,
+}) => {
+  const page = await openApp({ token: await api.createSession() });
+  await openTab(page, 'Profile');
+  await getButton(page, 'Privacy').click();
+  await expect(getButton(page, /^A copy of your data/)).toBeInViewport({
+    ratio: 1,
+  });
+  await page
+    .getByLabel('Bottom sheet backdrop')
+    .click({ position: { x: 20, y: 20 } });
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await getButton(page, 'Privacy').click();
+
+  await expect(getButton(page, 'Close')).toBeInViewport();
+});
