@@ -1,7 +1,9 @@
 package events_test
 
 import (
+	"context"
 	"log/slog"
+	"net"
 	"sync"
 	"testing"
 	"time"
@@ -25,15 +27,16 @@ func init() {
 type cluster struct {
 	redis         *miniredis.Miniredis
 	first, second *events.Broker
+	dialLock      *sync.Mutex
 }
 
 func startCluster(t *testing.T) cluster {
 	t.Helper()
-	replicas := cluster{redis: miniredis.RunT(t), first: events.NewBroker(), second: events.NewBroker()}
+	replicas := cluster{redis: miniredis.RunT(t), first: events.NewBroker(), second: events.NewBroker(), dialLock: &sync.Mutex{}}
 	var group sync.WaitGroup
 	t.Cleanup(group.Wait)
 	for _, broker := range []*events.Broker{replicas.first, replicas.second} {
-		client := redis.NewClient(&redis.Options{Addr: replicas.redis.Addr()})
+		client := redis.NewClient(&redis.Options{Addr: replicas.redis.Addr(), Dialer: replicas.dialRedis})
 		group.Go(func() {
 			defer client.Close()
 			broker.Relay(t.Context(), client)
@@ -41,6 +44,21 @@ func startCluster(t *testing.T) cluster {
 	}
 	waitUntil(t, func() bool { return replicas.redis.PubSubNumSub("frischweg:0:events")["frischweg:0:events"] == 2 })
 	return replicas
+}
+
+func (c cluster) dialRedis(ctx context.Context, network, address string) (net.Conn, error) {
+	c.dialLock.Lock()
+	defer c.dialLock.Unlock()
+	return new(net.Dialer).DialContext(ctx, network, address)
+}
+
+// restartRedis blocks reconnects meanwhile, because miniredis accepts connections before it has
+// registered its commands, and would refuse SUBSCRIBE as unknown.
+func (c cluster) restartRedis() error {
+	c.dialLock.Lock()
+	defer c.dialLock.Unlock()
+	c.redis.Close()
+	return c.redis.Restart()
 }
 
 func waitUntil(t *testing.T, condition func() bool) {
@@ -99,8 +117,7 @@ func TestRelayResumesAfterRedisRestart(t *testing.T) {
 	replicas := startCluster(t)
 	remote := replicas.second.Subscribe(profilesByName["customer"], uuid.New())
 
-	replicas.redis.Close()
-	require.NoError(t, replicas.redis.Restart())
+	require.NoError(t, replicas.restartRedis())
 
 	waitUntil(t, func() bool {
 		replicas.first.PublishToAll(queueChanged)
