@@ -5,6 +5,7 @@ import { limits } from '../api';
 import { colors, minTouchSize, radii, spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
+import { announceOnIos } from './LiveText';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -34,6 +35,13 @@ export function QuantityStepper({
   const { t } = useTranslation();
   const willRemove = isRemovable && value === 1;
   const isLarge = size === 'large';
+
+  // `LiveText` would also announce the values of a recycled list row.
+  function changeValue(nextValue: number): void {
+    onChange(nextValue);
+    announceOnIos(String(nextValue));
+  }
+
   return (
     <Row style={isLarge && styles.large}>
       <View style={[styles.pill, !isLarge && styles.mediumPill]} />
@@ -41,7 +49,7 @@ export function QuantityStepper({
         icon={willRemove ? 'trash-outline' : 'remove'}
         label={t(willRemove ? 'common.remove' : 'common.decrease', { name })}
         disabled={disabled || value <= minimum}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
       <Text
         aria-live="polite"
@@ -56,7 +64,7 @@ export function QuantityStepper({
         icon="add"
         label={t('common.increase', { name })}
         disabled={disabled || value >= maximum}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </Row>
   );

@@ -11,7 +11,7 @@ import {
   type TextVariant,
 } from '../theme';
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'center' | 'right';

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { DockedBar } from '../../components/DockedBar';
 import { Row } from '../../components/Layout';
 import { openLink } from '../../components/openLink';
+import { LiveText } from '../../components/LiveText';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../i18n/formatters';
@@ -62,16 +63,15 @@ function BlockerText({
   const { t } = useTranslation();
   return (
     <>
-      <Text
+      <LiveText
         fill
-        aria-live="polite"
         variant="caption"
         color="textSecondary"
         align={fix ? undefined : 'center'}
         style={styles.message}
       >
         {message}
-      </Text>
+      </LiveText>
       {fix && (
         <Touchable onPress={() => fixes[fix]()} style={styles.link}>
           <Text variant="bodyStrong" color="primaryText">

@@ -6,6 +6,7 @@ import { IconCircle } from '../../components/IconCircle';
 import { Column } from '../../components/Layout';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Spinner } from '../../components/Spinner';
+import { LiveText } from '../../components/LiveText';
 import { Text } from '../../components/Text';
 import { colors, radii, type Tone } from '../../theme';
 
@@ -37,10 +38,10 @@ export function PaymentStatusCard({
           ) : (
             <Spinner size="large" style={styles.spinner} />
           )}
-          <Column gap="sm" aria-live="polite">
-            <Text variant="title" role="heading" align="center">
+          <Column gap="sm">
+            <LiveText variant="title" role="heading" align="center">
               {title}
-            </Text>
+            </LiveText>
             <Text variant="bodyLarge" color="textSecondary" align="center">
               {message}
             </Text>

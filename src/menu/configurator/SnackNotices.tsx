@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
-import { Text } from '../../components/Text';
+import { LiveText } from '../../components/LiveText';
 import {
   combineFoodInformation,
   formatAdditives,
@@ -22,11 +22,11 @@ export function SnackNotices({ item, components }: Snack): ReactNode {
     .map(({ name }) => name);
   return (
     <>
-      <Text variant="caption" color="textSecondary" aria-live="polite">
+      <LiveText variant="caption" color="textSecondary">
         {[allergens && t('menu.food.contains', { allergens }), additives]
           .filter(Boolean)
           .join(' · ')}
-      </Text>
+      </LiveText>
       {soldOutNames.length > 0 && (
         <Notice
           tone="warning"

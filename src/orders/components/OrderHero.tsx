@@ -5,6 +5,7 @@ import type { Order, OrderStatus } from '../../api';
 import { Artwork } from '../../components/Artwork';
 import { BrandGradient } from '../../components/BrandGradient';
 import { Column, Row } from '../../components/Layout';
+import { LiveText } from '../../components/LiveText';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../i18n/formatters';
 import {
@@ -45,14 +46,14 @@ export function OrderHero({ order }: { order: Order }): ReactNode {
   return (
     <BrandGradient style={styles.hero}>
       <Row gap="sm">
-        <Column fill gap="xxs" aria-live="polite" style={styles.text}>
-          <Text
+        <Column fill gap="xxs" style={styles.text}>
+          <LiveText
             variant={isNarrow ? 'title' : 'display'}
             role="heading"
             color="textInverse"
           >
             {t(`orders.headline.${state}`)}
-          </Text>
+          </LiveText>
           <Text color="textInverse">
             {t(`orders.subline.${state}`, {
               mode: t(`common.orderMode.${order.mode}`),

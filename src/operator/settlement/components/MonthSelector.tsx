@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Month } from '../../../api';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Layout';
-import { Text } from '../../../components/Text';
+import { LiveText } from '../../../components/LiveText';
 import { toBerlinTime } from '../../../i18n/berlinTime';
 import { useFormatters } from '../../../i18n/formatters';
 import { colors, radii } from '../../../theme';
@@ -33,9 +33,9 @@ export function MonthSelector({
         label={t('settlement.previousMonth')}
         onPress={() => onChange(toMonth(month, -1))}
       />
-      <Text fill variant="label" align="center" aria-live="polite">
+      <LiveText fill variant="label" align="center">
         {formatPattern(month, 'MMMM YYYY')}
-      </Text>
+      </LiveText>
       <IconButton
         icon="chevron-forward"
         label={t('settlement.nextMonth')}

@@ -6,7 +6,7 @@ import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { Text } from '../../../components/Text';
+import { LiveText } from '../../../components/LiveText';
 import { capitalizeFirstLetter, useFormatters } from '../../../i18n/formatters';
 import { calculateAxisMaximum } from '../chartScale';
 import { SalesPlot } from './SalesPlot';
@@ -19,20 +19,21 @@ export function SalesChart({ days }: { days: DailySales[] }): ReactNode {
   const maxIndex = days.findIndex(day => day.salesCents === maxCents);
   const [selectedIndex, setSelectedIndex] = useState(maxIndex);
   const selectedDay = days[selectedIndex];
+  const dayText = capitalizeFirstLetter(formatDay(selectedDay?.date));
 
   return (
     <Card gap="sm">
       <SectionHeader title={t('settlement.chart.title')} />
       <Row>
-        <Column fill accessible aria-live="polite">
-          <Text variant="caption" color="textSecondary">
-            {capitalizeFirstLetter(formatDay(selectedDay?.date))}
-            {selectedIndex === maxIndex &&
-              ` · ${t('settlement.chart.bestDay')}`}
-          </Text>
-          <Text variant="label">
+        <Column fill accessible>
+          <LiveText variant="caption" color="textSecondary">
+            {selectedIndex === maxIndex
+              ? `${dayText} · ${t('settlement.chart.bestDay')}`
+              : dayText}
+          </LiveText>
+          <LiveText variant="label">
             {formatPrice(selectedDay?.salesCents ?? 0)}
-          </Text>
+          </LiveText>
         </Column>
         <IconButton
           icon="chevron-back"

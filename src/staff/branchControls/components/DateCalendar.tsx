@@ -5,6 +5,7 @@ import type { LocalDate } from '../../../api';
 import { toggleValue } from '../../../components/form/toggleValue';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Layout';
+import { LiveText } from '../../../components/LiveText';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { toBerlinDate, toBerlinTime } from '../../../i18n/berlinTime';
@@ -47,9 +48,9 @@ export function DateCalendar({
           disabled={today.startsWith(visibleMonth)}
           onPress={() => addMonths(-1)}
         />
-        <Text fill variant="label" align="center" aria-live="polite">
+        <LiveText fill variant="label" align="center">
           {formatPattern(visibleDate, 'MMMM YYYY')}
-        </Text>
+        </LiveText>
         <IconButton
           icon="chevron-forward"
           label={t('branchControls.overrides.nextMonth')}

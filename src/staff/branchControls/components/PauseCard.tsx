@@ -6,6 +6,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconCircle } from '../../../components/IconCircle';
 import { Column, Row } from '../../../components/Layout';
+import { LiveText } from '../../../components/LiveText';
 import { Text } from '../../../components/Text';
 import { showErrorToast } from '../../../components/Toast';
 import { useFormatters } from '../../../i18n/formatters';
@@ -48,13 +49,13 @@ export function PauseCard({ branch }: { branch: Branch }): ReactNode {
       <Row gap="md" align="flex-start">
         <IconCircle icon="pause" tone={pausedUntil ? 'warning' : 'primary'} />
         <Column fill gap="xxs">
-          <Text variant="heading" role="heading" aria-live="polite">
+          <LiveText variant="heading" role="heading">
             {pausedUntil
               ? t('branchControls.pause.activeTitle', {
                   time: formatTime(pausedUntil),
                 })
               : t('branchControls.pause.title')}
-          </Text>
+          </LiveText>
           <Text color="textSecondary">
             {t(
               `branchControls.pause.${pausedUntil ? 'activeMessage' : 'message'}`,

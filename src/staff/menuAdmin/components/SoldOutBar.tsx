@@ -4,6 +4,7 @@ import { DockedBar } from '../../../components/DockedBar';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { LiveText } from '../../../components/LiveText';
 import { Text } from '../../../components/Text';
 import type { AvailabilityEditor } from '../useAvailabilityEditor';
 
@@ -22,17 +23,17 @@ export function SoldOutBar({
   return (
     <DockedBar>
       <Row gap="sm">
-        <Column fill aria-live="polite">
+        <Column fill>
           <Text variant="label" numberOfLines={1}>
             {product.name}
           </Text>
-          <Text variant="caption" color="textSecondary">
+          <LiveText variant="caption" color="textSecondary">
             {t(
               availability === 'unavailable'
                 ? 'menuAdmin.availability.unavailableHint'
                 : 'menuAdmin.availability.soldOutTodayHint',
             )}
-          </Text>
+          </LiveText>
         </Column>
         <IconButton
           icon="close"
