@@ -6,7 +6,7 @@ import FlashMessage, {
   type MessageComponentProps,
 } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, shadows, spacing } from '../theme';
+import { colors, minTouchSize, radii, shadows, spacing } from '../theme';
 import { getErrorText } from './errorText';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -18,6 +18,9 @@ const toastTones = {
   info: { fill: colors.text, durationMs: 4_000 },
   danger: { fill: colors.danger, durationMs: 5_000 },
 };
+
+/** Leaves a header's back button and its last action free. */
+const sideInset = minTouchSize + spacing.md;
 
 type ToastTone = keyof typeof toastTones;
 
@@ -31,28 +34,32 @@ export function showErrorToast(error: unknown): void {
 }
 
 export function ToastHost(): ReactNode {
+  const top = useSafeAreaInsets().top + spacing.xs;
   // FlashMessage does not clear its timer when it unmounts.
   useLayoutEffect(() => () => hideMessage(), []);
-  return <FlashMessage position="top" MessageComponent={Toast} />;
+  return (
+    <FlashMessage
+      position={{ top, left: sideInset, right: sideInset }}
+      MessageComponent={Toast}
+    />
+  );
 }
 
 function Toast({ message }: MessageComponentProps): ReactNode {
-  const insets = useSafeAreaInsets();
   const tone = message.type as ToastTone;
   return (
     <Row
       gap="sm"
-      padding="lg"
-      style={[
-        styles.toast,
-        {
-          marginTop: insets.top + spacing.sm,
-          backgroundColor: toastTones[tone].fill,
-        },
-      ]}
+      padding="md"
+      style={[styles.toast, { backgroundColor: toastTones[tone].fill }]}
     >
       <Icon name={toneIcons[tone]} color="textInverse" />
-      <Text fill role="alert" variant="bodyStrong" color="textInverse">
+      <Text
+        role="alert"
+        variant="bodyStrong"
+        color="textInverse"
+        style={styles.text}
+      >
         {message.message}
       </Text>
     </Row>
@@ -61,8 +68,10 @@ function Toast({ message }: MessageComponentProps): ReactNode {
 
 const styles = StyleSheet.create({
   toast: {
-    marginHorizontal: spacing.lg,
+    alignSelf: 'center',
+    maxWidth: '100%',
     borderRadius: radii.card,
     boxShadow: shadows.floating,
   },
+  text: { flexShrink: 1 },
 });
