@@ -1,5 +1,6 @@
 // The library's own mock shows every modal at all times. This one follows `present` and `dismiss`.
 import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
+import { View } from 'react-native';
 
 interface ModalProps {
   ref: Ref<{ present: () => void; dismiss: () => void }>;
@@ -23,5 +24,5 @@ export function BottomSheetModal({
     present: () => snapToIndex(0),
     dismiss: () => snapToIndex(-1),
   }));
-  return index >= 0 && children;
+  return index >= 0 && <View>{children}</View>;
 }

@@ -17,6 +17,12 @@ function closeNextSheetOnMount() {
   observer.observe(document.body, { subtree: true, childList: true });
 }
 
+async function clickBackdrop(page) {
+  await page
+    .getByLabel('Bottom sheet backdrop')
+    .click({ position: { x: 20, y: 20 } });
+}
+
 test('a sheet closes when Close is pressed before it has expanded', async ({
   api,
   openApp,
@@ -41,12 +47,28 @@ test('a sheet opens again after its backdrop closed it', async ({
   await expect(getButton(page, /^A copy of your data/)).toBeInViewport({
     ratio: 1,
   });
-  await page
-    .getByLabel('Bottom sheet backdrop')
-    .click({ position: { x: 20, y: 20 } });
+  await clickBackdrop(page);
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await getButton(page, 'Privacy').click();
 
   await expect(getButton(page, 'Close')).toBeInViewport();
+});
+
+test('the backdrop asks before it discards typed text', async ({
+  api,
+  openApp,
+}) => {
+  const page = await openApp({ token: await api.createSession() });
+  await openTab(page, 'Profile');
+  await getButton(page, 'Edit name and email').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Magdalena');
+  await expect(getButton(page, 'Save')).toBeInViewport({ ratio: 1 });
+
+  await clickBackdrop(page);
+  await getButton(page, 'Keep editing').click();
+
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue(
+    'Magdalena',
+  );
 });

@@ -12,7 +12,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import type { RequestError } from '../../api';
 import { Button } from '../Button';
-import { ConfirmDialog } from '../ConfirmDialog';
+import { DiscardDialog } from '../DiscardDialog';
 import { DockedBar } from '../DockedBar';
 import { getErrorText } from '../errorText';
 import { Notice } from '../Notice';
@@ -85,7 +85,6 @@ export function FormScreen<Values extends FieldValues>({
   }
 
   function discardChanges(): void {
-    discardDialog.close();
     if (discardDialog.value) {
       navigation.dispatch(discardDialog.value);
     }
@@ -111,16 +110,10 @@ export function FormScreen<Values extends FieldValues>({
           onPress={form.handleSubmit(submitValues, reportInvalidFields)}
         />
       </DockedBar>
-      <ConfirmDialog
+      <DiscardDialog
         isOpen={discardDialog.isOpen}
-        icon="create-outline"
-        title={t('common.discard.title')}
-        message={t('common.discard.message')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.cancel')}
-        isDestructive
-        onConfirm={discardChanges}
-        onCancel={discardDialog.close}
+        onDiscard={discardChanges}
+        onClose={discardDialog.close}
       />
     </Screen>
   );

@@ -2,14 +2,17 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useUpdateProfileMutation } from '../../api';
-import { Button } from '../../components/Button';
-import { getErrorText } from '../../components/errorText';
+import { FormSheet } from '../../components/form/FormSheet';
 import { FormTextField } from '../../components/form/FormTextField';
+import type { MutationResult } from '../../components/form/types';
 import { validateEmail, validateName } from '../../components/form/validators';
-import { Notice } from '../../components/Notice';
-import { Sheet } from '../../components/Sheet';
 import { useAppSelector } from '../../store/hooks';
 import { selectProfile } from '../../store/slices/sessionSlice';
+
+interface ContactValues {
+  displayName: string;
+  email: string;
+}
 
 interface ContactSheetProps {
   isOpen: boolean;
@@ -24,61 +27,62 @@ export function ContactSheet({
 }: ContactSheetProps): ReactNode {
   const { t } = useTranslation();
   const profile = useAppSelector(selectProfile);
-  const [updateProfile, { error, isLoading }] = useUpdateProfileMutation();
-  const form = useForm({
+  const [updateProfile] = useUpdateProfileMutation();
+  const form = useForm<ContactValues>({
     values: {
       displayName: profile?.displayName ?? '',
       email: profile?.email ?? '',
     },
   });
 
-  const submitForm = form.handleSubmit(async ({ displayName, email }) => {
+  async function saveContact({
+    displayName,
+    email,
+  }: ContactValues): Promise<MutationResult> {
     const result = await updateProfile({
       profilePatch: { displayName: displayName.trim(), email: email.trim() },
     });
     if (!result.error) {
-      onClose();
       onSaved();
     }
-  });
+    return result;
+  }
 
   return (
-    <Sheet
+    <FormSheet
       isOpen={isOpen}
       onClose={onClose}
       title={t('profile.contact.title')}
-      footer={
-        <Button
-          label={t('common.save')}
-          isBusy={isLoading}
-          onPress={submitForm}
-        />
-      }
+      form={form}
+      onSubmit={saveContact}
     >
-      <FormTextField
-        form={form}
-        name="displayName"
-        nextField="email"
-        validate={validateName}
-        label={t('profile.contact.name')}
-        hint={t('profile.contact.nameHint')}
-        autoComplete="name"
-        autoCapitalize="words"
-      />
-      <FormTextField
-        form={form}
-        name="email"
-        validate={validateEmail}
-        label={t('profile.contact.email')}
-        hint={t('profile.contact.emailHint')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="done"
-        onSubmitEditing={() => submitForm()}
-      />
-      {error && <Notice tone="danger" message={getErrorText(error)} />}
-    </Sheet>
+      {submitForm => (
+        <>
+          <FormTextField
+            form={form}
+            name="displayName"
+            nextField="email"
+            validate={validateName}
+            label={t('profile.contact.name')}
+            hint={t('profile.contact.nameHint')}
+            autoComplete="name"
+            autoCapitalize="words"
+          />
+          <FormTextField
+            form={form}
+            name="email"
+            validate={validateEmail}
+            label={t('profile.contact.email')}
+            hint={t('profile.contact.emailHint')}
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="done"
+            onSubmitEditing={submitForm}
+          />
+        </>
+      )}
+    </FormSheet>
   );
 }
