@@ -3177,7 +3177,8 @@ components:
     HandoverRequest:
       description: >-
         `branchId` defaults to the caller's branch. Without `completeMissingSteps`, an order
-        that is not ready gets `order_not_ready`.
+        that is not ready gets `order_not_ready`. A request that repeats the `attemptId`, branch
+        and code of a handover succeeds again and changes nothing.
       type: object
       additionalProperties: false
       required: [code]
@@ -3185,6 +3186,7 @@ components:
         code: { $ref: '#/components/schemas/TypedCode' }
         branchId: { $ref: '#/components/schemas/Id' }
         completeMissingSteps: { type: boolean }
+        attemptId: { $ref: '#/components/schemas/Id' }
 
     # Support and settlement
 
@@ -3416,13 +3418,15 @@ components:
         expectedPointCost: { $ref: '#/components/schemas/PointCost' }
     VoucherUse:
       description: >-
-        `branchId` defaults to the caller's branch.
+        `branchId` defaults to the caller's branch. A request that repeats the `attemptId`, branch
+        and code of a use succeeds again and changes nothing.
       type: object
       additionalProperties: false
       required: [code]
       properties:
         code: { $ref: '#/components/schemas/TypedCode' }
         branchId: { $ref: '#/components/schemas/Id' }
+        attemptId: { $ref: '#/components/schemas/Id' }
     PointEntry:
       type: object
       required: [id, delta, reason, refId, label, createdAt]

@@ -1967,6 +1967,7 @@ export type HandoverRequest = {
   code: TypedCode;
   branchId?: Id;
   completeMissingSteps?: boolean;
+  attemptId?: Id;
 };
 export type OrderSummary = {
   id: Id;
@@ -2114,6 +2115,7 @@ export type PointEntryList = {
 export type VoucherUse = {
   code: TypedCode;
   branchId?: Id;
+  attemptId?: Id;
 };
 export const {
   useGetConfigQuery,

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"frischweg.de/server/internal/access"
@@ -37,7 +38,8 @@ func (s *Service) CheckVoucher(ctx context.Context, typedCode string) (apitypes.
 }
 
 // MarkVoucherUsed records that a branch has accepted a voucher. A second use gets
-// voucher_already_used, with the time and branch of the first in its details.
+// voucher_already_used, with the time and branch of the first in its details. A retry with the
+// same request.AttemptID returns the voucher again.
 func (s *Service) MarkVoucherUsed(ctx context.Context, caller model.Profile, request apitypes.VoucherUse) (apitypes.Redemption, error) {
 	branchID, err := access.ResolveBranchID(caller, request.BranchID)
 	if err != nil {
@@ -47,7 +49,7 @@ func (s *Service) MarkVoucherUsed(ctx context.Context, caller model.Profile, req
 	// The condition on status lets exactly one of several concurrent requests succeed.
 	result := db.Model(&model.Redemption{}).
 		Where("code = ? AND status = ?", codes.Normalize(request.Code), apitypes.RedemptionStatusIssued).
-		Updates(map[string]any{"status": apitypes.RedemptionStatusUsed, "used_at": s.Now(), "branch_id": branchID})
+		Updates(model.Redemption{Status: apitypes.RedemptionStatusUsed, UsedAt: new(s.Now()), BranchID: &branchID, UseAttemptID: request.AttemptID})
 	if database.IsForeignKeyViolation(result.Error) {
 		return apitypes.Redemption{}, apperror.NewNotFound("branch", branchID)
 	}
@@ -61,6 +63,9 @@ func (s *Service) MarkVoucherUsed(ctx context.Context, caller model.Profile, req
 	}
 	voucher := convertRedemption(redemption)
 	if result.RowsAffected == 0 {
+		if isUseRetry(redemption, branchID, request.AttemptID) {
+			return voucher, nil
+		}
 		return apitypes.Redemption{}, apperror.New(apitypes.ErrorCodeVoucherAlreadyUsed, "voucher %s is already used", voucher.ID).
 			WithDetails(apitypes.ErrorDetails{Voucher: &voucher})
 	}
@@ -68,6 +73,10 @@ func (s *Service) MarkVoucherUsed(ctx context.Context, caller model.Profile, req
 		s.publishProfileChanged(*redemption.ProfileID)
 	}
 	return voucher, nil
+}
+
+func isUseRetry(used model.Redemption, branchID uuid.UUID, attemptID *uuid.UUID) bool {
+	return used.UseAttemptID != nil && attemptID != nil && *used.UseAttemptID == *attemptID && *used.BranchID == branchID
 }
 
 func findVoucher(db *gorm.DB, typedCode string) (model.Redemption, error) {

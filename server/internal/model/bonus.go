@@ -36,6 +36,8 @@ type Redemption struct {
 	Code   string
 	Status apitypes.RedemptionStatus
 	UsedAt *time.Time
+	// UseAttemptID identifies the request that used the voucher, to recognise its retry.
+	UseAttemptID *uuid.UUID
 	// BranchID is the branch that accepted the voucher.
 	BranchID  *uuid.UUID
 	Branch    *Branch

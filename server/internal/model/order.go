@@ -40,6 +40,9 @@ type Order struct {
 	ShopNotifiedAt   *time.Time
 	OverdueFlaggedAt *time.Time
 
+	// HandoverAttemptID identifies the request that handed the order over, to recognise its retry.
+	HandoverAttemptID *uuid.UUID
+
 	// LinesVersion is incremented by a trigger on every update of one of the Lines.
 	LinesVersion int `gorm:"->"`
 
