@@ -48,6 +48,8 @@ export async function startServers(
         DEV_CLOCK: now,
         APP_PORT: String(previewPort),
         REDIS_URL: '',
+        // Tests provoke warnings on purpose, such as a declined capture.
+        LOG_LEVEL: 'error',
       },
       stdio: ['ignore', 'pipe', 'inherit'],
     },

@@ -39,11 +39,7 @@ export function CodeSquares({
             hasError && styles.invalid,
           ]}
         >
-          <Text
-            variant="display"
-
-            color={hasError ? 'danger' : 'text'}
-          >
+          <Text variant="display" color={hasError ? 'danger' : 'text'}>
             {code[index]}
           </Text>
         </View>
