@@ -21,7 +21,6 @@ test('support', async ({
   await expect(getText(page, t('support.noIncidentsTitle'))).toBeVisible();
   await captureScreen(page, 'support-incidents-empty');
 
-  await getRadio(page, t('common.tabs.orders')).click();
   await page.getByRole('searchbox').fill('Clara Vogel');
   await getButton(page, /Clara Vogel/).click();
   await expect(getText(page, t('support.history'))).toBeVisible();
@@ -29,12 +28,22 @@ test('support', async ({
 
   await api.send('POST /dev/paypal/faults', { body: { refund: 'declined' } });
   await getButton(page, t('support.refund.title')).click();
+  await expect(getButton(page.getByRole('dialog'), /7[.,]79/)).toBeInViewport();
+  await captureScreen(page, 'support-refund');
+
   await fillFields(page, { [t('support.refund.reason')]: 'Falsche Tüte' });
   await getButton(page.getByRole('dialog'), /7[.,]79/).click();
   await expect(getText(page, t('errors.refund_failed'))).toBeInViewport();
   await captureScreen(page, 'support-refund-failed');
 
   await getButton(page, t('common.close')).click();
+  await getButton(page, t('common.discard.confirm')).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(
+    getText(page, t('support.incidentHints.refund_failed')),
+  ).toBeVisible();
+  await captureScreen(page, 'support-order-incident');
+
   await getText(
     page,
     t('support.transactionStatuses.failed'),

@@ -11,12 +11,24 @@ export const support = {
     refund_pending: 'Erstattung hängt',
     refund_failed: 'Erstattung gescheitert',
   },
+  incidentHints: {
+    order_open:
+      'Diese Bestellung ist seit über einem Tag offen. Frag in der Filiale nach, dann schließ sie ab oder erstatte sie.',
+    payment_pending:
+      'PayPal hat die Zahlung noch nicht bestätigt. Wir fragen weiter nach. Bleibt es dabei, sieh in deinem PayPal-Konto nach.',
+    refund_pending:
+      'PayPal hat die Erstattung noch nicht bestätigt. Wir fragen weiter nach. Bleibt es dabei, sieh in deinem PayPal-Konto nach.',
+    refund_failed:
+      'PayPal hat die Erstattung abgelehnt. Klär den Grund in deinem PayPal-Konto und erstatte dann noch einmal.',
+  },
+  openQueue: 'Bestellungen der Filiale',
   since: 'seit {{time}}',
   noOrdersTitle: 'Noch keine Bestellungen',
   noOrdersMessage: 'Hier findest du die Bestellungen aller Filialen.',
   noIncidentsTitle: 'Alles läuft',
   noIncidentsMessage: 'Keine Bestellung, Zahlung oder Erstattung hängt fest.',
   orderTitle: 'Bestellung',
+  callBranch: 'Filiale anrufen',
   writeMail: 'E-Mail schreiben',
   lines: 'Artikel',
   fee: 'Servicegebühr',

@@ -13,12 +13,24 @@ export const support: typeof de = {
     refund_pending: 'Refund stuck',
     refund_failed: 'Refund failed',
   },
+  incidentHints: {
+    order_open:
+      'This order has been open for over a day. Ask the branch, then finish or refund it.',
+    payment_pending:
+      'PayPal has not confirmed the payment. We keep checking. If it stays this way, look it up in your PayPal account.',
+    refund_pending:
+      'PayPal has not confirmed the refund. We keep checking. If it stays this way, look it up in your PayPal account.',
+    refund_failed:
+      'PayPal declined the refund. Resolve the cause in your PayPal account, then refund again.',
+  },
+  openQueue: 'Open the queue',
   since: 'since {{time}}',
   noOrdersTitle: 'No orders yet',
   noOrdersMessage: 'The orders of all branches appear here.',
   noIncidentsTitle: 'All clear',
   noIncidentsMessage: 'No order, payment or refund is stuck.',
   orderTitle: 'Order',
+  callBranch: 'Call the branch',
   writeMail: 'Write an email',
   lines: 'Items',
   fee: 'Service fee',

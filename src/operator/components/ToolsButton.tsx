@@ -1,21 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIncidentsInfiniteQuery } from '../../api';
 import { ActionSheet } from '../../components/ActionSheet';
 import { CountBadge, countBadgeStyles } from '../../components/CountBadge';
 import { IconButton } from '../../components/IconButton';
 import { useDisclosure } from '../../components/useDisclosure';
-import { usePagination } from '../../components/usePagination';
 import { useStackNavigation } from '../../components/useStackNavigation';
+import { useIncidents } from '../support/useIncidents';
 
 /** Opens support, the settlement and the operator team, and counts the open incidents. */
 export function ToolsButton(): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const sheet = useDisclosure();
-  const incidentCount = usePagination(useIncidentsInfiniteQuery()).entries
-    .length;
+  const incidentCount = useIncidents().length;
   const hasIncidents = incidentCount > 0;
   const title = t('operator.tools');
   const incidentText = t('support.incidentCount', { count: incidentCount });

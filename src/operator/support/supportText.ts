@@ -1,5 +1,11 @@
-import type { OrderEvent, OrderStatus, OrderSummary } from '../../api';
+import type {
+  Incident,
+  OrderEvent,
+  OrderStatus,
+  OrderSummary,
+} from '../../api';
 import { i18n } from '../../i18n';
+import type { Tone } from '../../theme';
 
 type SupportOrder = Pick<
   OrderSummary,
@@ -23,6 +29,10 @@ export function getDisplayStatus({
   status,
 }: SupportOrder): OrderStatus {
   return status === 'cancelled' && !orderNumber ? 'draft' : status;
+}
+
+export function getIncidentTone({ kind }: Incident): Tone {
+  return kind === 'refund_failed' ? 'danger' : 'warning';
 }
 
 export function formatEventTitle({ status, cause }: OrderEvent): string {

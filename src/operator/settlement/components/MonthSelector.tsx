@@ -5,13 +5,9 @@ import type { Month } from '../../../api';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Layout';
 import { LiveText } from '../../../components/LiveText';
-import { toBerlinTime } from '../../../i18n/berlinTime';
 import { useFormatters } from '../../../i18n/formatters';
 import { colors, radii } from '../../../theme';
-
-export function toMonth(input: number | Month, monthOffset = 0): Month {
-  return toBerlinTime(input).add(monthOffset, 'months').format('YYYY-MM');
-}
+import { toMonth } from '../month';
 
 interface MonthSelectorProps {
   month: Month;

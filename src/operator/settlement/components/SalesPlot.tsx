@@ -72,6 +72,7 @@ export function SalesPlot({
               key={date}
               style={[
                 styles.bar,
+                salesCents === 0 && styles.emptyBar,
                 index === selectedIndex && styles.selectedBar,
                 { height: (salesCents / axisMaximumCents) * plotHeight },
               ]}
@@ -128,6 +129,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: 3,
     backgroundColor: colors.primary,
   },
+  emptyBar: { backgroundColor: colors.controlOff },
   selectedBar: { backgroundColor: colors.text },
   dayLabels: { height: labelHeight, marginTop: spacing.xs },
   dayLabel: {

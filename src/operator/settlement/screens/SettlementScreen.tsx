@@ -9,9 +9,10 @@ import { QueryContent } from '../../../components/QueryContent';
 import { Screen } from '../../../components/Screen';
 import { useNow } from '../../../components/useNow';
 import { MailSettlementButton } from '../components/MailSettlementButton';
-import { MonthSelector, toMonth } from '../components/MonthSelector';
+import { MonthSelector } from '../components/MonthSelector';
 import { SettlementReport } from '../components/SettlementReport';
 import { SettlementSkeleton } from '../components/SettlementSkeleton';
+import { toMonth } from '../month';
 
 export function SettlementScreen(): ReactNode {
   const { t } = useTranslation();

@@ -9,7 +9,11 @@ import { Text } from '../../../components/Text';
 import { useStackNavigation } from '../../../components/useStackNavigation';
 import { useFormatters } from '../../../i18n/formatters';
 import { RowDetails } from '../../components/RowDetails';
-import { formatSupportTitle, getDisplayStatus } from '../supportText';
+import {
+  formatSupportTitle,
+  getDisplayStatus,
+  getIncidentTone,
+} from '../supportText';
 
 interface OrderSummaryRowProps {
   order: OrderSummary;
@@ -39,7 +43,7 @@ export function OrderSummaryRow({
               })}
             >
               <Badge
-                tone={incident.kind === 'refund_failed' ? 'danger' : 'warning'}
+                tone={getIncidentTone(incident)}
                 label={t(`support.incidentKinds.${incident.kind}`)}
               />
             </RowDetails>

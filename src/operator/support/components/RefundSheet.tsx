@@ -7,12 +7,10 @@ import {
   type RefundRequest,
   type StaffOrder,
 } from '../../../api';
-import { Button } from '../../../components/Button';
-import { getErrorText } from '../../../components/errorText';
+import { FormSheet } from '../../../components/form/FormSheet';
 import { FormTextField } from '../../../components/form/FormTextField';
+import type { MutationResult } from '../../../components/form/types';
 import { createLengthValidator } from '../../../components/form/validators';
-import { Notice } from '../../../components/Notice';
-import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/Toast';
 import type { Disclosure } from '../../../components/useDisclosure';
@@ -30,49 +28,47 @@ export function RefundSheet({
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const form = useForm<RefundRequest>({ defaultValues: { reason: '' } });
-  const [refundOrder, { error, isLoading }] = useRefundOrderMutation();
+  const [refundOrder] = useRefundOrderMutation();
   const amount = formatPrice(order.totalCents - order.refundedCents);
 
-  async function submitRefund({ reason }: RefundRequest): Promise<void> {
-    const { data } = await refundOrder({
+  async function submitRefund({
+    reason,
+  }: RefundRequest): Promise<MutationResult> {
+    const result = await refundOrder({
       id: order.id,
       refundRequest: { reason: reason.trim() },
     });
-    if (!data) {
-      return;
-    }
-    sheet.close();
-    if (data.isRefundPending) {
+    if (result.data?.isRefundPending) {
       showToast(t('support.refund.pending'), 'info');
-    } else {
+    } else if (result.data) {
       showToast(t('support.refund.done', { amount }));
     }
+    return result;
   }
 
   return (
-    <Sheet
+    <FormSheet
       isOpen={sheet.isOpen}
       onClose={sheet.close}
       title={t('support.refund.title')}
-      footer={
-        <Button
-          label={t('support.refund.confirm', { amount })}
-          variant="danger"
-          isBusy={isLoading}
-          onPress={form.handleSubmit(submitRefund)}
-        />
-      }
+      form={form}
+      onSubmit={submitRefund}
+      submitLabel={t('support.refund.confirm', { amount })}
+      submitVariant="danger"
     >
-      <Text color="textSecondary">{t('support.refund.message')}</Text>
-      <FormTextField
-        form={form}
-        name="reason"
-        validate={validateReason}
-        label={t('support.refund.reason')}
-        hint={t('support.refund.reasonHint')}
-        enterKeyHint="done"
-      />
-      {error && <Notice tone="danger" message={getErrorText(error)} />}
-    </Sheet>
+      {() => (
+        <>
+          <Text color="textSecondary">{t('support.refund.message')}</Text>
+          <FormTextField
+            form={form}
+            name="reason"
+            validate={validateReason}
+            label={t('support.refund.reason')}
+            hint={t('support.refund.reasonHint')}
+            enterKeyHint="done"
+          />
+        </>
+      )}
+    </FormSheet>
   );
 }

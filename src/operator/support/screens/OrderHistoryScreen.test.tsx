@@ -25,6 +25,14 @@ async function submitRefund(reason: string) {
   await pressButton('Refund €2.49');
 }
 
+it('names the next step for the order’s incident', async () => {
+  await openIncident();
+
+  expect(
+    await screen.findByText(/Ask the branch, then finish or refund it/),
+  ).toBeOnTheScreen();
+});
+
 it('requires a reason for a refund', async () => {
   fakeApi.setResponse('POST /orders/:id/refund');
   await openIncident();

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useGetOrderHistoryQuery } from '../../../api';
 import { Button } from '../../../components/Button';
 import { DockedBar } from '../../../components/DockedBar';
-import { Notice } from '../../../components/Notice';
 import { QueryContent } from '../../../components/QueryContent';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -11,7 +10,9 @@ import { ScrollContent } from '../../../components/ScrollContent';
 import { useDisclosure } from '../../../components/useDisclosure';
 import type { ScreenProps } from '../../../types/navigation';
 import { EventsCard } from '../components/EventsCard';
-import { OrderOverviewCard, OrderTotalsCard } from '../components/OrderCards';
+import { IncidentNotice } from '../components/IncidentNotice';
+import { OrderOverviewCard } from '../components/OrderOverviewCard';
+import { OrderTotalsCard } from '../components/OrderTotalsCard';
 import { RefundSheet } from '../components/RefundSheet';
 import { TransactionsCard } from '../components/TransactionsCard';
 
@@ -28,9 +29,7 @@ export function OrderHistoryScreen({
         {history => (
           <>
             <ScrollContent onRefresh={historyQuery.refetch}>
-              {history.order.isRefundPending && (
-                <Notice tone="warning" message={t('errors.refund_pending')} />
-              )}
+              <IncidentNotice order={history.order} />
               <OrderOverviewCard history={history} />
               <OrderTotalsCard order={history.order} />
               {history.events.length > 0 && (

@@ -6,10 +6,11 @@ import {
   type Incident,
   type PagedQueryState,
 } from '../../../api';
+import { BackButton } from '../../../components/BackButton';
+import { GradientHeader } from '../../../components/GradientHeader';
 import { QueryContent } from '../../../components/QueryContent';
 import { ListToolbar, RecordList } from '../../../components/RecordList';
 import { Screen } from '../../../components/Screen';
-import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SearchField } from '../../../components/SearchField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useDebouncedValue } from '../../../components/useDebouncedValue';
@@ -26,9 +27,23 @@ export function SupportScreen(): ReactNode {
     hasIncidents ? 'incidents' : 'orders',
   );
 
+  function searchOrders(text: string): void {
+    setSearch(text);
+    setSegment('orders');
+  }
+
   return (
     <Screen>
-      <ScreenHeader title={t('support.title')} />
+      <GradientHeader
+        title={t('support.title')}
+        leading={<BackButton variant="onHeader" />}
+      >
+        <SearchField
+          placeholder={t('support.search')}
+          value={search}
+          onChangeText={searchOrders}
+        />
+      </GradientHeader>
       <ListToolbar>
         <SegmentedControl
           options={[
@@ -42,14 +57,6 @@ export function SupportScreen(): ReactNode {
           value={segment}
           onChange={setSegment}
         />
-        {segment === 'orders' && (
-          <SearchField
-            placeholder={t('support.search')}
-            variant="muted"
-            value={search}
-            onChangeText={setSearch}
-          />
-        )}
       </ListToolbar>
       {segment === 'orders' ? (
         <OrderResults search={debouncedSearch} />
