@@ -94,7 +94,7 @@ test.describe('photo upload', () => {
     await expect(photo).not.toHaveJSProperty('naturalWidth', 0);
   });
 
-  test('a file that is no image is refused', async () => {
+  test('a file that is not an image is rejected', async () => {
     await uploadFile(page, 'Upload photo', Buffer.from('Preisliste'));
 
     await expect(getText(page, /JPEG, PNG or WebP/)).toBeVisible();

@@ -1,3 +1,4 @@
+import type { Menu } from '../../src/api/generated';
 import { expect } from '../support/fixtures';
 import { fillFields, getRadio, getButtonByPrefix } from '../support/forms';
 import { failRequests, holdRequests } from '../support/network';
@@ -44,9 +45,34 @@ test('menu admin lists', async ({
   await expect(getText(page, t('forms.noResultsTitle'))).toBeVisible();
   await captureScreen(page, 'menu-admin-no-results');
 
+  await page.getByRole('searchbox').clear();
   await context.setOffline(true);
   await expect(page.getByRole('alert')).toContainText(t('common.offline'));
   await captureScreen(page, 'menu-admin-offline');
+});
+
+test('snack without an available roll', async ({
+  openApp,
+  api,
+  counter,
+  captureScreen,
+  t,
+}) => {
+  const menu = await api.send<Menu>(`GET /branches/${counter.branch.id}/menu`);
+  const { name, components } = menu.componentGroups[0]!;
+  for (const { id } of components) {
+    await api.send(`PATCH /components/${id}`, {
+      token: counter.staffToken,
+      body: { available: false },
+    });
+  }
+  const page = await openApp({ token: counter.staffToken });
+  await openTab(page, t('common.tabs.menu'));
+  await getRadio(page, t('menuAdmin.components')).click();
+  await expect(
+    getText(page, t('menuAdmin.snack.soldOutGroup', { name })),
+  ).toBeVisible();
+  await captureScreen(page, 'menu-admin-snack-sold-out');
 });
 
 test('menu admin loading and error', async ({
@@ -85,6 +111,9 @@ test('item form', async ({ openApp, counter, captureScreen, t }) => {
   await page
     .getByRole('checkbox', { name: t('menuAdmin.food.additivesNone') })
     .click();
+  await getButton(page, t('menuAdmin.item.delete')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'menu-admin-item-details');
+
   await getButton(page, t('menuAdmin.item.delete')).click();
   await captureScreen(page, 'menu-admin-item-delete');
   await getButton(page, t('common.cancel')).click();
@@ -138,4 +167,8 @@ test('empty menu and snack setup', async ({
   await captureScreen(page, 'menu-admin-component-form');
   await getRadio(page, 'Gouda').click();
   await captureScreen(page, 'menu-admin-component-layers');
+
+  await getButton(page, t('common.back')).click();
+  await expect(getText(page, t('common.discard.title'))).toBeVisible();
+  await captureScreen(page, 'menu-admin-component-discard');
 });

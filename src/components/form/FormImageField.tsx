@@ -11,10 +11,11 @@ import {
 } from '../../theme';
 import { Button } from '../Button';
 import { Field } from '../Field';
-import { Column, Row } from '../Layout';
+import { Row } from '../Layout';
 import { Sheet } from '../Sheet';
 import { OwnerImage, Thumbnail, type ImageOwner } from '../Thumbnail';
 import { useDisclosure } from '../useDisclosure';
+import { useIsTextLarge } from '../useIsTextLarge';
 import { FocusTarget } from './FormContent';
 import { IllustrationGrid } from './IllustrationGrid';
 import type { FormFieldProps } from './types';
@@ -51,6 +52,7 @@ export function FormImageField<Values extends FieldValues>({
 }: FormImageFieldProps<Values>): ReactNode {
   const { t } = useTranslation();
   const sheet = useDisclosure();
+  const hasWidePreview = useIsTextLarge() || isCover;
   const upload = usePhotoUpload();
   const {
     field: { ref, value, onChange },
@@ -75,14 +77,18 @@ export function FormImageField<Values extends FieldValues>({
   return (
     <FocusTarget ref={ref}>
       <Field label={t('forms.image.label')} isOptional error={errorText}>
-        {isCover && (
-          <OwnerImage owner={image} fallback={fallback} style={styles.cover} />
+        {hasWidePreview && (
+          <OwnerImage
+            owner={image}
+            fallback={fallback}
+            style={styles.widePreview}
+          />
         )}
         <Row gap="md">
-          {!isCover && (
+          {!hasWidePreview && (
             <Thumbnail owner={image} fallback={fallback} size={96} />
           )}
-          <Column fill gap="sm">
+          <Row fill wrap gap="sm">
             <Button
               label={t('forms.image.chooseIllustration')}
               icon="images-outline"
@@ -90,6 +96,7 @@ export function FormImageField<Values extends FieldValues>({
               size="medium"
               disabled={upload.isUploading}
               onPress={sheet.open}
+              style={styles.button}
             />
             <Button
               label={t('forms.image.uploadPhoto')}
@@ -98,8 +105,9 @@ export function FormImageField<Values extends FieldValues>({
               size="medium"
               isBusy={upload.isUploading}
               onPress={() => upload.pickPhoto(setImage)}
+              style={styles.button}
             />
-          </Column>
+          </Row>
         </Row>
       </Field>
       <Sheet
@@ -128,7 +136,8 @@ export function FormImageField<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  cover: {
+  button: { flexGrow: 1 },
+  widePreview: {
     aspectRatio: 2.2,
     marginBottom: spacing.xs,
     borderRadius: radii.input,

@@ -24,12 +24,17 @@ import { DeleteButton, type Deletion } from './DeleteButton';
 import { FormContent } from './FormContent';
 import type { MutationResult } from './types';
 
+export type FormOutcome = 'saved' | 'deleted';
+
+/** A mutation's result. Undefined keeps the form open without a message. */
+export type SubmitResult = PromiseLike<MutationResult | undefined>;
+
 interface FormScreenProps<Values extends FieldValues> {
   title: string;
   subtitle?: string;
   form: UseFormReturn<Values>;
-  /** Sends the valid values and returns the mutation's result, or undefined when it sent nothing. */
-  onSubmit: (values: Values) => PromiseLike<MutationResult | undefined>;
+  /** Receives valid values only. */
+  onSubmit: (values: Values) => SubmitResult;
   submitLabel?: string;
   successMessage?: string;
   /** Leaves the screen after a save or a deletion. Goes back by default. */
@@ -38,9 +43,7 @@ interface FormScreenProps<Values extends FieldValues> {
   children: ReactNode;
 }
 
-export type FormOutcome = 'saved' | 'deleted';
-
-/** A screen that edits one record. It keeps the input after a failure and asks before discarding it. */
+/** A form that fills a screen. It keeps the input after a failure and asks before discarding it. */
 export function FormScreen<Values extends FieldValues>({
   title,
   subtitle,

@@ -1,23 +1,34 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { matchesSearch } from '../../i18n/search';
+import { Button } from '../Button';
 import { Field } from '../Field';
-import { Icon } from '../Icon';
-import { Column, Row } from '../Layout';
-import { Notice } from '../Notice';
-import { OptionTile } from '../OptionTile';
 import { Sheet } from '../Sheet';
-import { Text } from '../Text';
-import { TextField } from '../TextField';
 import { useDisclosure } from '../useDisclosure';
 import { FocusTarget } from './FormContent';
+import { OptionList } from './OptionList';
 import { SelectButton } from './SelectButton';
 import type { FieldOption, FormFieldProps } from './types';
 
-const minSearchableOptionCount = 9;
-/** A sheet is not virtualized, so further options are reached by searching. */
-const maxVisibleOptionCount = 50;
+interface FormSelectFieldProps<
+  Values extends FieldValues,
+> extends FormFieldProps<Values, string> {
+  options: FieldOption<string>[];
+  /** Opens the form that creates a missing option, which is then selected. */
+  addAction?: { label: string; onPress: () => void };
+}
+
+/** Returns undefined unless exactly one of `options` is not in `previousOptions`. */
+function findAddedValue(
+  previousOptions: FieldOption<string>[],
+  options: FieldOption<string>[],
+): string | undefined {
+  const previousValues = new Set(previousOptions.map(({ value }) => value));
+  const addedOptions = options.filter(
+    ({ value }) => !previousValues.has(value),
+  );
+  return addedOptions.length === 1 ? addedOptions[0]?.value : undefined;
+}
 
 /** A required choice of one option, made in a sheet. */
 export function FormSelectField<Values extends FieldValues>({
@@ -26,9 +37,8 @@ export function FormSelectField<Values extends FieldValues>({
   label,
   hint,
   options,
-}: FormFieldProps<Values, string> & {
-  options: FieldOption<string>[];
-}): ReactNode {
+  addAction,
+}: FormSelectFieldProps<Values>): ReactNode {
   const { t } = useTranslation();
   const sheet = useDisclosure();
   const {
@@ -39,8 +49,25 @@ export function FormSelectField<Values extends FieldValues>({
     name,
     rules: { required: t('forms.choiceRequired') },
   });
+  const [optionsBeforeAdd, setOptionsBeforeAdd] =
+    useState<FieldOption<string>[]>();
+  const addedValue =
+    optionsBeforeAdd && findAddedValue(optionsBeforeAdd, options);
+
+  useEffect(() => {
+    if (addedValue) {
+      onChange(addedValue);
+    }
+  }, [addedValue, onChange]);
+
+  function addOption(): void {
+    setOptionsBeforeAdd(options);
+    sheet.close();
+    addAction?.onPress();
+  }
 
   function selectValue(selectedValue: string): void {
+    setOptionsBeforeAdd(undefined);
     onChange(selectedValue);
     sheet.close();
   }
@@ -55,58 +82,23 @@ export function FormSelectField<Values extends FieldValues>({
           onPress={sheet.open}
         />
       </Field>
-      <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title={label}>
+      <Sheet
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        title={label}
+        footer={
+          addAction && (
+            <Button
+              label={addAction.label}
+              icon="add"
+              variant="tint"
+              onPress={addOption}
+            />
+          )
+        }
+      >
         <OptionList options={options} value={value} onSelect={selectValue} />
       </Sheet>
     </FocusTarget>
-  );
-}
-
-interface OptionListProps {
-  options: FieldOption<string>[];
-  value: string;
-  onSelect: (value: string) => void;
-}
-
-function OptionList({ options, value, onSelect }: OptionListProps): ReactNode {
-  const { t } = useTranslation();
-  const [search, setSearch] = useState('');
-  const matches = options.filter(option => matchesSearch(search, option.label));
-  return (
-    <Column gap="sm">
-      {options.length >= minSearchableOptionCount && (
-        <TextField
-          label={t('forms.search')}
-          icon="search"
-          value={search}
-          onChangeText={setSearch}
-          autoCorrect={false}
-          enterKeyHint="search"
-        />
-      )}
-      {matches.slice(0, maxVisibleOptionCount).map(option => (
-        <OptionTile
-          key={option.value}
-          accessibilityLabel={option.label}
-          isSelected={option.value === value}
-          onPress={() => onSelect(option.value)}
-        >
-          <Row gap="sm">
-            <Text fill variant="label">
-              {option.label}
-            </Text>
-            {option.value === value && (
-              <Icon name="checkmark-circle" color="primaryFill" />
-            )}
-          </Row>
-        </OptionTile>
-      ))}
-      {matches.length === 0 && (
-        <Notice tone="neutral" message={t('forms.noResultsTitle')} />
-      )}
-      {matches.length > maxVisibleOptionCount && (
-        <Notice tone="neutral" message={t('forms.moreOptions')} />
-      )}
-    </Column>
   );
 }

@@ -9,13 +9,13 @@ beforeEach(async () => {
   await pressButton('Edit name and email');
 });
 
-it('closes without a question when nothing was changed', async () => {
+it('closes without a confirmation when nothing was changed', async () => {
   await pressButton('Close');
 
   expect(screen.queryByText('Your details')).toBeNull();
 });
 
-it('keeps the input when the person goes on editing', async () => {
+it('keeps the input when discarding is cancelled', async () => {
   await fillField('Name', 'Magdalena');
 
   await pressButton('Close');

@@ -2,7 +2,7 @@ import type { Deletion as DeletionResponse } from '../../api';
 import { i18n } from '../../i18n';
 import type { Deletion } from './DeleteButton';
 
-type DeleteRecord = (args: { id: string }) => {
+export type DeleteRecord = (args: { id: string }) => {
   unwrap: () => Promise<unknown>;
 };
 

@@ -1,7 +1,7 @@
 export type PriceParseResult =
   { cents: number } | { problem: 'price' | 'priceDecimals' };
 
-/** Reads a price typed with a comma or a dot, such as "2,4", "2.40", "3,-" or " 1,15 € ". */
+/** Parses a price typed with a comma or a dot, such as "2,4", "2.40", "3,-" or " 1,15 € ". */
 export function parsePrice(text: string): PriceParseResult {
   const amount = text
     .replace(/€|euro?/gi, '')
@@ -29,7 +29,7 @@ export function parseValidPrice(text: string): number {
   return result.cents;
 }
 
-/** Reads a whole number, with or without thousands separators. Returns NaN for anything else. */
+/** Parses an integer, with or without thousands separators. Returns NaN for anything else. */
 export function parseInteger(text: string): number {
   const trimmedText = text.trim();
   return /^(\d+|[1-9]\d{0,2}([.,\s]\d{3})+)$/.test(trimmedText)

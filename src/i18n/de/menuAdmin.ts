@@ -120,9 +120,10 @@ export const menuAdmin = {
       'Jede Gruppe ist ein Schritt beim Belegen, etwa Brot oder Belag.',
     componentStep: 'Zutaten anlegen',
     componentHint: 'Füll jede Gruppe mit dem, was zur Wahl steht.',
-    blockingGroup_one: '„{{name}}“ braucht mindestens eine verfügbare Zutat.',
-    blockingGroup_other:
-      '„{{name}}“ braucht mindestens {{count}} verfügbare Zutaten.',
+    incompleteGroup_one: '„{{name}}“ braucht mindestens eine Zutat.',
+    incompleteGroup_other: '„{{name}}“ braucht mindestens {{count}} Zutaten.',
+    soldOutGroup:
+      'Der Snack ist für heute nicht bestellbar: In „{{name}}“ sind zu wenige Zutaten verfügbar.',
     baseItem: 'Grundartikel',
     baseItemNotice:
       'Das ist der Grundartikel des Snacks. Die Aufpreise der Zutaten kommen zu seinem Preis dazu.',
@@ -137,7 +138,7 @@ export const menuAdmin = {
     items: 'Artikel sortieren',
     component_groups: 'Zutatengruppen sortieren',
     components: 'Zutaten sortieren',
-    hint: 'Änderungen gelten sofort',
+    hint: 'Gilt sofort',
     moveUp: '{{name}} nach oben',
     moveDown: '{{name}} nach unten',
   },

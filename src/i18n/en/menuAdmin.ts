@@ -121,9 +121,10 @@ export const menuAdmin: typeof de = {
       'Each group is one step for the customer, such as bread or filling.',
     componentStep: 'Add components',
     componentHint: 'Fill each group with what customers can choose.',
-    blockingGroup_one: '“{{name}}” needs at least one available component.',
-    blockingGroup_other:
-      '“{{name}}” needs at least {{count}} available components.',
+    incompleteGroup_one: '“{{name}}” needs at least one component.',
+    incompleteGroup_other: '“{{name}}” needs at least {{count}} components.',
+    soldOutGroup:
+      'The snack cannot be ordered for today: too few components in “{{name}}” are available.',
     baseItem: 'Base item',
     baseItemNotice:
       'This is the snack’s base item. The components’ charges are added to its price.',
@@ -138,7 +139,7 @@ export const menuAdmin: typeof de = {
     items: 'Reorder items',
     component_groups: 'Reorder groups',
     components: 'Reorder components',
-    hint: 'Changes apply at once',
+    hint: 'Applies at once',
     moveUp: 'Move {{name}} up',
     moveDown: 'Move {{name}} down',
   },

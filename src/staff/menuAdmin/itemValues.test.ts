@@ -28,7 +28,7 @@ describe('toItemFields', () => {
     });
   });
 
-  it('reads a net quantity with a thousands separator', () => {
+  it('parses a net quantity with a thousands separator', () => {
     const values = { ...toItemValues(items.loaf), netAmount: '1.000' };
 
     expect(toItemFields(values).netQuantity).toEqual({

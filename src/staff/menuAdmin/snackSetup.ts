@@ -1,16 +1,28 @@
-import type { ComponentGroup, Menu } from '../../api';
+import type { Component, ComponentGroup, Menu } from '../../api';
+import type { Availability } from './availability';
 
-/** Returns a group that blocks the configurator, because it offers fewer components than its `minPick`. */
-export function findBlockingGroup(menu: Menu): ComponentGroup | undefined {
+/** Returns a group that has fewer components than its `minPick`. */
+export function findIncompleteGroup(menu: Menu): ComponentGroup | undefined {
   return menu.componentGroups.find(
-    ({ components, minPick }) =>
-      components.filter(component => component.available).length < minPick,
+    ({ components, minPick }) => components.length < minPick,
   );
 }
 
 export function hasEnoughComponents(menu: Menu): boolean {
   return (
     menu.componentGroups.some(group => group.components.length > 0) &&
-    !findBlockingGroup(menu)
+    !findIncompleteGroup(menu)
+  );
+}
+
+/** Returns a group that has fewer available components than its `minPick`. */
+export function findSoldOutGroup(
+  menu: Menu,
+  getAvailability: (component: Component) => Availability,
+): ComponentGroup | undefined {
+  return menu.componentGroups.find(
+    ({ components, minPick }) =>
+      components.filter(component => getAvailability(component) === 'available')
+        .length < minPick,
   );
 }

@@ -1,22 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { ComponentGroup } from '../../../api';
-import { RowCard } from '../../../components/Card';
-import { ListRow } from '../../../components/ListRow';
-import { RecordList } from '../../../components/RecordList';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { useStackNavigation } from '../../../components/useStackNavigation';
 import { i18n } from '../../../i18n';
 import { matchesSearch } from '../../../i18n/search';
-import { findSnackItem } from '../../../menu/menuEntries';
-import { spacing } from '../../../theme';
-import { hasEnoughComponents } from '../snackSetup';
-import { AddSectionButton } from './AddSectionButton';
-import { EditableSectionHeader } from './EditableSectionHeader';
-import type { ProductListProps } from './ItemList';
-import { ProductRow } from './ProductRow';
+import { ProductList, type MenuListProps } from './ProductList';
 import { SnackSetupCard } from './SnackSetupCard';
+import { SnackStatus } from './SnackStatus';
 
 function formatPickLimits({ minPick, maxPick }: ComponentGroup): string {
   return i18n.t(
@@ -27,14 +17,9 @@ function formatPickLimits({ minPick, maxPick }: ComponentGroup): string {
   );
 }
 
-export function ComponentList({
-  menu,
-  search,
-  editor,
-  onRefresh,
-}: ProductListProps): ReactNode {
-  const { t } = useTranslation();
+export function ComponentList(props: MenuListProps): ReactNode {
   const navigation = useStackNavigation();
+  const { menu, search, editor, onRefresh } = props;
   const { branchId } = menu;
 
   if (menu.componentGroups.length === 0) {
@@ -45,75 +30,26 @@ export function ComponentList({
     );
   }
 
-  const sections = menu.componentGroups.map(group => ({
-    id: group.id,
-    entries: group.components.filter(component =>
-      matchesSearch(search, component.name, group.name),
-    ),
-    header: (
-      <EditableSectionHeader
-        name={group.name}
-        detail={formatPickLimits(group)}
-        onEdit={() =>
-          navigation.navigate('ComponentGroupForm', {
-            branchId,
-            groupId: group.id,
-          })
-        }
-      />
-    ),
-    emptyRow: !search && (
-      <ListRow
-        icon="add"
-        title={t('menuAdmin.component.addFirst')}
-        onPress={() =>
-          navigation.navigate('ComponentForm', { branchId, groupId: group.id })
-        }
-      />
-    ),
-  }));
-
-  const baseItem = findSnackItem(menu);
-  const header = (
-    <View style={styles.header}>
-      {baseItem && hasEnoughComponents(menu) ? (
-        <RowCard>
-          <ProductRow branchId={branchId} product={baseItem} editor={editor} />
-        </RowCard>
-      ) : (
-        <SnackSetupCard menu={menu} />
-      )}
-    </View>
-  );
-
-  const addAction = {
-    label: t('menuAdmin.component.add'),
-    accessibilityLabel: t('menuAdmin.component.newTitle'),
-    onPress: () => navigation.navigate('ComponentForm', { branchId }),
-  };
-
   return (
-    <RecordList
-      sections={sections}
-      search={search}
-      renderRow={component => (
-        <ProductRow branchId={branchId} product={component} editor={editor} />
-      )}
-      onRefresh={onRefresh}
-      ListHeaderComponent={search ? undefined : header}
-      ListFooterComponent={
-        <AddSectionButton
-          label={t('menuAdmin.group.newTitle')}
-          onPress={() =>
-            navigation.navigate('ComponentGroupForm', { branchId })
-          }
-        />
+    <ProductList
+      {...props}
+      productKind="component"
+      sectionKind="group"
+      sections={menu.componentGroups.map(group => ({
+        id: group.id,
+        name: group.name,
+        detail: formatPickLimits(group),
+        products: group.components.filter(component =>
+          matchesSearch(search, component.name, group.name),
+        ),
+      }))}
+      header={<SnackStatus menu={menu} editor={editor} />}
+      onAddProduct={groupId =>
+        navigation.navigate('ComponentForm', { branchId, groupId })
       }
-      addAction={editor.soldOutProduct ? undefined : addAction}
+      onOpenSectionForm={groupId =>
+        navigation.navigate('ComponentGroupForm', { branchId, groupId })
+      }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  header: { paddingTop: spacing.sm },
-});

@@ -14,7 +14,8 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useDisclosure } from '../../../components/useDisclosure';
-import { minTouchSize } from '../../../theme';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
+import { minTouchSize, spacing } from '../../../theme';
 import { toggleDeclaredValue } from '../foodValues';
 
 interface DeclarationFieldProps {
@@ -29,6 +30,8 @@ export function DeclarationField({
 }: DeclarationFieldProps): ReactNode {
   const { t } = useTranslation();
   const sheet = useDisclosure();
+  const isTextLarge = useIsTextLarge();
+  const Layout = isTextLarge ? Column : Row;
   const {
     field: { ref, value, onChange },
     fieldState,
@@ -51,8 +54,8 @@ export function DeclarationField({
   return (
     <FocusTarget ref={ref}>
       <Field label={label} error={fieldState.error?.message}>
-        <Row gap="md">
-          <Column fill>
+        <Layout style={styles.controls}>
+          <Column fill={!isTextLarge}>
             <SelectButton
               label={label}
               valueText={isNone ? t('menuAdmin.food.none') : selectionText}
@@ -75,7 +78,7 @@ export function DeclarationField({
               <Text variant="bodyStrong">{t('menuAdmin.food.none')}</Text>
             </Row>
           </Touchable>
-        </Row>
+        </Layout>
       </Field>
       <Sheet
         isOpen={sheet.isOpen}
@@ -99,5 +102,6 @@ export function DeclarationField({
 }
 
 const styles = StyleSheet.create({
+  controls: { columnGap: spacing.md },
   checkbox: { minHeight: minTouchSize },
 });

@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
 import { spacing } from '../../../theme';
 
 interface EditableSectionHeaderProps {
@@ -18,20 +20,31 @@ export function EditableSectionHeader({
   onEdit,
 }: EditableSectionHeaderProps): ReactNode {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
+  const editLabel = t('menuAdmin.editSection', { name });
   return (
     <Row>
       <Text fill variant="heading" role="heading" style={styles.title}>
         {name}
         {detail !== undefined && <Text color="textSecondary"> · {detail}</Text>}
       </Text>
-      <Button
-        label={t('common.edit')}
-        accessibilityLabel={t('menuAdmin.editSection', { name })}
-        variant="link"
-        size="medium"
-        onPress={onEdit}
-        style={styles.button}
-      />
+      {isTextLarge ? (
+        <IconButton
+          icon="create-outline"
+          variant="muted"
+          label={editLabel}
+          onPress={onEdit}
+        />
+      ) : (
+        <Button
+          label={t('common.edit')}
+          accessibilityLabel={editLabel}
+          variant="link"
+          size="medium"
+          onPress={onEdit}
+          style={styles.button}
+        />
+      )}
     </Row>
   );
 }

@@ -7,6 +7,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import { Thumbnail } from '../../../components/Thumbnail';
 import { Toggle } from '../../../components/Toggle';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
 import { useStackNavigation } from '../../../components/useStackNavigation';
 import { useFormatters } from '../../../i18n/formatters';
 import { spacing } from '../../../theme';
@@ -27,6 +28,7 @@ export function ProductRow({
   const { t } = useTranslation();
   const { formatPrice, formatNumber } = useFormatters();
   const navigation = useStackNavigation();
+  const isTextLarge = useIsTextLarge();
   const availability = editor.getValue(product);
   const isUnavailable = availability === 'unavailable';
   const item = isItem(product) ? product : undefined;
@@ -46,7 +48,11 @@ export function ProductRow({
     <ListRow
       title={product.name}
       isDimmed={isUnavailable}
-      leading={<Thumbnail owner={product} isDimmed={isUnavailable} size={52} />}
+      leading={
+        !isTextLarge && (
+          <Thumbnail owner={product} isDimmed={isUnavailable} size={52} />
+        )
+      }
       subtitle={
         <Row wrap style={styles.details}>
           <Text color="textSecondary">

@@ -7,13 +7,13 @@ import {
 } from '../../../components/ChecklistCard';
 import { useStackNavigation } from '../../../components/useStackNavigation';
 import { findSnackItem } from '../../../menu/menuEntries';
-import { findBlockingGroup, hasEnoughComponents } from '../snackSetup';
+import { findIncompleteGroup, hasEnoughComponents } from '../snackSetup';
 
 export function SnackSetupCard({ menu }: { menu: Menu }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { branchId, categories, componentGroups } = menu;
-  const blockingGroup = findBlockingGroup(menu);
+  const incompleteGroup = findIncompleteGroup(menu);
   const hasCategory = categories.length > 0;
   const hasGroup = componentGroups.length > 0;
 
@@ -44,10 +44,10 @@ export function SnackSetupCard({ menu }: { menu: Menu }): ReactNode {
     },
     {
       title: t('menuAdmin.snack.componentStep'),
-      description: blockingGroup
-        ? t('menuAdmin.snack.blockingGroup', {
-            name: blockingGroup.name,
-            count: blockingGroup.minPick,
+      description: incompleteGroup
+        ? t('menuAdmin.snack.incompleteGroup', {
+            name: incompleteGroup.name,
+            count: incompleteGroup.minPick,
           })
         : t('menuAdmin.snack.componentHint'),
       isDone: hasEnoughComponents(menu),
@@ -55,7 +55,7 @@ export function SnackSetupCard({ menu }: { menu: Menu }): ReactNode {
       onPress: () =>
         navigation.navigate('ComponentForm', {
           branchId,
-          groupId: blockingGroup?.id,
+          groupId: incompleteGroup?.id,
         }),
     },
   ];

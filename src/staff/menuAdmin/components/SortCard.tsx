@@ -5,7 +5,7 @@ import { ListRow } from '../../../components/ListRow';
 import { useStackNavigation } from '../../../components/useStackNavigation';
 import type { StackParams } from '../../../types/navigation';
 
-/** Leads from a category or group to the order of its entries. */
+/** Leads from a category or group to the screen that sorts its entries. */
 export function SortCard(params: StackParams['MenuSort']): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();

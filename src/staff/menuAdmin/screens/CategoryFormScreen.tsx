@@ -8,11 +8,9 @@ import {
   type Category,
 } from '../../../api';
 import { Card } from '../../../components/Card';
-import { createDeletion } from '../../../components/form/createDeletion';
-import { FormScreen } from '../../../components/form/FormScreen';
 import { FormTextField } from '../../../components/form/FormTextField';
+import { RecordFormScreen } from '../../../components/form/RecordFormScreen';
 import { RecordLoader } from '../../../components/form/RecordLoader';
-import type { MutationResult } from '../../../components/form/types';
 import { validateName } from '../../../components/form/validators';
 import { useMenu } from '../../../store/cachedQueries';
 import type { ScreenProps, StackParams } from '../../../types/navigation';
@@ -39,6 +37,7 @@ function CategoryForm({
   category,
 }: StackParams['CategoryForm'] & { category?: Category }): ReactNode {
   const { t } = useTranslation();
+  const categories = useMenu(branchId).data?.categories;
   const form = useForm({ defaultValues: { name: category?.name ?? '' } });
   const typedName = useWatch({ control: form.control, name: 'name' });
   const templateNames = Object.values(
@@ -49,28 +48,20 @@ function CategoryForm({
   const [deleteCategory] = useDeleteCategoryMutation();
   const itemCount = category?.items.length ?? 0;
 
-  function saveCategory(values: { name: string }): Promise<MutationResult> {
-    const name = values.name.trim();
-    return category
-      ? updateCategory({ id: category.id, categoryPatch: { name } })
-      : createCategory({ newCategory: { branchId, name } });
-  }
-
   return (
-    <FormScreen
-      title={t(
-        category
-          ? 'menuAdmin.category.editTitle'
-          : 'menuAdmin.category.newTitle',
-      )}
-      form={form}
-      onSubmit={saveCategory}
-      deletion={createDeletion(category, deleteCategory, {
-        label: t('menuAdmin.category.delete'),
-        confirmMessage: t('menuAdmin.category.deleteMessage', {
-          count: itemCount,
-        }),
+    <RecordFormScreen
+      record={category}
+      keyPrefix="menuAdmin.category"
+      deleteMessage={t('menuAdmin.category.deleteMessage', {
+        count: itemCount,
       })}
+      form={form}
+      toFields={({ name }) => ({ name: name.trim() })}
+      onCreate={({ name }) =>
+        createCategory({ newCategory: { branchId, name } })
+      }
+      onUpdate={(id, categoryPatch) => updateCategory({ id, categoryPatch })}
+      onDelete={deleteCategory}
     >
       <Card gap="md">
         <FormTextField
@@ -84,6 +75,7 @@ function CategoryForm({
         {!category && (
           <TemplateChips
             templates={templateNames.map(name => ({ name }))}
+            existingRecords={categories}
             selectedName={typedName}
             onSelect={({ name }) =>
               form.setValue('name', name, {
@@ -97,6 +89,6 @@ function CategoryForm({
       {itemCount > 1 && (
         <SortCard branchId={branchId} kind="items" parentId={category?.id} />
       )}
-    </FormScreen>
+    </RecordFormScreen>
   );
 }

@@ -6,21 +6,18 @@ import {
   useDeleteComponentMutation,
   useUpdateComponentMutation,
   type Component,
-  type NewComponent,
 } from '../../../api';
 import { Card } from '../../../components/Card';
-import { getChangedFields } from '../../../components/form/changedFields';
-import { createDeletion } from '../../../components/form/createDeletion';
-import { toFieldOptions } from '../../../components/form/fieldOptions';
-import { formatPriceInput } from '../../../components/form/formatInput';
-import { FormScreen } from '../../../components/form/FormScreen';
+import {
+  getOnlyId,
+  toFieldOptions,
+} from '../../../components/form/fieldOptions';
 import { FormSection } from '../../../components/form/FormSection';
 import { FormSelectField } from '../../../components/form/FormSelectField';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { IllustrationGrid } from '../../../components/form/IllustrationGrid';
-import { parseValidPrice } from '../../../components/form/parseInput';
+import { RecordFormScreen } from '../../../components/form/RecordFormScreen';
 import { RecordLoader } from '../../../components/form/RecordLoader';
-import type { MutationResult } from '../../../components/form/types';
 import {
   validateName,
   validatePrice,
@@ -29,30 +26,9 @@ import { useMenu } from '../../../store/cachedQueries';
 import { fillingIllustrations, rollTopIllustrations } from '../../../theme';
 import type { ScreenProps, StackParams } from '../../../types/navigation';
 import { FoodSection } from '../components/FoodSection';
-import {
-  toFoodDeclaration,
-  toFoodValues,
-  type FoodValues,
-} from '../foodValues';
-
-interface ComponentValues extends FoodValues {
-  groupId: string;
-  name: string;
-  price: string;
-  illustrationKey: string | null;
-}
+import { toComponentFields, toComponentValues } from '../componentValues';
 
 const layerIllustrations = { ...rollTopIllustrations, ...fillingIllustrations };
-
-function toComponentFields(values: ComponentValues): NewComponent {
-  return {
-    ...toFoodDeclaration(values),
-    groupId: values.groupId,
-    name: values.name.trim(),
-    priceCents: parseValidPrice(values.price),
-    illustrationKey: values.illustrationKey,
-  };
-}
 
 export function ComponentFormScreen({
   route,
@@ -71,46 +47,28 @@ export function ComponentFormScreen({
 
 function ComponentForm({
   branchId,
-  groupId = '',
+  groupId,
   component,
 }: StackParams['ComponentForm'] & { component?: Component }): ReactNode {
   const { t } = useTranslation();
   const groups = useMenu(branchId).data?.componentGroups;
-  const form = useForm<ComponentValues>({
-    defaultValues: {
-      ...toFoodValues(component),
-      groupId: component?.groupId ?? groupId,
-      name: component?.name ?? '',
-      price: formatPriceInput(component?.priceCents),
-      illustrationKey: component?.illustrationKey ?? null,
-    },
+  const form = useForm({
+    defaultValues: toComponentValues(component, groupId ?? getOnlyId(groups)),
   });
   const [createComponent] = useCreateComponentMutation();
   const [updateComponent] = useUpdateComponentMutation();
   const [deleteComponent] = useDeleteComponentMutation();
 
-  function saveComponent(values: ComponentValues): Promise<MutationResult> {
-    return component
-      ? updateComponent({
-          id: component.id,
-          componentPatch: getChangedFields(form, toComponentFields),
-        })
-      : createComponent({ newComponent: toComponentFields(values) });
-  }
-
   return (
-    <FormScreen
-      title={t(
-        component
-          ? 'menuAdmin.component.editTitle'
-          : 'menuAdmin.component.newTitle',
-      )}
+    <RecordFormScreen
+      record={component}
+      keyPrefix="menuAdmin.component"
+      deleteMessage={t('menuAdmin.deleteProductMessage')}
       form={form}
-      onSubmit={saveComponent}
-      deletion={createDeletion(component, deleteComponent, {
-        label: t('menuAdmin.component.delete'),
-        confirmMessage: t('menuAdmin.deleteProductMessage'),
-      })}
+      toFields={toComponentFields}
+      onCreate={newComponent => createComponent({ newComponent })}
+      onUpdate={(id, componentPatch) => updateComponent({ id, componentPatch })}
+      onDelete={deleteComponent}
     >
       <Card gap="lg">
         <FormTextField
@@ -155,6 +113,6 @@ function ComponentForm({
           )}
         />
       </FormSection>
-    </FormScreen>
+    </RecordFormScreen>
   );
 }

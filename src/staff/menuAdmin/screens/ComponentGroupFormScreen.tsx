@@ -8,11 +8,9 @@ import {
   type ComponentGroup,
 } from '../../../api';
 import { Card } from '../../../components/Card';
-import { createDeletion } from '../../../components/form/createDeletion';
-import { FormScreen } from '../../../components/form/FormScreen';
 import { FormTextField } from '../../../components/form/FormTextField';
+import { RecordFormScreen } from '../../../components/form/RecordFormScreen';
 import { RecordLoader } from '../../../components/form/RecordLoader';
-import type { MutationResult } from '../../../components/form/types';
 import { validateName } from '../../../components/form/validators';
 import { useMenu } from '../../../store/cachedQueries';
 import type { ScreenProps, StackParams } from '../../../types/navigation';
@@ -52,6 +50,7 @@ function ComponentGroupForm({
   group,
 }: StackParams['ComponentGroupForm'] & { group?: ComponentGroup }): ReactNode {
   const { t } = useTranslation();
+  const groups = useMenu(branchId).data?.componentGroups;
   const form = useForm<GroupValues>({
     defaultValues: {
       name: group?.name ?? '',
@@ -81,26 +80,22 @@ function ComponentGroupForm({
     setPickLimits(template);
   }
 
-  function saveGroup(values: GroupValues): Promise<MutationResult> {
-    const fields = { ...values, name: values.name.trim() };
-    return group
-      ? updateGroup({ id: group.id, componentGroupPatch: fields })
-      : createGroup({ newComponentGroup: { ...fields, branchId } });
-  }
-
   return (
-    <FormScreen
-      title={t(
-        group ? 'menuAdmin.group.editTitle' : 'menuAdmin.group.newTitle',
-      )}
-      form={form}
-      onSubmit={saveGroup}
-      deletion={createDeletion(group, deleteGroup, {
-        label: t('menuAdmin.group.delete'),
-        confirmMessage: t('menuAdmin.group.deleteMessage', {
-          count: componentCount,
-        }),
+    <RecordFormScreen
+      record={group}
+      keyPrefix="menuAdmin.group"
+      deleteMessage={t('menuAdmin.group.deleteMessage', {
+        count: componentCount,
       })}
+      form={form}
+      toFields={values => ({ ...values, name: values.name.trim() })}
+      onCreate={fields =>
+        createGroup({ newComponentGroup: { ...fields, branchId } })
+      }
+      onUpdate={(id, componentGroupPatch) =>
+        updateGroup({ id, componentGroupPatch })
+      }
+      onDelete={deleteGroup}
     >
       <Card gap="md">
         <FormTextField
@@ -117,6 +112,7 @@ function ComponentGroupForm({
               name: t(`menuAdmin.group.templates.${key}`),
               ...pickLimits,
             }))}
+            existingRecords={groups}
             selectedName={name}
             onSelect={applyTemplate}
           />
@@ -130,6 +126,6 @@ function ComponentGroupForm({
       {componentCount > 1 && (
         <SortCard branchId={branchId} kind="components" parentId={group?.id} />
       )}
-    </FormScreen>
+    </RecordFormScreen>
   );
 }

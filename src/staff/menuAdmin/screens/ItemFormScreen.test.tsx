@@ -2,11 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { items } from '../../../../dev/fakeApi/fixtures/catalog';
 import { openMenuAdmin } from '../../../../dev/testing/openMenuAdmin';
 import { fakeApi, services } from '../../../../dev/testing/renderApp';
-import {
-  fillField,
-  pressButton,
-  pressControl,
-} from '../../../../dev/testing/userActions';
+import { fillField, pressButton } from '../../../../dev/testing/userActions';
 import { i18n } from '../../../i18n';
 
 beforeEach(() => {
@@ -43,13 +39,21 @@ it('sends only the fields that were edited', async () => {
   });
 });
 
-it('refuses a new item without food information', async () => {
+it('preselects the only category', async () => {
+  await openMenuAdmin();
+
+  await pressButton('New item');
+
+  expect(
+    await screen.findByRole('button', { name: 'Category: Backwaren' }),
+  ).toBeOnTheScreen();
+});
+
+it('rejects a new item without food information', async () => {
   await openMenuAdmin();
   await pressButton('New item');
   await fillField('Name', 'Mohnzopf');
   await fillField('Price', '2');
-  await pressButton('Category: Choose');
-  await pressControl('radio', 'Backwaren');
 
   await pressButton('Save');
 
@@ -62,7 +66,7 @@ it('refuses a new item without food information', async () => {
   expect(fakeApi.getRequests('POST /items')).toEqual([]);
 });
 
-it('refuses a photo above 15 MB without uploading it', async () => {
+it('rejects a photo above 15 MB without uploading it', async () => {
   fakeApi.setResponse('POST /images');
   jest
     .mocked(services.imagePicker.pickImage)

@@ -9,27 +9,28 @@ import {
   type Item,
 } from '../../../api';
 import { Card } from '../../../components/Card';
-import { getChangedFields } from '../../../components/form/changedFields';
-import { createDeletion } from '../../../components/form/createDeletion';
-import { toFieldOptions } from '../../../components/form/fieldOptions';
+import {
+  getOnlyId,
+  toFieldOptions,
+} from '../../../components/form/fieldOptions';
 import { FormImageField } from '../../../components/form/FormImageField';
-import { FormScreen } from '../../../components/form/FormScreen';
 import { FormSegmentedField } from '../../../components/form/FormSegmentedField';
 import { FormSelectField } from '../../../components/form/FormSelectField';
 import { FormTextField } from '../../../components/form/FormTextField';
+import { RecordFormScreen } from '../../../components/form/RecordFormScreen';
 import { RecordLoader } from '../../../components/form/RecordLoader';
-import type { MutationResult } from '../../../components/form/types';
 import {
   validateDescription,
   validateName,
   validatePrice,
 } from '../../../components/form/validators';
 import { Notice } from '../../../components/Notice';
+import { useStackNavigation } from '../../../components/useStackNavigation';
 import { useMenu } from '../../../store/cachedQueries';
 import type { ScreenProps, StackParams } from '../../../types/navigation';
 import { FoodSection } from '../components/FoodSection';
 import { ItemDetailsSection } from '../components/ItemDetailsSection';
-import { toItemFields, toItemValues, type ItemValues } from '../itemValues';
+import { toItemFields, toItemValues } from '../itemValues';
 
 export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>): ReactNode {
   const query = useMenu(route.params.branchId);
@@ -51,66 +52,47 @@ function ItemForm({
   isConfigurable = item?.isConfigurable,
 }: StackParams['ItemForm'] & { item?: Item }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const categories = useMenu(branchId).data?.categories;
-  const form = useForm({ defaultValues: toItemValues(item, categoryId) });
+  const form = useForm({
+    defaultValues: toItemValues(item, categoryId ?? getOnlyId(categories)),
+  });
   const [createItem] = useCreateItemMutation();
   const [updateItem] = useUpdateItemMutation();
   const [deleteItem] = useDeleteItemMutation();
 
-  function saveItem(values: ItemValues): Promise<MutationResult> {
-    return item
-      ? updateItem({
-          id: item.id,
-          itemPatch: getChangedFields(form, toItemFields),
-        })
-      : createItem({ newItem: { ...toItemFields(values), isConfigurable } });
-  }
-
   return (
-    <FormScreen
-      title={t(item ? 'menuAdmin.item.editTitle' : 'menuAdmin.item.newTitle')}
+    <RecordFormScreen
+      record={item}
+      keyPrefix="menuAdmin.item"
+      deleteMessage={t(
+        isConfigurable
+          ? 'menuAdmin.snack.deleteMessage'
+          : 'menuAdmin.deleteProductMessage',
+      )}
       form={form}
-      onSubmit={saveItem}
-      deletion={createDeletion(item, deleteItem, {
-        label: t('menuAdmin.item.delete'),
-        confirmMessage: t(
-          isConfigurable
-            ? 'menuAdmin.snack.deleteMessage'
-            : 'menuAdmin.deleteProductMessage',
-        ),
-      })}
+      toFields={toItemFields}
+      onCreate={fields =>
+        createItem({ newItem: { ...fields, isConfigurable } })
+      }
+      onUpdate={(id, itemPatch) => updateItem({ id, itemPatch })}
+      onDelete={deleteItem}
     >
       {isConfigurable && (
         <Notice tone="primary" message={t('menuAdmin.snack.baseItemNotice')} />
       )}
       <Card gap="lg">
+        <FormImageField form={form} name="image" />
         <FormTextField
           form={form}
           name="name"
-          nextField="description"
+          nextField="price"
           validate={validateName}
           label={t('forms.name')}
           placeholder={
             isConfigurable ? t('menuAdmin.snack.namePlaceholder') : undefined
           }
         />
-        <FormTextField
-          form={form}
-          name="description"
-          isOptional
-          multiline
-          validate={validateDescription}
-          label={t('forms.description')}
-        />
-        <FormSelectField
-          form={form}
-          name="categoryId"
-          label={t('menuAdmin.item.category')}
-          options={toFieldOptions(categories)}
-        />
-        <FormImageField form={form} name="image" />
-      </Card>
-      <Card gap="lg">
         <FormTextField
           form={form}
           name="price"
@@ -131,6 +113,26 @@ function ItemForm({
           }))}
         />
       </Card>
+      <Card gap="lg">
+        <FormSelectField
+          form={form}
+          name="categoryId"
+          label={t('menuAdmin.item.category')}
+          options={toFieldOptions(categories)}
+          addAction={{
+            label: t('menuAdmin.category.newTitle'),
+            onPress: () => navigation.navigate('CategoryForm', { branchId }),
+          }}
+        />
+        <FormTextField
+          form={form}
+          name="description"
+          isOptional
+          multiline
+          validate={validateDescription}
+          label={t('forms.description')}
+        />
+      </Card>
       <FormProvider {...form}>
         <FoodSection
           description={t(
@@ -139,6 +141,6 @@ function ItemForm({
         />
       </FormProvider>
       <ItemDetailsSection form={form} />
-    </FormScreen>
+    </RecordFormScreen>
   );
 }

@@ -32,7 +32,7 @@ export function MenuAdminScreen({
   const [segment, setSegment] = useState<'items' | 'components'>('items');
   const [search, setSearch] = useState('');
   const deferredSearch = useDeferredValue(search.trim());
-  const ProductList = segment === 'items' ? ItemList : ComponentList;
+  const SegmentList = segment === 'items' ? ItemList : ComponentList;
 
   return (
     <Screen>
@@ -72,7 +72,7 @@ export function MenuAdminScreen({
       <QueryContent query={menuQuery}>
         {menu => (
           <>
-            <ProductList
+            <SegmentList
               menu={menu}
               search={deferredSearch}
               editor={editor}

@@ -20,7 +20,7 @@ export function MenuSortScreen({ route }: ScreenProps<'MenuSort'>): ReactNode {
   const [sortMenu] = useSortMenuMutation();
   const [movedEntries, setMovedEntries] = useState<SortEntry[]>();
 
-  async function saveOrder(entries: SortEntry[]): Promise<void> {
+  async function saveSortOrder(entries: SortEntry[]): Promise<void> {
     setMovedEntries(entries);
     const menuSort = { kind, ids: entries.map(entry => entry.id) };
     const { error } = await enqueueRequest(() =>
@@ -42,7 +42,7 @@ export function MenuSortScreen({ route }: ScreenProps<'MenuSort'>): ReactNode {
         {menu => (
           <SortList
             entries={movedEntries ?? listSiblings(menu, kind, parentId)}
-            onChange={saveOrder}
+            onChange={saveSortOrder}
           />
         )}
       </QueryContent>
