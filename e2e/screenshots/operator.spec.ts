@@ -42,6 +42,13 @@ test('shops', async ({ openApp, operatorToken, captureScreen, t }) => {
 
   await getButtonByPrefix(page, 'Backstube Morgenrot').click();
   await captureScreen(page, 'operator-shop-form');
+
+  await getButton(page, t('operator.shop.delete')).click();
+  await captureScreen(page, 'operator-shop-delete');
+
+  await getButton(page, t('common.delete')).click();
+  await expect(getText(page, t('operator.inactive'))).toBeVisible();
+  await captureScreen(page, 'operator-shops-deactivated');
 });
 
 test('branches', async ({ openApp, operatorToken, captureScreen, t }) => {
@@ -57,6 +64,18 @@ test('branches', async ({ openApp, operatorToken, captureScreen, t }) => {
   await getButton(page, t('common.edit')).click();
   await expect(getButton(page, /: Backstube Morgenrot$/)).toBeVisible();
   await captureScreen(page, 'operator-branch-form');
+
+  await getButton(page, /: Backstube Morgenrot$/).click();
+  await expect(getButton(page, t('operator.shop.newTitle'))).toBeInViewport();
+  await captureScreen(page, 'operator-branch-form-shops');
+  await getButton(page, t('common.close')).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await getButton(page, t('forms.image.chooseIllustration')).click();
+  await expect(getButton(page, t('forms.image.remove'))).toBeInViewport();
+  await captureScreen(page, 'operator-branch-form-covers');
+  await getButton(page, t('common.close')).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await getButton(page, t('operator.branch.delete')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'operator-branch-form-delivery');
@@ -167,6 +186,10 @@ test.describe('without data', () => {
     const page = await openApp({ token: operatorToken });
     await expect(getButton(page, t('operator.shop.newTitle'))).toBeVisible();
     await captureScreen(page, 'operator-branches-empty');
+
+    await getRadio(page, t('operator.shop.title')).click();
+    await expect(getText(page, t('operator.shop.emptyTitle'))).toBeVisible();
+    await captureScreen(page, 'operator-shops-empty');
 
     await openTab(page, t('common.tabs.rewards'));
     await expect(getText(page, t('operator.reward.emptyTitle'))).toBeVisible();

@@ -12,7 +12,7 @@ export const operator: typeof de = {
     editTitle: 'Edit town',
     delete: 'Delete town',
     deleteMessage:
-      'If the town is still in use, by a branch for example, it is only deactivated.',
+      'If the town is still in use, by a branch for example, it is only deactivated, and nobody can order there.',
     emptyTitle: 'No towns yet',
     emptyMessage: 'Decide where Frischweg is available.',
     federalState: 'Federal state',
@@ -58,6 +58,7 @@ export const operator: typeof de = {
     emptyTitle: 'No branches yet',
     emptyMessage: 'Add the first place where customers collect.',
     needsShop: 'First add the shop that the branch belongs to.',
+    nameHint: 'Customers see this name.',
     locationTitle: 'Location',
     coordinates: 'Coordinates',
     coordinatesHint: 'Copy them from a map app, such as 51.2254, 6.7763.',
@@ -68,7 +69,7 @@ export const operator: typeof de = {
     hoursTitle: 'Opening hours',
     deliveryHint: 'The branch runs its own home delivery.',
     postcodes: 'Delivery postcodes',
-    postcodesHint_zero: 'Type the postcodes or paste a list.',
+    postcodesHint_zero: 'Postcodes or ranges, such as 40210, 40211–40215.',
     postcodesHint_one: '{{count}} postcode found',
     postcodesHint_other: '{{count}} postcodes found',
     postcodeInvalid: '“{{postcode}}” is not a postcode of 5 digits.',
@@ -205,6 +206,10 @@ export const operator: typeof de = {
     emptyStatusMessage: 'No recommendation has this status right now.',
     note: 'Note',
     status: 'Status',
+    markAs: {
+      contacted: 'Mark as contacted',
+      closed: 'Mark as closed',
+    },
     statuses: {
       all: 'All',
       new: 'New',

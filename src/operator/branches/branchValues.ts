@@ -21,9 +21,12 @@ export interface BranchValues {
   active: boolean;
 }
 
-export function toBranchValues(branch: Branch | undefined): BranchValues {
+export function toBranchValues(
+  branch: Branch | undefined,
+  defaultShopId = '',
+): BranchValues {
   return {
-    shopId: branch?.shopId ?? '',
+    shopId: branch?.shopId ?? defaultShopId,
     townId: branch?.townId ?? '',
     name: branch?.name ?? '',
     street: branch?.street ?? '',

@@ -17,7 +17,7 @@ function parseAngle(parts: (string | undefined)[]): number {
   return degrees + minutes / 60 + seconds / 3600;
 }
 
-/** Reads a pair such as "51.22, 6.77", "51,22 6,77" or `51°13'12"N 6°46'12"E`. */
+/** Parses a pair such as "51.22, 6.77", "51,22 6,77" or `51°13'12"N 6°46'12"E`. */
 export function parseCoordinates(text: string): Coordinates | undefined {
   const match = pairPattern.exec(text.trim());
   return match

@@ -8,25 +8,36 @@ it.each([
   '40213\t01067',
   '40213 / 01067',
   '40213 Düsseldorf, D-01067 Dresden',
-])('reads the postcodes in %j', text => {
+])('parses the postcodes in %j', text => {
   expect(parsePostcodes(text)).toEqual(['40213', '01067']);
+});
+
+it.each(['01067-01069', '01067 – 01069', '01067 bis 01069', '01069-01067'])(
+  'expands the range %j',
+  text => {
+    expect(parsePostcodes(text)).toEqual(['01067', '01068', '01069']);
+  },
+);
+
+it('does not parse the dashes of a bulleted list as a range', () => {
+  expect(parsePostcodes('- 40210\n- 40215')).toEqual(['40210', '40215']);
 });
 
 it('drops a repeated postcode', () => {
   expect(parsePostcodes('40213 40213')).toEqual(['40213']);
 });
 
-it('names the entry that is no postcode', () => {
+it('names an invalid postcode', () => {
   expect(validatePostcodes('40213, 1067')).toContain('1067');
 });
 
-it('refuses a text without digits', () => {
+it('rejects a text without digits', () => {
   expect(validatePostcodes('Altstadt')).toBe(
     i18n.t('common.validation.postcode'),
   );
 });
 
-it('refuses more than 500 postcodes', () => {
+it('rejects more than 500 postcodes', () => {
   const postcodes = Array.from({ length: 501 }, (_, index) => 40000 + index);
 
   expect(validatePostcodes(postcodes.join(' '))).toBe(

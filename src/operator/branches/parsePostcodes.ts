@@ -2,10 +2,20 @@ import { validatePostcode } from '../../components/form/validators';
 import { i18n } from '../../i18n';
 
 const maxPostcodeCount = 500;
+const postcodeLength = 5;
+const rangePattern = /\b(\d{5}) *(?:[-–]|bis|to) *(\d{5})\b/gi;
 
-/** Returns the distinct runs of digits in `text`, whatever separates them. */
+function expandRange(_range: string, first: string, last: string): string {
+  const start = Math.min(Number(first), Number(last));
+  const end = Math.max(Number(first), Number(last));
+  return Array.from({ length: end - start + 1 }, (_, offset) =>
+    String(start + offset).padStart(postcodeLength, '0'),
+  ).join(' ');
+}
+
+/** Returns the distinct runs of digits in `text`, whatever separates them. A range such as "40210-40215" is expanded. */
 export function parsePostcodes(text: string): string[] {
-  return [...new Set(text.match(/\d+/g))];
+  return [...new Set(text.replace(rangePattern, expandRange).match(/\d+/g))];
 }
 
 export function validatePostcodes(text: string): string | undefined {

@@ -7,6 +7,6 @@ it('normalizes a VAT ID typed in groups and lower case', () => {
   ).toBe('DE123456789');
 });
 
-it('refuses a tax number in place of a VAT ID', () => {
+it('rejects a tax number in place of a VAT ID', () => {
   expect(validateVatId('103/5678/9012')).toContain('DE123456789');
 });

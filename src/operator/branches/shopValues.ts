@@ -1,7 +1,7 @@
 import { limits, type NewShop, type Shop } from '../../api';
 import { i18n } from '../../i18n';
 
-export type ShopValues = Required<Omit<Shop, 'id'>>;
+type ShopValues = Required<Omit<Shop, 'id'>>;
 
 function normalizeVatId(text: string): string {
   return text.toUpperCase().replace(/[\s.-]/g, '');

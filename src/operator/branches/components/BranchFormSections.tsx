@@ -23,6 +23,7 @@ import { FormToggleField } from '../../../components/form/FormToggleField';
 import { validateName } from '../../../components/form/validators';
 import { Notice } from '../../../components/Notice';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { useStackNavigation } from '../../../components/useStackNavigation';
 import { OpeningHoursEditor } from '../../../staff/branchControls/components/OpeningHoursEditor';
 import { spacing } from '../../../theme';
 import type { BranchValues } from '../branchValues';
@@ -50,6 +51,7 @@ function OptionsError({ query }: { query: QueryState<unknown> }): ReactNode {
 
 export function IdentitySection({ form }: SectionProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const shopsQuery = useListShopsQuery();
   return (
     <Card gap="lg">
@@ -59,6 +61,10 @@ export function IdentitySection({ form }: SectionProps): ReactNode {
         name="shopId"
         label={t('operator.shop.label')}
         options={toFieldOptions(shopsQuery.data?.data)}
+        addAction={{
+          label: t('operator.shop.newTitle'),
+          onPress: () => navigation.navigate('ShopForm', {}),
+        }}
       />
       <FormTextField
         form={form}
@@ -66,6 +72,7 @@ export function IdentitySection({ form }: SectionProps): ReactNode {
         nextField="phone"
         validate={validateName}
         label={t('forms.name')}
+        hint={t('operator.branch.nameHint')}
         autoCapitalize="words"
       />
       <PhoneField form={form} name="phone" />
@@ -76,6 +83,7 @@ export function IdentitySection({ form }: SectionProps): ReactNode {
 
 export function LocationSection({ form }: SectionProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const townsQuery = useListAllTownsQuery();
   return (
     <FormSection title={t('operator.branch.locationTitle')}>
@@ -85,6 +93,10 @@ export function LocationSection({ form }: SectionProps): ReactNode {
         name="townId"
         label={t('operator.town.label')}
         options={toFieldOptions(townsQuery.data?.data)}
+        addAction={{
+          label: t('operator.town.newTitle'),
+          onPress: () => navigation.navigate('TownForm', {}),
+        }}
       />
       <StreetField form={form} name="street" nextField="postcode" />
       <PostcodeField form={form} name="postcode" nextField="coordinates" />

@@ -5,6 +5,7 @@ import type { ButtonProps } from '../../../components/Button';
 import { QueryContent } from '../../../components/QueryContent';
 import { RecordList } from '../../../components/RecordList';
 import { useStackNavigation } from '../../../components/useStackNavigation';
+import { useRefetchOnFocus } from '../../useRefetchOnFocus';
 import { createBranchSections } from '../createBranchSections';
 import { BranchRow } from './BranchRow';
 
@@ -12,6 +13,7 @@ export function BranchOverviewList({ search }: { search: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const branchesQuery = useListAllBranchesQuery();
+  useRefetchOnFocus(branchesQuery);
   const needsShop = useListShopsQuery().data?.data.length === 0;
   const addShopAction: ButtonProps = {
     label: t('operator.shop.newTitle'),

@@ -46,7 +46,14 @@ export function BranchRow({
   return (
     <ListRow
       title={branch.name}
-      leading={<Thumbnail owner={branch} fallback="storefront" size={52} />}
+      leading={
+        <Thumbnail
+          owner={branch}
+          fallback="storefront"
+          isDimmed={!branch.active}
+          size={52}
+        />
+      }
       subtitle={subtitle}
       onPress={onPress}
     />

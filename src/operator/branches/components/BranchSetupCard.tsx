@@ -36,7 +36,8 @@ export function BranchSetupCard({
       navigation.navigate('BranchForm', { branchId: branch.id }),
     shop_active: () =>
       navigation.navigate('ShopForm', { shopId: branch.shopId }),
-    town_active: () => navigation.popTo('OperatorTabs', { screen: 'Towns' }),
+    town_active: () =>
+      navigation.navigate('TownForm', { townId: branch.townId }),
   };
   const steps = [...new Set([...basicSteps, ...missingSteps])].map(step => ({
     title: t(`operator.setup.${step}.title`),

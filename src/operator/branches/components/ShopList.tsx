@@ -1,24 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useListShopsQuery, type Shop, type ShopType } from '../../../api';
-import { ListRow } from '../../../components/ListRow';
+import {
+  useListAllBranchesQuery,
+  useListShopsQuery,
+  type Shop,
+} from '../../../api';
 import { QueryContent } from '../../../components/QueryContent';
 import { RecordList } from '../../../components/RecordList';
-import { Thumbnail } from '../../../components/Thumbnail';
 import { useStackNavigation } from '../../../components/useStackNavigation';
 import { matchesSearch } from '../../../i18n/search';
 import { groupIntoSections } from '../../components/groupIntoSections';
-import { ActiveBadge, RowDetails } from '../../components/RowDetails';
-
-const illustrationKeys: Record<ShopType, string> = {
-  bakery: 'pretzel',
-  butcher: 'salami',
-};
+import { ShopRow } from './ShopRow';
 
 export function ShopList({ search }: { search: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const shopsQuery = useListShopsQuery();
+  const branches = useListAllBranchesQuery().data?.data ?? [];
 
   function openForm(shop?: Shop): void {
     navigation.navigate('ShopForm', { shopId: shop?.id });
@@ -36,20 +34,9 @@ export function ShopList({ search }: { search: string }): ReactNode {
           )}
           search={search}
           renderRow={shop => (
-            <ListRow
-              title={shop.name}
-              leading={
-                <Thumbnail
-                  owner={{ illustrationKey: illustrationKeys[shop.shopType] }}
-                  isDimmed={!shop.active}
-                  size={52}
-                />
-              }
-              subtitle={
-                <RowDetails text={shop.city}>
-                  <ActiveBadge isActive={shop.active} />
-                </RowDetails>
-              }
+            <ShopRow
+              shop={shop}
+              branches={branches.filter(({ shopId }) => shopId === shop.id)}
               onPress={() => openForm(shop)}
             />
           )}

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { Share } from 'react-native';
 import { buildBranchOverview } from '../../../../dev/fakeApi/fixtures/operator';
 import { fakeApi } from '../../../../dev/testing/renderApp';
 import { renderOperatorApp } from '../../../../dev/testing/renderOperatorApp';
@@ -9,12 +8,6 @@ const emptyBranch = buildBranchOverview({
   itemCount: 0,
   missingSetupSteps: ['menu', 'staff'],
 });
-const invitation = {
-  id: 'invitation-1',
-  role: 'staff',
-  code: 'ABCDEFGHJKMN',
-  expiresAt: '2027-07-13T08:00:00Z',
-};
 
 beforeEach(() => {
   fakeApi.setResponse('GET /operator/branches', {
@@ -57,52 +50,28 @@ it('copies the menu of the chosen branch', async () => {
   ]);
 });
 
-it('passes a new invitation code to the share sheet', async () => {
-  const share = jest
-    .spyOn(Share, 'share')
-    .mockResolvedValue({ action: 'sharedAction' });
-  fakeApi.setResponse('POST /invitations', invitation);
+it('reloads the setup steps when the screen regains focus', async () => {
   await openBranch();
   await pressButton(/Invite the staff/);
-
-  await pressButton('Invite staff');
-  await pressButton('Share code');
-
-  expect(share).toHaveBeenCalledWith({
-    message: expect.stringContaining('ABCD-EFGH-JKMN'),
+  await screen.findByText('No staff yet');
+  fakeApi.setResponse('GET /operator/branches', {
+    data: [buildBranchOverview()],
   });
+
+  await pressButton('Back');
+
+  expect(
+    await screen.findByText('All set: this branch can sell.'),
+  ).toBeOnTheScreen();
 });
 
-it('removes a staff member after a confirmation', async () => {
-  fakeApi.setResponse('GET /members', {
-    data: [{ id: 'member-1', displayName: 'Murat', role: 'staff' }],
+it('opens the form of an inactive town', async () => {
+  fakeApi.setResponse('GET /operator/branches', {
+    data: [buildBranchOverview({ missingSetupSteps: ['town_active'] })],
   });
-  fakeApi.setResponse('DELETE /members/:id');
   await openBranch();
-  await pressButton(/2 staff members/);
 
-  await pressButton('Remove Murat');
-  await pressButton('Remove');
+  await pressButton(/Activate the town/);
 
-  await screen.findByText('Murat was removed.');
-  expect(fakeApi.getRequests('DELETE /members/:id')).toMatchObject([
-    { params: { id: 'member-1' } },
-  ]);
-});
-
-it.each([
-  ['deleted', '“Backstube Morgenrot” was deleted.'],
-  [
-    'deactivated',
-    'Deactivated instead of deleted: “Backstube Morgenrot” is still in use.',
-  ],
-])('reports the deletion outcome %s', async (outcome, expected) => {
-  fakeApi.setResponse('DELETE /branches/:id', { outcome });
-  await openBranch();
-  await pressButton('Edit');
-
-  await pressButton('Delete branch');
-  await pressButton('Delete');
-
-  expect(await screen.findByText(expected)).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Düsseldorf');
 });

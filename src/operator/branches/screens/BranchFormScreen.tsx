@@ -6,26 +6,21 @@ import {
   useCreateBranchMutation,
   useDeleteBranchMutation,
   useGetBranchQuery,
+  useListShopsQuery,
   useUpdateBranchMutation,
   type Branch,
+  type NewBranch,
 } from '../../../api';
 import { Card } from '../../../components/Card';
-import { getChangedFields } from '../../../components/form/changedFields';
-import { createDeletion } from '../../../components/form/createDeletion';
-import {
-  FormScreen,
-  type FormOutcome,
-} from '../../../components/form/FormScreen';
+import { getOnlyId } from '../../../components/form/fieldOptions';
+import type { FormOutcome } from '../../../components/form/FormScreen';
 import { FormToggleField } from '../../../components/form/FormToggleField';
+import { RecordFormScreen } from '../../../components/form/RecordFormScreen';
 import { RecordLoader } from '../../../components/form/RecordLoader';
 import type { MutationResult } from '../../../components/form/types';
 import { useStackNavigation } from '../../../components/useStackNavigation';
 import type { ScreenProps } from '../../../types/navigation';
-import {
-  toBranchFields,
-  toBranchValues,
-  type BranchValues,
-} from '../branchValues';
+import { toBranchFields, toBranchValues } from '../branchValues';
 import {
   DeliverySection,
   HoursSection,
@@ -52,20 +47,17 @@ export function BranchFormScreen({
 function BranchForm({ branch }: { branch?: Branch }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const form = useForm({ defaultValues: toBranchValues(branch) });
+  const shops = useListShopsQuery().data?.data;
+  const form = useForm({
+    defaultValues: toBranchValues(branch, getOnlyId(shops)),
+  });
   const [createdBranchId, setCreatedBranchId] = useState<string>();
   const [createBranch] = useCreateBranchMutation();
   const [updateBranch] = useUpdateBranchMutation();
   const [deleteBranch] = useDeleteBranchMutation();
 
-  async function saveBranch(values: BranchValues): Promise<MutationResult> {
-    if (branch) {
-      return updateBranch({
-        id: branch.id,
-        branchPatch: getChangedFields(form, toBranchFields),
-      });
-    }
-    const result = await createBranch({ newBranch: toBranchFields(values) });
+  async function addBranch(newBranch: NewBranch): Promise<MutationResult> {
+    const result = await createBranch({ newBranch });
     setCreatedBranchId(result.data?.id);
     return result;
   }
@@ -81,17 +73,16 @@ function BranchForm({ branch }: { branch?: Branch }): ReactNode {
   }
 
   return (
-    <FormScreen
-      title={t(
-        branch ? 'operator.branch.editTitle' : 'operator.branch.newTitle',
-      )}
+    <RecordFormScreen
+      record={branch}
+      keyPrefix="operator.branch"
+      deleteMessage={t('operator.branch.deleteMessage')}
       form={form}
-      onSubmit={saveBranch}
+      toFields={toBranchFields}
+      onCreate={addBranch}
+      onUpdate={(id, branchPatch) => updateBranch({ id, branchPatch })}
+      onDelete={deleteBranch}
       onFinish={leaveScreen}
-      deletion={createDeletion(branch, deleteBranch, {
-        label: t('operator.branch.delete'),
-        confirmMessage: t('operator.branch.deleteMessage'),
-      })}
     >
       <IdentitySection form={form} />
       <LocationSection form={form} />
@@ -105,6 +96,6 @@ function BranchForm({ branch }: { branch?: Branch }): ReactNode {
           hint={t('operator.branch.activeHint')}
         />
       </Card>
-    </FormScreen>
+    </RecordFormScreen>
   );
 }

@@ -15,25 +15,18 @@ import {
   PostcodeField,
   StreetField,
 } from '../../../components/form/AddressFields';
-import { createDeletion } from '../../../components/form/createDeletion';
-import { FormScreen } from '../../../components/form/FormScreen';
 import { FormSection } from '../../../components/form/FormSection';
 import { FormSegmentedField } from '../../../components/form/FormSegmentedField';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { FormToggleField } from '../../../components/form/FormToggleField';
+import { RecordFormScreen } from '../../../components/form/RecordFormScreen';
 import { RecordLoader } from '../../../components/form/RecordLoader';
-import type { MutationResult } from '../../../components/form/types';
 import {
   validateEmail,
   validateName,
 } from '../../../components/form/validators';
 import type { ScreenProps } from '../../../types/navigation';
-import {
-  toShopFields,
-  toShopValues,
-  validateVatId,
-  type ShopValues,
-} from '../shopValues';
+import { toShopFields, toShopValues, validateVatId } from '../shopValues';
 
 export function ShopFormScreen({ route }: ScreenProps<'ShopForm'>): ReactNode {
   const query = useListShopsQuery();
@@ -55,22 +48,16 @@ function ShopForm({ shop }: { shop?: Shop }): ReactNode {
   const [updateShop] = useUpdateShopMutation();
   const [deleteShop] = useDeleteShopMutation();
 
-  function saveShop(values: ShopValues): Promise<MutationResult> {
-    const fields = toShopFields(values);
-    return shop
-      ? updateShop({ id: shop.id, shopPatch: fields })
-      : createShop({ newShop: fields });
-  }
-
   return (
-    <FormScreen
-      title={t(shop ? 'operator.shop.editTitle' : 'operator.shop.newTitle')}
+    <RecordFormScreen
+      record={shop}
+      keyPrefix="operator.shop"
+      deleteMessage={t('operator.shop.deleteMessage')}
       form={form}
-      onSubmit={saveShop}
-      deletion={createDeletion(shop, deleteShop, {
-        label: t('operator.shop.delete'),
-        confirmMessage: t('operator.shop.deleteMessage'),
-      })}
+      toFields={toShopFields}
+      onCreate={newShop => createShop({ newShop })}
+      onUpdate={(id, shopPatch) => updateShop({ id, shopPatch })}
+      onDelete={deleteShop}
     >
       <Card gap="lg">
         <FormSegmentedField
@@ -136,6 +123,6 @@ function ShopForm({ shop }: { shop?: Shop }): ReactNode {
           hint={t('operator.shop.activeHint')}
         />
       </Card>
-    </FormScreen>
+    </RecordFormScreen>
   );
 }

@@ -8,14 +8,13 @@ import {
   useRecommendationsInfiniteQuery,
   useUpdateRecommendationMutation,
   type Recommendation,
+  type RecommendationPatch,
 } from '../../../api';
 import { Card } from '../../../components/Card';
-import { createDeletion } from '../../../components/form/createDeletion';
-import { FormScreen } from '../../../components/form/FormScreen';
-import { FormSegmentedField } from '../../../components/form/FormSegmentedField';
+import { FormSelectField } from '../../../components/form/FormSelectField';
 import { FormTextField } from '../../../components/form/FormTextField';
+import { RecordFormScreen } from '../../../components/form/RecordFormScreen';
 import { RecordLoader } from '../../../components/form/RecordLoader';
-import type { MutationResult } from '../../../components/form/types';
 import {
   validateDescription,
   validateName,
@@ -24,6 +23,17 @@ import { usePagination } from '../../../components/usePagination';
 import type { ScreenProps } from '../../../types/navigation';
 
 type RecommendationValues = Required<Omit<Recommendation, 'id' | 'createdAt'>>;
+
+function toRecommendationFields(
+  values: RecommendationValues,
+): Required<RecommendationPatch> {
+  return {
+    shopName: values.shopName.trim(),
+    townName: values.townName.trim(),
+    note: values.note.trim() || null,
+    status: values.status,
+  };
+}
 
 export function RecommendationFormScreen({
   route,
@@ -60,52 +70,31 @@ function RecommendationForm({
   const [updateRecommendation] = useUpdateRecommendationMutation();
   const [deleteRecommendation] = useDeleteRecommendationMutation();
 
-  function saveRecommendation(
-    values: RecommendationValues,
-  ): Promise<MutationResult> {
-    const names = {
-      shopName: values.shopName.trim(),
-      townName: values.townName.trim(),
-    };
-    const note = values.note.trim();
-    return recommendation
-      ? updateRecommendation({
-          id: recommendation.id,
-          recommendationPatch: {
-            ...names,
-            note: note || null,
-            status: values.status,
-          },
-        })
-      : createRecommendation({
-          newRecommendation: { ...names, note: note || undefined },
-        });
-  }
-
   return (
-    <FormScreen
-      title={t(
-        recommendation
-          ? 'operator.recommendation.editTitle'
-          : 'operator.recommendation.newTitle',
-      )}
-      form={form}
-      onSubmit={saveRecommendation}
-      deletion={createDeletion(
+    <RecordFormScreen
+      record={
         recommendation && {
           id: recommendation.id,
           name: recommendation.shopName,
-        },
-        deleteRecommendation,
-        {
-          label: t('operator.recommendation.delete'),
-          confirmMessage: t('operator.recommendation.deleteMessage'),
-        },
-      )}
+        }
+      }
+      keyPrefix="operator.recommendation"
+      deleteMessage={t('operator.recommendation.deleteMessage')}
+      form={form}
+      toFields={toRecommendationFields}
+      onCreate={({ shopName, townName, note }) =>
+        createRecommendation({
+          newRecommendation: { shopName, townName, note: note ?? undefined },
+        })
+      }
+      onUpdate={(id, recommendationPatch) =>
+        updateRecommendation({ id, recommendationPatch })
+      }
+      onDelete={deleteRecommendation}
     >
       {recommendation && (
         <Card>
-          <FormSegmentedField
+          <FormSelectField
             form={form}
             name="status"
             label={t('operator.recommendation.status')}
@@ -142,6 +131,6 @@ function RecommendationForm({
           label={t('operator.recommendation.note')}
         />
       </Card>
-    </FormScreen>
+    </RecordFormScreen>
   );
 }

@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { fakeApi } from '../../../../dev/testing/renderApp';
 import { renderOperatorApp } from '../../../../dev/testing/renderOperatorApp';
-import { pressButton, pressControl } from '../../../../dev/testing/userActions';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../../../dev/testing/userActions';
 
 const recommendation = {
   id: 'recommendation-1',
@@ -15,21 +19,30 @@ beforeEach(async () => {
   fakeApi.setResponse('GET /recommendations', ({ query }) => ({
     data: query.status === 'closed' ? [] : [recommendation],
   }));
+  fakeApi.setResponse('PATCH /recommendations/:id', recommendation);
   await renderOperatorApp();
   await pressButton('Recommendations');
 });
 
-it('moves a recommendation to contacted', async () => {
-  fakeApi.setResponse('PATCH /recommendations/:id', recommendation);
-  await pressButton(/Bäckerei Huber/);
+function getPatchBody() {
+  return fakeApi.getRequests('PATCH /recommendations/:id')[0].body;
+}
 
-  await pressControl('radio', 'Contacted');
+it('marks a recommendation as contacted from the list', async () => {
+  await pressButton('Mark as contacted: Bäckerei Huber');
+
+  await screen.findByText('Saved');
+  expect(getPatchBody()).toEqual({ status: 'contacted' });
+});
+
+it('sends only the fields that were edited in the form', async () => {
+  await pressButton(/^Bäckerei Huber/);
+
+  await fillField('Note', 'Rückruf am Montag');
   await pressButton('Save');
 
   await screen.findByText('Saved');
-  expect(fakeApi.getRequests('PATCH /recommendations/:id')).toMatchObject([
-    { body: { status: 'contacted' } },
-  ]);
+  expect(getPatchBody()).toEqual({ note: 'Rückruf am Montag' });
 });
 
 it('filters by status', async () => {

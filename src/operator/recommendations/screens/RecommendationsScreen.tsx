@@ -3,30 +3,18 @@ import { useTranslation } from 'react-i18next';
 import {
   enumValues,
   useRecommendationsInfiniteQuery,
-  type Recommendation,
   type RecommendationStatus,
 } from '../../../api';
-import { Badge } from '../../../components/Badge';
 import { Chip, ChipBar } from '../../../components/Chip';
-import { Column } from '../../../components/Layout';
-import { ListRow } from '../../../components/ListRow';
 import { QueryContent } from '../../../components/QueryContent';
 import { RecordList } from '../../../components/RecordList';
 import { Screen } from '../../../components/Screen';
-import { Text } from '../../../components/Text';
 import { useDebouncedValue } from '../../../components/useDebouncedValue';
 import { usePagination } from '../../../components/usePagination';
 import { useStackNavigation } from '../../../components/useStackNavigation';
-import { useFormatters } from '../../../i18n/formatters';
-import type { Tone } from '../../../theme';
 import { OperatorHeader } from '../../components/OperatorHeader';
-import { RowDetails } from '../../components/RowDetails';
-
-const statusTones: Record<RecommendationStatus, Tone> = {
-  new: 'warning',
-  contacted: 'info',
-  closed: 'neutral',
-};
+import { useRefetchOnFocus } from '../../useRefetchOnFocus';
+import { RecommendationRow } from '../components/RecommendationRow';
 
 export function RecommendationsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -37,6 +25,7 @@ export function RecommendationsScreen(): ReactNode {
   const filter = { status, search: debouncedSearch };
   const query = useRecommendationsInfiniteQuery(filter);
   const { entries, listProps } = usePagination(query);
+  useRefetchOnFocus(query);
 
   function openForm(recommendationId?: string): void {
     navigation.navigate('RecommendationForm', { recommendationId, filter });
@@ -92,36 +81,5 @@ export function RecommendationsScreen(): ReactNode {
         )}
       </QueryContent>
     </Screen>
-  );
-}
-
-function RecommendationRow({
-  recommendation,
-  onPress,
-}: {
-  recommendation: Recommendation;
-  onPress: () => void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const { formatDay } = useFormatters();
-  const { shopName, townName, note, status, createdAt } = recommendation;
-  return (
-    <ListRow
-      title={shopName}
-      subtitle={
-        <Column gap="xs">
-          <RowDetails text={`${townName} · ${formatDay(createdAt)}`}>
-            <Badge
-              tone={statusTones[status]}
-              label={t(`operator.recommendation.statuses.${status}`)}
-            />
-          </RowDetails>
-          {note ? (
-            <Text numberOfLines={2}>{t('operator.quote', { text: note })}</Text>
-          ) : null}
-        </Column>
-      }
-      onPress={onPress}
-    />
   );
 }

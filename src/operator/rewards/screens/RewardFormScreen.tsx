@@ -7,27 +7,14 @@ import {
   useDeleteRewardMutation,
   useListAllRewardsQuery,
   useUpdateRewardMutation,
-  type NewReward,
   type Reward,
 } from '../../../api';
 import { Card } from '../../../components/Card';
-import { getChangedFields } from '../../../components/form/changedFields';
-import { createDeletion } from '../../../components/form/createDeletion';
-import { formatPriceInput } from '../../../components/form/formatInput';
-import {
-  FormImageField,
-  toImageValue,
-  type ImageValue,
-} from '../../../components/form/FormImageField';
-import { FormScreen } from '../../../components/form/FormScreen';
+import { FormImageField } from '../../../components/form/FormImageField';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { FormToggleField } from '../../../components/form/FormToggleField';
-import {
-  parseInteger,
-  parseValidPrice,
-} from '../../../components/form/parseInput';
+import { RecordFormScreen } from '../../../components/form/RecordFormScreen';
 import { RecordLoader } from '../../../components/form/RecordLoader';
-import type { MutationResult } from '../../../components/form/types';
 import {
   createIntegerValidator,
   validateDescription,
@@ -35,43 +22,10 @@ import {
   validatePrice,
 } from '../../../components/form/validators';
 import type { ScreenProps } from '../../../types/navigation';
-
-interface RewardValues {
-  name: string;
-  description: string;
-  image: ImageValue;
-  pointCost: string;
-  value: string;
-  stock: string;
-  active: boolean;
-}
+import { toRewardFields, toRewardValues } from '../rewardValues';
 
 const validatePointCost = createIntegerValidator(limits.PointCost);
 const validateStock = createIntegerValidator(limits.Stock);
-
-function toRewardValues(reward: Reward | undefined): RewardValues {
-  return {
-    name: reward?.name ?? '',
-    description: reward?.description ?? '',
-    image: toImageValue(reward),
-    pointCost: String(reward?.pointCost ?? ''),
-    value: formatPriceInput(reward?.valueCents),
-    stock: String(reward?.stock ?? ''),
-    active: reward?.active ?? true,
-  };
-}
-
-function toRewardFields(values: RewardValues): NewReward {
-  return {
-    ...values.image,
-    name: values.name.trim(),
-    description: values.description.trim(),
-    pointCost: parseInteger(values.pointCost),
-    valueCents: parseValidPrice(values.value),
-    stock: values.stock.trim() ? parseInteger(values.stock) : null,
-    active: values.active,
-  };
-}
 
 export function RewardFormScreen({
   route,
@@ -95,28 +49,19 @@ function RewardForm({ reward }: { reward?: Reward }): ReactNode {
   const [updateReward] = useUpdateRewardMutation();
   const [deleteReward] = useDeleteRewardMutation();
 
-  function saveReward(values: RewardValues): Promise<MutationResult> {
-    return reward
-      ? updateReward({
-          id: reward.id,
-          rewardPatch: getChangedFields(form, toRewardFields),
-        })
-      : createReward({ newReward: toRewardFields(values) });
-  }
-
   return (
-    <FormScreen
-      title={t(
-        reward ? 'operator.reward.editTitle' : 'operator.reward.newTitle',
-      )}
+    <RecordFormScreen
+      record={reward}
+      keyPrefix="operator.reward"
+      deleteMessage={t('operator.reward.deleteMessage')}
       form={form}
-      onSubmit={saveReward}
-      deletion={createDeletion(reward, deleteReward, {
-        label: t('operator.reward.delete'),
-        confirmMessage: t('operator.reward.deleteMessage'),
-      })}
+      toFields={toRewardFields}
+      onCreate={newReward => createReward({ newReward })}
+      onUpdate={(id, rewardPatch) => updateReward({ id, rewardPatch })}
+      onDelete={deleteReward}
     >
       <Card gap="lg">
+        <FormImageField form={form} name="image" fallback="gift-box" />
         <FormTextField
           form={form}
           name="name"
@@ -132,7 +77,6 @@ function RewardForm({ reward }: { reward?: Reward }): ReactNode {
           validate={validateDescription}
           label={t('forms.description')}
         />
-        <FormImageField form={form} name="image" fallback="gift-box" />
       </Card>
       <Card gap="lg">
         <FormTextField
@@ -172,6 +116,6 @@ function RewardForm({ reward }: { reward?: Reward }): ReactNode {
           hint={t('operator.reward.activeHint')}
         />
       </Card>
-    </FormScreen>
+    </RecordFormScreen>
   );
 }

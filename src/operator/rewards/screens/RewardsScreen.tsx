@@ -11,11 +11,13 @@ import { useStackNavigation } from '../../../components/useStackNavigation';
 import { matchesSearch } from '../../../i18n/search';
 import { OperatorHeader } from '../../components/OperatorHeader';
 import { ActiveBadge, RowDetails } from '../../components/RowDetails';
+import { useRefetchOnFocus } from '../../useRefetchOnFocus';
 
 export function RewardsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const rewardsQuery = useListAllRewardsQuery();
+  useRefetchOnFocus(rewardsQuery);
   const [search, setSearch] = useState('');
 
   return (

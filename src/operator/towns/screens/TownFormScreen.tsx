@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   enumValues,
+  getErrorCode,
   useCreateTownMutation,
   useDeleteTownMutation,
   useListAllTownsQuery,
@@ -11,17 +12,20 @@ import {
   type Town,
 } from '../../../api';
 import { Card } from '../../../components/Card';
-import { createDeletion } from '../../../components/form/createDeletion';
-import { FormScreen } from '../../../components/form/FormScreen';
 import { FormSelectField } from '../../../components/form/FormSelectField';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { FormToggleField } from '../../../components/form/FormToggleField';
+import { RecordFormScreen } from '../../../components/form/RecordFormScreen';
 import { RecordLoader } from '../../../components/form/RecordLoader';
 import type { MutationResult } from '../../../components/form/types';
 import { validateName } from '../../../components/form/validators';
 import type { ScreenProps } from '../../../types/navigation';
 
 type TownValues = Required<NewTown>;
+
+function toTownFields(values: TownValues): NewTown {
+  return { ...values, name: values.name.trim() };
+}
 
 export function TownFormScreen({ route }: ScreenProps<'TownForm'>): ReactNode {
   const query = useListAllTownsQuery();
@@ -49,22 +53,29 @@ function TownForm({ town }: { town?: Town }): ReactNode {
   const [updateTown] = useUpdateTownMutation();
   const [deleteTown] = useDeleteTownMutation();
 
-  function saveTown(values: TownValues): Promise<MutationResult> {
-    const fields = { ...values, name: values.name.trim() };
-    return town
-      ? updateTown({ id: town.id, townPatch: fields })
-      : createTown({ newTown: fields });
+  /** Shows `name_taken` beside the field, where the next edit clears it. */
+  function handleNameConflict(
+    result: MutationResult,
+  ): MutationResult | undefined {
+    if (getErrorCode(result.error) !== 'name_taken') {
+      return result;
+    }
+    form.setError('name', { message: t('errors.name_taken') });
+    return undefined;
   }
 
   return (
-    <FormScreen
-      title={t(town ? 'operator.town.editTitle' : 'operator.town.newTitle')}
+    <RecordFormScreen
+      record={town}
+      keyPrefix="operator.town"
+      deleteMessage={t('operator.town.deleteMessage')}
       form={form}
-      onSubmit={saveTown}
-      deletion={createDeletion(town, deleteTown, {
-        label: t('operator.town.delete'),
-        confirmMessage: t('operator.town.deleteMessage'),
-      })}
+      toFields={toTownFields}
+      onCreate={newTown => createTown({ newTown }).then(handleNameConflict)}
+      onUpdate={(id, townPatch) =>
+        updateTown({ id, townPatch }).then(handleNameConflict)
+      }
+      onDelete={deleteTown}
     >
       <Card gap="lg">
         <FormTextField
@@ -73,6 +84,7 @@ function TownForm({ town }: { town?: Town }): ReactNode {
           validate={validateName}
           label={t('forms.name')}
           autoCapitalize="words"
+          enterKeyHint="done"
         />
         <FormSelectField
           form={form}
@@ -93,6 +105,6 @@ function TownForm({ town }: { town?: Town }): ReactNode {
           hint={t('operator.town.activeHint')}
         />
       </Card>
-    </FormScreen>
+    </RecordFormScreen>
   );
 }
