@@ -9,7 +9,6 @@ package apitest
 
 import (
 	"context"
-	"log/slog"
 	"net/http/httptest"
 	"testing"
 	"time"
@@ -21,15 +20,12 @@ import (
 
 	"frischweg.de/server/dev/devdatabase"
 	"frischweg.de/server/dev/devserver"
+	"frischweg.de/server/dev/testlog"
 	"frischweg.de/server/internal/apitypes"
 )
 
 // StartTime is the initial value of a Server's clock: Wednesday, 3 February 2027, 10:00 in Berlin.
 var StartTime = time.Date(2027, time.February, 3, 9, 0, 0, 0, time.UTC)
-
-func init() {
-	slog.SetLogLoggerLevel(slog.LevelError)
-}
 
 // Server is the server of one test. The embedded dev server provides URL, App, Fakes and Clock.
 // The clock stands still, and periodic jobs run only when the test calls RunJobs.
@@ -39,6 +35,8 @@ type Server struct {
 	DB *gorm.DB
 	// Guest sends requests without a session token.
 	Guest *Client
+	// ReadLog returns what was logged since the start. A failed test prints it.
+	ReadLog func() string
 
 	t       testing.TB
 	queries *queryRecorder
@@ -68,8 +66,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 	require.NoError(t, err)
 	devServer.Clock.Set(StartTime)
 	server := &Server{Server: devServer, DB: devServer.App.DB, t: t, queries: newQueryRecorder(t, devServer.App.DB)}
-	server.Guest = NewClient(t, devServer.URL)
-
+	server.Guest, server.ReadLog = NewClient(t, devServer.URL), testlog.Capture(t)
 	httpServer.Config.Handler = devServer.Handler
 	httpServer.Start()
 	t.Cleanup(func() {

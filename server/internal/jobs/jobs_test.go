@@ -9,13 +9,19 @@ import (
 	"time"
 
 	"github.com/alicebob/miniredis/v2"
+	"github.com/redis/go-redis/v9/logging"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"frischweg.de/server/dev/testlog"
 	"frischweg.de/server/internal/jobs"
 )
 
 var errJob = errors.New("job error")
+
+func init() {
+	logging.Disable()
+}
 
 func newCountingJob(name string, result error) (jobs.Job, *atomic.Int32) {
 	runCount := new(atomic.Int32)
@@ -26,6 +32,7 @@ func newCountingJob(name string, result error) (jobs.Job, *atomic.Int32) {
 }
 
 func startReplica(t *testing.T, redisAddress string, periodicJobs ...jobs.Job) {
+	testlog.Capture(t)
 	var group sync.WaitGroup
 	group.Go(func() { assert.NoError(t, jobs.RunPeriodically(t.Context(), "redis://"+redisAddress, periodicJobs)) })
 	t.Cleanup(group.Wait)
@@ -67,7 +74,9 @@ func TestRunningJobIsNotStartedByAnotherReplica(t *testing.T) {
 
 	startReplica(t, redisAddress, blockedJob, otherJob)
 	startReplica(t, redisAddress, blockedJob, otherJob)
-	waitForRunCount(t, otherRunCount, 3)
+	waitForRunCount(t, &blockedRunCount, 1)
+
+	waitForRunCount(t, otherRunCount, otherRunCount.Load()+3)
 
 	assert.EqualValues(t, 1, blockedRunCount.Load())
 }

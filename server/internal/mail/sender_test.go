@@ -57,7 +57,7 @@ func TestOrderPaidDuringRedisOutageIsConfirmedAfterwards(t *testing.T) {
 
 	f.Fakes.Redis.SetError("")
 
-	require.Eventually(t, func() bool { return len(f.Fakes.SMTP.ListMessages()) == 1 }, apitest.Timeout, 20*time.Millisecond)
+	apitest.WaitUntil(t, func() bool { return len(f.Fakes.SMTP.ListMessages()) == 1 })
 }
 
 func TestRejectedRecipientDoesNotBlockLaterMail(t *testing.T) {
@@ -118,4 +118,15 @@ func TestInvalidSMTPURLIsRejectedWithoutQuotingPassword(t *testing.T) {
 		require.ErrorContains(t, err, "SMTP_URL")
 		assert.NotContains(t, err.Error(), "secret")
 	}
+}
+
+func TestRejectedRecipientIsNotLogged(t *testing.T) {
+	f := newFixture(t)
+	f.Fakes.SMTP.SetRejectedRecipients(*f.customer.Profile.Email)
+	f.createPaidOrder()
+
+	f.SendPendingMail()
+
+	require.Contains(t, f.ReadLog(), "SMTP code 550")
+	assert.NotContains(t, f.ReadLog(), *f.customer.Profile.Email)
 }
