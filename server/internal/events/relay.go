@@ -6,9 +6,12 @@ import (
 	"fmt"
 	"log/slog"
 	"sync"
+	"time"
 
 	"github.com/redis/go-redis/v9"
 )
+
+const resubscribeInterval = 3 * time.Second
 
 // Relay exchanges messages with the other replicas over Redis pub/sub until ctx is cancelled.
 // The client reconnects by itself; messages published while Redis is unreachable stay local.
@@ -60,11 +63,15 @@ func (b *Broker) receiveMessages(ctx context.Context, client *redis.Client, chan
 	pubSub := client.Subscribe(ctx, channelName)
 	defer pubSub.Close()
 
-	received := pubSub.Channel()
+	received, resubscribeTicks := pubSub.Channel(), time.Tick(resubscribeInterval)
 	for {
 		select {
 		case <-ctx.Done():
 			return
+		case <-resubscribeTicks:
+			// The client subscribes once per connection and discards an error reply, such as BUSY.
+			// SUBSCRIBE is idempotent, and the next tick repeats a failed one.
+			_ = pubSub.Subscribe(ctx, channelName)
 		case redisMessage, isOpen := <-received:
 			if !isOpen {
 				return

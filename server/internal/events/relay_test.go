@@ -1,64 +1,56 @@
 package events_test
 
 import (
-	"context"
-	"log/slog"
-	"net"
 	"sync"
+	"sync/atomic"
 	"testing"
 	"time"
 
 	"github.com/alicebob/miniredis/v2"
+	"github.com/alicebob/miniredis/v2/server"
 	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
 	"github.com/redis/go-redis/v9/logging"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"frischweg.de/server/dev/testlog"
 	"frischweg.de/server/internal/apitypes"
 	"frischweg.de/server/internal/events"
 )
 
+const channelName = "frischweg:0:events"
+
 func init() {
 	logging.Disable()
-	slog.SetLogLoggerLevel(slog.LevelError)
 }
 
 type cluster struct {
 	redis         *miniredis.Miniredis
 	first, second *events.Broker
-	dialLock      *sync.Mutex
 }
 
 func startCluster(t *testing.T) cluster {
 	t.Helper()
-	replicas := cluster{redis: miniredis.RunT(t), first: events.NewBroker(), second: events.NewBroker(), dialLock: &sync.Mutex{}}
+	return connectCluster(t, miniredis.RunT(t))
+}
+
+// connectCluster returns once both replicas have subscribed.
+func connectCluster(t *testing.T, redisServer *miniredis.Miniredis) cluster {
+	t.Helper()
+	testlog.Capture(t)
+	replicas := cluster{redis: redisServer, first: events.NewBroker(), second: events.NewBroker()}
 	var group sync.WaitGroup
 	t.Cleanup(group.Wait)
 	for _, broker := range []*events.Broker{replicas.first, replicas.second} {
-		client := redis.NewClient(&redis.Options{Addr: replicas.redis.Addr(), Dialer: replicas.dialRedis})
+		client := redis.NewClient(&redis.Options{Addr: redisServer.Addr()})
 		group.Go(func() {
 			defer client.Close()
 			broker.Relay(t.Context(), client)
 		})
 	}
-	waitUntil(t, func() bool { return replicas.redis.PubSubNumSub("frischweg:0:events")["frischweg:0:events"] == 2 })
+	waitUntil(t, func() bool { return redisServer.PubSubNumSub(channelName)[channelName] == 2 })
 	return replicas
-}
-
-func (c cluster) dialRedis(ctx context.Context, network, address string) (net.Conn, error) {
-	c.dialLock.Lock()
-	defer c.dialLock.Unlock()
-	return new(net.Dialer).DialContext(ctx, network, address)
-}
-
-// restartRedis blocks reconnects meanwhile, because miniredis accepts connections before it has
-// registered its commands, and would refuse SUBSCRIBE as unknown.
-func (c cluster) restartRedis() error {
-	c.dialLock.Lock()
-	defer c.dialLock.Unlock()
-	c.redis.Close()
-	return c.redis.Restart()
 }
 
 func waitUntil(t *testing.T, condition func() bool) {
@@ -117,10 +109,27 @@ func TestRelayResumesAfterRedisRestart(t *testing.T) {
 	replicas := startCluster(t)
 	remote := replicas.second.Subscribe(profilesByName["customer"], uuid.New())
 
-	require.NoError(t, replicas.restartRedis())
+	replicas.redis.Close()
+	require.NoError(t, replicas.redis.Restart())
 
 	waitUntil(t, func() bool {
 		replicas.first.PublishToAll(queueChanged)
 		return len(remote.Events()) > 0
 	})
+}
+
+func TestRelayRepeatsRefusedSubscription(t *testing.T) {
+	redisServer := miniredis.RunT(t)
+	var subscribeCount atomic.Int32
+	redisServer.Server().SetPreHook(func(peer *server.Peer, command string, _ ...string) bool {
+		isRefused := command == "SUBSCRIBE" && subscribeCount.Add(1) <= 2
+		if isRefused {
+			peer.WriteError("BUSY Redis is busy running a script")
+		}
+		return isRefused
+	})
+
+	connectCluster(t, redisServer)
+
+	assert.GreaterOrEqual(t, subscribeCount.Load(), int32(4))
 }
