@@ -13,7 +13,8 @@ func (s *Service) DeleteExpiredRows(ctx context.Context) error {
 	db := s.DB.WithContext(ctx)
 	err := errors.Join(
 		db.Where("expires_at <= now()").Delete(&model.Session{}).Error,
-		db.Where("expires_at <= now()").Delete(&model.SignInAttempt{}).Error,
+		// A late callback needs its attempt to redirect the browser back to the app.
+		db.Where("expires_at <= now() - interval '1 hour'").Delete(&model.SignInAttempt{}).Error,
 		db.Where("expires_at <= ?", s.Now()).Delete(&model.Invitation{}).Error,
 	)
 	if err != nil {

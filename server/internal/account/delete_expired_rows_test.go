@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"frischweg.de/server/dev/apitest"
 	"frischweg.de/server/dev/fakeissuer"
@@ -23,7 +24,7 @@ func newServerWithExpiringRows(t *testing.T) *apitest.Server {
 func TestJobDeletesExpiredRows(t *testing.T) {
 	server := newServerWithExpiringRows(t)
 	server.ExpireRows("sessions")
-	server.ExpireRows("sign_in_attempts")
+	require.NoError(t, server.DB.Exec("UPDATE sign_in_attempts SET expires_at = now() - interval '1 hour'").Error)
 	server.Clock.Advance(7 * 24 * time.Hour)
 
 	server.RunJobs()

@@ -131,10 +131,11 @@ func TestCallbackRejectsReplayedState(t *testing.T) {
 	server.Guest.Get(callbackPath).RequireError(apitypes.ErrorCodeSignInFailed)
 }
 
-func TestCallbackFailsForExpiredAttempt(t *testing.T) {
+func TestCallbackOfExpiredAttemptReachesAppAsFailed(t *testing.T) {
 	server := apitest.NewServer(t)
 	callback := server.AuthorizeAtIssuer("google", fakeissuer.Customer.Subject)
 	server.ExpireRows("sign_in_attempts")
+	server.RunJobs()
 
 	returnURL := server.Guest.Get("/auth/callback?" + callback.Encode()).RequireRedirect()
 
