@@ -35,6 +35,7 @@ type App struct {
 	Events  *events.Broker
 	Metrics *prometheus.Registry
 	Mail    *mail.Sender
+	Images  *storage.Store
 	Handler http.Handler
 
 	Accounts *account.Service
@@ -80,9 +81,9 @@ func (a *App) buildServices(now func() time.Time) error {
 	}
 	a.Mail = mailSender
 
-	images := storage.NewStore(a.Config.Storage)
-	a.Catalog = &catalog.Service{DB: a.DB, Now: now, Events: a.Events, Images: images}
-	a.Bonus = &bonus.Service{DB: a.DB, Now: now, Events: a.Events, Images: images}
+	a.Images = storage.NewStore(a.DB, now, a.Config.Storage)
+	a.Catalog = &catalog.Service{DB: a.DB, Now: now, Events: a.Events, Images: a.Images}
+	a.Bonus = &bonus.Service{DB: a.DB, Now: now, Events: a.Events, Images: a.Images}
 	a.Orders = &ordering.Service{
 		DB:        a.DB,
 		Now:       now,
@@ -118,7 +119,7 @@ func (a *App) buildServices(now func() time.Time) error {
 		Catalog:  a.Catalog,
 		Bonus:    a.Bonus,
 		Orders:   a.Orders,
-		Images:   images,
+		Images:   a.Images,
 	}, a.Metrics)
 	a.Handler = handler
 	return err

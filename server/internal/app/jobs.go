@@ -16,6 +16,7 @@ func (a *App) ListJobs() []jobs.Job {
 		{Name: "FlagOverdueOrders", Interval: 30 * time.Second, Run: a.Orders.FlagOverdueOrders},
 		{Name: "RefundUnacceptedOrders", Interval: time.Minute, Run: a.Orders.RefundUnacceptedOrders},
 		{Name: "DeleteExpiredRows", Interval: 10 * time.Minute, Run: a.Accounts.DeleteExpiredRows},
+		{Name: "DeleteUnusedImages", Interval: time.Hour, Run: a.Images.DeleteUnusedImages},
 		{Name: "SendPendingMail", Interval: 5 * time.Second, Run: a.Mail.SendPendingMail},
 	}
 }

@@ -30,12 +30,6 @@ type Shop struct {
 	Active    bool
 }
 
-// Image is an uploaded photo, or the key of an illustration that is bundled with the app.
-type Image struct {
-	ImageURL        *string
-	IllustrationKey *string
-}
-
 // Branch is one location of a shop, with its own hours and menu.
 type Branch struct {
 	ID       uuid.UUID

@@ -8,6 +8,8 @@ import (
 	"image/draw"
 	"image/jpeg"
 	"mime/multipart"
+	"net/http"
+	"net/http/httptest"
 	"slices"
 	"strings"
 	"testing"
@@ -81,4 +83,12 @@ func setDeclaredSize(content []byte, width, height uint16) []byte {
 
 func getBrightness(source image.Image, point image.Point) int {
 	return int(color.GrayModel.Convert(source.At(point.X, point.Y)).(color.Gray).Y)
+}
+
+// startFailingBucket returns the option that connects a server to a bucket whose requests all fail.
+func startFailingBucket(t *testing.T) apitest.Option {
+	t.Helper()
+	bucket := httptest.NewServer(http.NotFoundHandler())
+	t.Cleanup(bucket.Close)
+	return apitest.WithSetting("S3_ENDPOINT", bucket.URL)
 }

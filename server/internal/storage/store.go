@@ -5,6 +5,7 @@ import (
 	"bytes"
 	"context"
 	"errors"
+	"fmt"
 	"io"
 	"log/slog"
 	"regexp"
@@ -17,22 +18,27 @@ import (
 	"github.com/aws/aws-sdk-go-v2/service/s3/types"
 	"github.com/google/uuid"
 	"golang.org/x/sync/semaphore"
+	"gorm.io/gorm"
 
 	"frischweg.de/server/internal/apitypes"
 	"frischweg.de/server/internal/apperror"
 	"frischweg.de/server/internal/config"
+	"frischweg.de/server/internal/model"
 )
 
 const (
+	keyPrefix      = "images/"
 	requestTimeout = 8 * time.Second
 	// A decoded image of maxPixelCount takes several hundred megabytes.
 	maxConcurrentDecodes = 1
 )
 
-var imageKeyPattern = regexp.MustCompile(`^images/[0-9a-f-]{36}\.jpg$`)
+var fileNamePattern = regexp.MustCompile(`^[0-9a-f-]{36}\.jpg$`)
 
 // Store converts and stores photos.
 type Store struct {
+	db          *gorm.DB
+	now         func() time.Time
 	client      *s3.Client
 	bucket      string
 	urlPrefix   string
@@ -40,7 +46,7 @@ type Store struct {
 }
 
 // NewStore returns a Store without contacting the bucket. An empty Endpoint means Amazon S3.
-func NewStore(settings config.Storage) *Store {
+func NewStore(db *gorm.DB, now func() time.Time, settings config.Storage) *Store {
 	options := s3.Options{
 		Region:      settings.Region,
 		Credentials: credentials.NewStaticCredentialsProvider(settings.AccessKeyID, settings.SecretAccessKey, ""),
@@ -53,9 +59,11 @@ func NewStore(settings config.Storage) *Store {
 		options.UsePathStyle = true
 	}
 	return &Store{
+		db:          db,
+		now:         now,
 		client:      s3.New(options),
 		bucket:      settings.Bucket,
-		urlPrefix:   strings.TrimSuffix(settings.PublicURL, "/") + "/",
+		urlPrefix:   strings.TrimSuffix(settings.PublicURL, "/") + "/" + keyPrefix,
 		decodeSlots: semaphore.NewWeighted(maxConcurrentDecodes),
 	}
 }
@@ -73,18 +81,21 @@ func (s *Store) UploadImage(ctx context.Context, file io.Reader) (string, error)
 
 	ctx, cancel := context.WithTimeout(ctx, requestTimeout)
 	defer cancel()
-	key := "images/" + uuid.NewString() + ".jpg"
+	fileName := uuid.NewString() + ".jpg"
 	_, err = s.client.PutObject(ctx, &s3.PutObjectInput{
 		Bucket:       &s.bucket,
-		Key:          &key,
+		Key:          new(keyPrefix + fileName),
 		Body:         bytes.NewReader(encoded),
 		ContentType:  new("image/jpeg"),
 		CacheControl: new("public, max-age=31536000, immutable"),
 	})
 	if err != nil {
-		return "", reportStorageFailure(ctx, key, err)
+		return "", reportStorageFailure(ctx, fileName, err)
 	}
-	return s.urlPrefix + key, nil
+	if err := s.db.WithContext(ctx).Create(&model.UploadedImage{FileName: fileName}).Error; err != nil {
+		return "", fmt.Errorf("record image %s: %w", fileName, err)
+	}
+	return s.urlPrefix + fileName, nil
 }
 
 // ValidateImageURL returns a validation error unless newURL is nil, equals currentURL, or is a
@@ -94,19 +105,23 @@ func (s *Store) ValidateImageURL(ctx context.Context, newURL, currentURL *string
 		return nil
 	}
 	invalidURLError := apperror.NewInvalidField("imageUrl", "must be a result of POST /images")
-	key, hasPrefix := strings.CutPrefix(*newURL, s.urlPrefix)
-	if !hasPrefix || !imageKeyPattern.MatchString(key) {
+	fileName, hasPrefix := strings.CutPrefix(*newURL, s.urlPrefix)
+	if !hasPrefix || !fileNamePattern.MatchString(fileName) {
 		return invalidURLError
+	}
+	// This comes first, so that DeleteUnusedImages cannot delete the object after the check below.
+	if err := s.markAsUsed(ctx, fileName); err != nil {
+		return err
 	}
 
 	ctx, cancel := context.WithTimeout(ctx, requestTimeout)
 	defer cancel()
-	_, err := s.client.HeadObject(ctx, &s3.HeadObjectInput{Bucket: &s.bucket, Key: &key})
+	_, err := s.client.HeadObject(ctx, &s3.HeadObjectInput{Bucket: &s.bucket, Key: new(keyPrefix + fileName)})
 	if _, isMissing := errors.AsType[*types.NotFound](err); isMissing {
 		return invalidURLError
 	}
 	if err != nil {
-		return reportStorageFailure(ctx, key, err)
+		return reportStorageFailure(ctx, fileName, err)
 	}
 	return nil
 }
@@ -120,7 +135,7 @@ func (s *Store) convertUpload(ctx context.Context, upload upload) ([]byte, error
 }
 
 // reportStorageFailure logs err, which can name internal hosts, and returns the client's error.
-func reportStorageFailure(ctx context.Context, key string, err error) error {
-	slog.ErrorContext(ctx, "object storage request failed", "key", key, "error", err)
+func reportStorageFailure(ctx context.Context, fileName string, err error) error {
+	slog.ErrorContext(ctx, "object storage request failed", "file_name", fileName, "error", err)
 	return apperror.New(apitypes.ErrorCodeServiceUnavailable, "object storage is unavailable")
 }

@@ -5,8 +5,6 @@ import (
 	"encoding/base64"
 	"image"
 	"image/png"
-	"net/http"
-	"net/http/httptest"
 	"slices"
 	"strings"
 	"testing"
@@ -92,9 +90,7 @@ func TestUploadRequiresFilePart(t *testing.T) {
 }
 
 func TestUploadReportsFailingBucketAsUnavailable(t *testing.T) {
-	bucket := httptest.NewServer(http.NotFoundHandler())
-	t.Cleanup(bucket.Close)
-	server := apitest.NewServer(t, apitest.WithSetting("S3_ENDPOINT", bucket.URL))
+	server := apitest.NewServer(t, startFailingBucket(t))
 
 	sendFile(t, server.NewOperator(), "file", createJPEG(t, 8, 8)).RequireError(apitypes.ErrorCodeServiceUnavailable)
 }
