@@ -87,7 +87,7 @@ func TestSignOutOnOneReplicaClosesSocketOnOther(t *testing.T) {
 
 	customer.WithBaseURL(replicas.first.URL).Delete("/auth/session").RequireSuccess()
 
-	assert.Equal(t, 4401, socket.WaitForClose())
+	assert.Equal(t, apitest.CloseCodeUnauthorized, socket.WaitForClose())
 }
 
 func TestOrderPaidDuringRedisOutageIsMailedAfterwards(t *testing.T) {

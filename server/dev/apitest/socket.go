@@ -13,6 +13,9 @@ import (
 	"frischweg.de/server/internal/apitypes"
 )
 
+// CloseCodeUnauthorized closes the socket of an invalid or ended session.
+const CloseCodeUnauthorized = 4401
+
 // Socket is a connection to GET /events.
 type Socket struct {
 	t          testing.TB

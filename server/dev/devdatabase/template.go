@@ -6,7 +6,8 @@ import (
 	"errors"
 	"fmt"
 
-	"frischweg.de/server/internal/database"
+	"frischweg.de/server/internal/app"
+	"frischweg.de/server/internal/config"
 	"frischweg.de/server/migrations"
 )
 
@@ -41,18 +42,10 @@ func createTemplate(ctx context.Context, serverURL, name string) error {
 	if err != nil {
 		return err
 	}
-	if err := migrateDatabase(ctx, scratch.URL); err != nil {
+	if err := app.Migrate(ctx, config.Database{URL: scratch.URL, MaxConnections: 2}); err != nil {
 		return errors.Join(err, scratch.Drop(ctx))
 	}
 	return executeStatement(ctx, serverURL, "ALTER DATABASE "+quoteName(scratch.Name)+" RENAME TO "+quoteName(name))
-}
-
-func migrateDatabase(ctx context.Context, databaseURL string) error {
-	db, err := database.Open(ctx, databaseURL, 2)
-	if err != nil {
-		return err
-	}
-	return errors.Join(database.Migrate(ctx, db), database.Close(db))
 }
 
 // calculateTemplateName hashes the migrations, and roleName because only its owner may copy a database.

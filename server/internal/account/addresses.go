@@ -19,11 +19,7 @@ func (s *Service) ListAddresses(ctx context.Context, caller model.Profile) (apit
 	if err := s.DB.WithContext(ctx).Where("profile_id = ?", caller.ID).Order("created_at, id").Find(&addresses).Error; err != nil {
 		return apitypes.AddressList{}, fmt.Errorf("list addresses of profile %s: %w", caller.ID, err)
 	}
-	list := apitypes.AddressList{Data: []apitypes.Address{}}
-	for _, address := range addresses {
-		list.Data = append(list.Data, convertAddress(address))
-	}
-	return list, nil
+	return apitypes.AddressList{Data: database.ConvertRows(addresses, convertAddress)}, nil
 }
 
 // CreateAddress saves an address for the caller.

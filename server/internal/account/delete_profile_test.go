@@ -52,7 +52,7 @@ func TestDeleteProfileEndsSessionsOfAllDevices(t *testing.T) {
 	first.Delete("/profile").RequireSuccess()
 
 	second.Get("/profile").RequireError(apitypes.ErrorCodeUnauthorized)
-	assert.Equal(t, closeCodeUnauthorized, socket.WaitForClose())
+	assert.Equal(t, apitest.CloseCodeUnauthorized, socket.WaitForClose())
 }
 
 func TestDeleteProfileWithOpenOrderChangesNothing(t *testing.T) {

@@ -26,11 +26,7 @@ func (s *Service) ListInvitations(ctx context.Context, branchID *uuid.UUID) (api
 	if err != nil {
 		return apitypes.InvitationList{}, fmt.Errorf("list invitations: %w", err)
 	}
-	list := apitypes.InvitationList{Data: []apitypes.Invitation{}}
-	for _, invitation := range invitations {
-		list.Data = append(list.Data, convertInvitation(invitation))
-	}
-	return list, nil
+	return apitypes.InvitationList{Data: database.ConvertRows(invitations, convertInvitation)}, nil
 }
 
 // CreateInvitation returns the only copy of the code: the database stores its hash.

@@ -9,6 +9,7 @@ import (
 
 	"frischweg.de/server/internal/apitypes"
 	"frischweg.de/server/internal/apperror"
+	"frischweg.de/server/internal/database"
 	"frischweg.de/server/internal/model"
 )
 
@@ -18,11 +19,7 @@ func (s *Service) ListMembers(ctx context.Context, branchID *uuid.UUID) (apitype
 	if err := filterByBranch(s.DB.WithContext(ctx), branchID).Order("display_name, id").Find(&profiles).Error; err != nil {
 		return apitypes.MemberList{}, fmt.Errorf("list members: %w", err)
 	}
-	list := apitypes.MemberList{Data: []apitypes.Member{}}
-	for _, profile := range profiles {
-		list.Data = append(list.Data, apitypes.Member{ID: profile.ID, DisplayName: profile.DisplayName, Email: profile.Email, Role: profile.Role})
-	}
-	return list, nil
+	return apitypes.MemberList{Data: database.ConvertRows(profiles, convertMember)}, nil
 }
 
 // RemoveMember makes a profile a customer. It is idempotent.
@@ -86,4 +83,8 @@ func filterByBranch(query *gorm.DB, branchID *uuid.UUID) *gorm.DB {
 		return query.Where("role = 'operator'")
 	}
 	return query.Where("branch_id = ?", *branchID)
+}
+
+func convertMember(profile model.Profile) apitypes.Member {
+	return apitypes.Member{ID: profile.ID, DisplayName: profile.DisplayName, Email: profile.Email, Role: profile.Role}
 }

@@ -25,11 +25,7 @@ func (s *Service) ListRecommendations(ctx context.Context, filter apitypes.ListR
 			return database.PageKey{Time: row.CreatedAt, ID: row.ID}
 		})
 
-	list := apitypes.RecommendationList{Data: []apitypes.Recommendation{}, NextCursor: page.NextCursor}
-	for _, recommendation := range page.Rows {
-		list.Data = append(list.Data, convertRecommendation(recommendation))
-	}
-	return list, err
+	return apitypes.RecommendationList{Data: database.ConvertRows(page.Rows, convertRecommendation), NextCursor: page.NextCursor}, err
 }
 
 // CreateRecommendation saves a recommendation with status new.

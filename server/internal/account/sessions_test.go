@@ -16,8 +16,6 @@ import (
 	"frischweg.de/server/internal/model"
 )
 
-const closeCodeUnauthorized = 4401
-
 // signToken returns a token for the server's only session.
 func signToken(t *testing.T, server *apitest.Server, method jwt.SigningMethod, key any, lifetime time.Duration) string {
 	t.Helper()
@@ -82,7 +80,7 @@ func TestSignOutClosesOnlySocketOfItsSession(t *testing.T) {
 	first.Delete("/auth/session").RequireSuccess()
 	second.Patch("/profile", apitest.Object{"pushEnabled": false}).RequireSuccess()
 
-	assert.Equal(t, closeCodeUnauthorized, firstSocket.WaitForClose())
+	assert.Equal(t, apitest.CloseCodeUnauthorized, firstSocket.WaitForClose())
 	secondSocket.WaitForEvent(apitypes.ServerEventTypeProfileChanged)
 }
 

@@ -30,7 +30,7 @@ func openSocketWithManualHeartbeat(t *testing.T, server *apitest.Server, client 
 }
 
 func TestSocketWithInvalidTokenClosesAsUnauthorized(t *testing.T) {
-	assert.Equal(t, 4401, apitest.NewServer(t).Guest.WithToken("token").DialSocket().WaitForClose())
+	assert.Equal(t, apitest.CloseCodeUnauthorized, apitest.NewServer(t).Guest.WithToken("token").DialSocket().WaitForClose())
 }
 
 func TestSocketAcceptsOwnAndAllowedOrigins(t *testing.T) {
@@ -66,7 +66,7 @@ func TestHeartbeatClosesSocketOfExpiredSession(t *testing.T) {
 
 	triggerHeartbeat()
 
-	assert.Equal(t, 4401, socket.WaitForClose())
+	assert.Equal(t, apitest.CloseCodeUnauthorized, socket.WaitForClose())
 }
 
 func TestHeartbeatClosesSocketThatMissedRoleChange(t *testing.T) {

@@ -42,6 +42,9 @@ type App struct {
 	Catalog  *catalog.Service
 	Bonus    *bonus.Service
 	Orders   *ordering.Service
+
+	// redisOptions is for asynq, which opens its own clients.
+	redisOptions redis.Options
 }
 
 // New connects to PostgreSQL and builds the services, with now as the clock of the business rules.
@@ -58,11 +61,12 @@ func New(ctx context.Context, cfg config.Config, now func() time.Time) (*App, er
 	db.NowFunc = now
 
 	app := &App{
-		Config:  cfg,
-		DB:      db,
-		Redis:   redis.NewClient(redisOptions),
-		Events:  events.NewBroker(),
-		Metrics: prometheus.NewRegistry(),
+		Config:       cfg,
+		DB:           db,
+		Redis:        redis.NewClient(redisOptions),
+		Events:       events.NewBroker(),
+		Metrics:      prometheus.NewRegistry(),
+		redisOptions: *redisOptions,
 	}
 	if err := errors.Join(app.registerMetrics(), app.buildServices(now)); err != nil {
 		return nil, errors.Join(err, app.Close())

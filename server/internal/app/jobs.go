@@ -28,5 +28,5 @@ func (a *App) RunJobsOnce(ctx context.Context) error {
 
 // RunJobsPeriodically runs every periodic job on its schedule until ctx is cancelled.
 func (a *App) RunJobsPeriodically(ctx context.Context) error {
-	return jobs.RunPeriodically(ctx, a.Config.RedisURL, a.ListJobs())
+	return jobs.RunPeriodically(ctx, a.redisOptions, a.ListJobs())
 }

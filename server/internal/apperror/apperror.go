@@ -27,13 +27,17 @@ func NewNotFound(resourceName string, id fmt.Stringer) *Error {
 
 // NewInvalidField returns a validation_failed error that names a request property.
 func NewInvalidField(field, format string, args ...any) *Error {
-	return New(apitypes.ErrorCodeValidationFailed, "%s: %s", field, fmt.Sprintf(format, args...)).
-		WithDetails(apitypes.ErrorDetails{Field: &field})
+	return New(apitypes.ErrorCodeValidationFailed, "%s: %s", field, fmt.Sprintf(format, args...)).WithField(field)
 }
 
 // WithDetails returns a copy of the error that carries details.
 func (e *Error) WithDetails(details apitypes.ErrorDetails) *Error {
 	return &Error{Code: e.Code, Message: e.Message, Details: &details}
+}
+
+// WithField returns a copy of the error that names the request property at fault.
+func (e *Error) WithField(field string) *Error {
+	return e.WithDetails(apitypes.ErrorDetails{Field: &field})
 }
 
 func (e *Error) Error() string {

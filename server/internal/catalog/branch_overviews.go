@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"frischweg.de/server/internal/apitypes"
+	"frischweg.de/server/internal/database"
 	"frischweg.de/server/internal/model"
 	"frischweg.de/server/internal/schedule"
 )
@@ -28,7 +29,7 @@ func (s *Service) ListAllBranches(ctx context.Context) (apitypes.BranchOverviewL
 		return apitypes.BranchOverviewList{}, fmt.Errorf("count items: %w", err)
 	}
 
-	overviews := convertRows(branches, func(branch model.Branch) apitypes.BranchOverview {
+	overviews := database.ConvertRows(branches, func(branch model.Branch) apitypes.BranchOverview {
 		staffCount, itemCount := staffCounts[branch.ID], itemCounts[branch.ID]
 		return apitypes.BranchOverview{
 			ID:                branch.ID,

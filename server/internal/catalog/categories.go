@@ -59,6 +59,6 @@ func convertCategory(category model.Category) apitypes.Category {
 		BranchID: category.BranchID,
 		Name:     category.Name,
 		Sort:     category.Sort,
-		Items:    convertRows(category.Items, convertItem),
+		Items:    database.ConvertRows(category.Items, convertItem),
 	}
 }

@@ -66,7 +66,7 @@ func (s *Service) DeleteComponentGroup(ctx context.Context, caller model.Profile
 func normalizeComponentGroup(group *model.ComponentGroup) error {
 	if group.MaxPick < max(group.MinPick, 1) {
 		return apperror.New(apitypes.ErrorCodeInvalidPickLimits, "maxPick %d must be at least 1 and at least minPick %d", group.MaxPick, group.MinPick).
-			WithDetails(apitypes.ErrorDetails{Field: new("maxPick")})
+			WithField("maxPick")
 	}
 	patch.TrimFields(&group.Name)
 	return nil
@@ -80,6 +80,6 @@ func convertComponentGroup(group model.ComponentGroup) apitypes.ComponentGroup {
 		MinPick:    group.MinPick,
 		MaxPick:    group.MaxPick,
 		Sort:       group.Sort,
-		Components: convertRows(group.Components, convertComponent),
+		Components: database.ConvertRows(group.Components, convertComponent),
 	}
 }

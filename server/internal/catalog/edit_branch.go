@@ -132,7 +132,7 @@ func validateShopChange(db *gorm.DB, branchID uuid.UUID) error {
 	}
 	if hasSales {
 		return apperror.New(apitypes.ErrorCodeBranchHasSales, "branch %s has paid orders or used vouchers, so its shopId cannot change", branchID).
-			WithDetails(apitypes.ErrorDetails{Field: new("shopId")})
+			WithField("shopId")
 	}
 	return nil
 }

@@ -63,7 +63,7 @@ func joinTownAndShop(db *gorm.DB) *gorm.DB {
 }
 
 func (s *Service) convertBranches(ctx context.Context, branches []model.Branch) ([]apitypes.Branch, error) {
-	branchIDs := convertRows(branches, func(branch model.Branch) uuid.UUID { return branch.ID })
+	branchIDs := database.ConvertRows(branches, func(branch model.Branch) uuid.UUID { return branch.ID })
 	var configuratorBranchIDs []uuid.UUID
 	err := s.DB.WithContext(ctx).Model(&model.Item{}).
 		Where("is_configurable AND available AND branch_id IN ?", branchIDs).
@@ -73,7 +73,7 @@ func (s *Service) convertBranches(ctx context.Context, branches []model.Branch) 
 	}
 
 	now := s.Now()
-	return convertRows(branches, func(branch model.Branch) apitypes.Branch {
+	return database.ConvertRows(branches, func(branch model.Branch) apitypes.Branch {
 		response := convertBranch(branch, now)
 		response.HasConfigurator = slices.Contains(configuratorBranchIDs, branch.ID)
 		return response

@@ -123,7 +123,7 @@ func appendToCategory(tx *gorm.DB, item *model.Item, categoryID uuid.UUID) (err 
 func convertItemError(item model.Item, err error) error {
 	if database.IsUniqueViolation(err, "items_configurable_key") {
 		return apperror.New(apitypes.ErrorCodeConfigurableItemExists, "branch %s already has a configurable item", item.BranchID).
-			WithDetails(apitypes.ErrorDetails{Field: new("isConfigurable")})
+			WithField("isConfigurable")
 	}
 	return err
 }

@@ -58,8 +58,8 @@ func buildMenu(snapshot menuSnapshot) (*Menu, error) {
 	encoded, err := json.Marshal(apitypes.Menu{
 		BranchID:        snapshot.branch.ID,
 		MenuVersion:     snapshot.branch.MenuVersion,
-		Categories:      convertRows(snapshot.categories, convertCategory),
-		ComponentGroups: convertRows(snapshot.componentGroups, convertComponentGroup),
+		Categories:      database.ConvertRows(snapshot.categories, convertCategory),
+		ComponentGroups: database.ConvertRows(snapshot.componentGroups, convertComponentGroup),
 	})
 	if err != nil {
 		return nil, fmt.Errorf("encode menu of branch %s: %w", snapshot.branch.ID, err)

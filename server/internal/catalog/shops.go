@@ -18,7 +18,7 @@ func (s *Service) ListShops(ctx context.Context) (apitypes.ShopList, error) {
 	if err := s.DB.WithContext(ctx).Order("name, id").Find(&shops).Error; err != nil {
 		return apitypes.ShopList{}, fmt.Errorf("list shops: %w", err)
 	}
-	return apitypes.ShopList{Data: convertRows(shops, convertShop)}, nil
+	return apitypes.ShopList{Data: database.ConvertRows(shops, convertShop)}, nil
 }
 
 // CreateShop adds a shop.

@@ -82,7 +82,7 @@ func findTowns(query *gorm.DB) (apitypes.TownList, error) {
 func convertTownError(town model.Town, err error) error {
 	if database.IsUniqueViolation(err, "towns_name_key") {
 		return apperror.New(apitypes.ErrorCodeNameTaken, "a town named %q exists", town.Name).
-			WithDetails(apitypes.ErrorDetails{Field: new("name")})
+			WithField("name")
 	}
 	return err
 }

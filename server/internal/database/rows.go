@@ -57,3 +57,12 @@ func DeleteByID[Row any](db *gorm.DB, resourceName string, id uuid.UUID) error {
 	}
 	return nil
 }
+
+// ConvertRows applies convert to each row. It never returns nil, which JSON would encode as null.
+func ConvertRows[Row, Response any](rows []Row, convert func(Row) Response) []Response {
+	responses := make([]Response, len(rows))
+	for index, row := range rows {
+		responses[index] = convert(row)
+	}
+	return responses
+}

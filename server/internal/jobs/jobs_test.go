@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/alicebob/miniredis/v2"
+	"github.com/redis/go-redis/v9"
 	"github.com/redis/go-redis/v9/logging"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -34,7 +35,9 @@ func newCountingJob(name string, result error) (jobs.Job, *atomic.Int32) {
 func startReplica(t *testing.T, redisAddress string, periodicJobs ...jobs.Job) {
 	testlog.Capture(t)
 	var group sync.WaitGroup
-	group.Go(func() { assert.NoError(t, jobs.RunPeriodically(t.Context(), "redis://"+redisAddress, periodicJobs)) })
+	group.Go(func() {
+		assert.NoError(t, jobs.RunPeriodically(t.Context(), redis.Options{Addr: redisAddress}, periodicJobs))
+	})
 	t.Cleanup(group.Wait)
 }
 

@@ -30,13 +30,8 @@ func (c redisConnection) MakeRedisClient() any {
 
 // RunPeriodically runs each job at its interval until ctx is cancelled. While Redis is unreachable
 // it keeps reconnecting, and the jobs resume by themselves.
-func RunPeriodically(ctx context.Context, redisURL string, jobs []Job) error {
-	options, err := redis.ParseURL(redisURL)
-	if err != nil {
-		// The parser's error can quote the URL, which contains the password.
-		return errors.New("REDIS_URL is not a Redis URL")
-	}
-	connection := redisConnection{options: *options}
+func RunPeriodically(ctx context.Context, redisOptions redis.Options, jobs []Job) error {
+	connection := redisConnection{options: redisOptions}
 	logger := newAsynqLogger()
 
 	scheduler := asynq.NewScheduler(connection, &asynq.SchedulerOpts{Logger: logger})

@@ -5,7 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
-	netmail "net/mail"
 	"time"
 
 	gomail "github.com/wneessen/go-mail"
@@ -41,11 +40,8 @@ type Sender struct {
 	client *gomail.Client
 }
 
-// NewSender validates config. It does not connect to the SMTP server.
+// NewSender validates config.SMTPURL. It does not connect to the SMTP server.
 func NewSender(db *gorm.DB, now func() time.Time, config Config) (*Sender, error) {
-	if _, err := netmail.ParseAddress(config.From); err != nil {
-		return nil, fmt.Errorf("MAIL_FROM: %w", err)
-	}
 	client, err := newSMTPClient(config.SMTPURL)
 	if err != nil {
 		return nil, fmt.Errorf("SMTP_URL: %w", err)
