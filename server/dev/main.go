@@ -25,13 +25,13 @@ import (
 )
 
 func main() {
-	if err := run(); err != nil {
+	if err := runCommand(); err != nil {
 		fmt.Fprintln(os.Stderr, "Error:", err)
 		os.Exit(1)
 	}
 }
 
-func run() error {
+func runCommand() error {
 	shouldSeed := flag.Bool("seed", true, "insert the demo data, unless the database already has it")
 	isScratch := flag.Bool("scratch", false, "use a new database beside DATABASE_URL and drop it on exit")
 	flag.Parse()

@@ -6,7 +6,7 @@ import (
 	"io"
 	"maps"
 	"net/http"
-	"sync"
+	"net/url"
 	"testing"
 	"time"
 
@@ -14,9 +14,6 @@ import (
 
 	"frischweg.de/server/internal/model"
 )
-
-// Timeout bounds every wait of a test. It is long because a passing test never reaches it.
-const Timeout = 60 * time.Second
 
 // Client sends requests as one person and validates every response against openapi.yaml. It does
 // not follow redirects. Its request methods are safe to call from any goroutine.
@@ -83,6 +80,12 @@ func (c *Client) Get(path string) *Response {
 func (c *Client) Post(path string, body any) *Response {
 	c.t.Helper()
 	return c.Send(http.MethodPost, path, body)
+}
+
+// PostForm sends form as a browser does.
+func (c *Client) PostForm(path string, form url.Values) *Response {
+	c.t.Helper()
+	return c.WithHeader("Content-Type", "application/x-www-form-urlencoded").Post(path, []byte(form.Encode()))
 }
 
 // Put sends a PUT request.
@@ -156,20 +159,4 @@ func (c *Client) buildRequest(method, path string, body any) (*http.Request, err
 	}
 	maps.Copy(request.Header, c.header)
 	return request, nil
-}
-
-// SendConcurrently starts count calls of send at the same moment and returns their responses by index.
-func SendConcurrently(count int, send func(index int) *Response) []*Response {
-	responses := make([]*Response, count)
-	start := make(chan struct{})
-	var group sync.WaitGroup
-	for index := range count {
-		group.Go(func() {
-			<-start
-			responses[index] = send(index)
-		})
-	}
-	close(start)
-	group.Wait()
-	return responses
 }

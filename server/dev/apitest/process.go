@@ -9,7 +9,6 @@ import (
 	"path/filepath"
 	"strings"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/require"
 )
@@ -98,10 +97,4 @@ func (p *Process) WaitForLogRecord(t testing.TB, key, value string) map[string]a
 		return false
 	})
 	return record
-}
-
-// WaitUntil polls condition until it is true.
-func WaitUntil(t testing.TB, condition func() bool) {
-	t.Helper()
-	require.Eventually(t, condition, 2*Timeout, 10*time.Millisecond)
 }

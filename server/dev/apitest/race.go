@@ -57,3 +57,19 @@ func (s *Server) waitUntilBlocked(lockingTx *gorm.DB, expectedCount int) {
 		assert.GreaterOrEqual(collect, blockedCount, expectedCount)
 	}, Timeout, 5*time.Millisecond)
 }
+
+// SendConcurrently starts count calls of send at the same moment and returns their responses by index.
+func SendConcurrently(count int, send func(index int) *Response) []*Response {
+	responses := make([]*Response, count)
+	start := make(chan struct{})
+	var group sync.WaitGroup
+	for index := range count {
+		group.Go(func() {
+			<-start
+			responses[index] = send(index)
+		})
+	}
+	close(start)
+	group.Wait()
+	return responses
+}

@@ -1,21 +1,14 @@
 package apitest
 
 import (
-	"bytes"
-	"compress/gzip"
 	"encoding/json"
-	"io"
 	"net/http"
-	"sync"
+	"net/url"
 	"testing"
 	"time"
 
-	"github.com/getkin/kin-openapi/openapi3filter"
-	"github.com/getkin/kin-openapi/routers"
-	"github.com/getkin/kin-openapi/routers/legacy"
 	"github.com/stretchr/testify/require"
 
-	"frischweg.de/server"
 	"frischweg.de/server/internal/apitypes"
 )
 
@@ -64,6 +57,15 @@ func (r *Response) RequireStatus(expected int) {
 	require.Equal(r.t, expected, r.Status, "body: %s", r.Body)
 }
 
+// RequireRedirect requires status 302 and returns the target.
+func (r *Response) RequireRedirect() *url.URL {
+	r.t.Helper()
+	r.RequireStatus(http.StatusFound)
+	location, err := url.Parse(r.Header.Get("Location"))
+	require.NoError(r.t, err)
+	return location
+}
+
 // RequireError stops the test unless the response is an error with the expected code.
 func (r *Response) RequireError(expected apitypes.ErrorCode) apitypes.ErrorBody {
 	r.t.Helper()
@@ -85,40 +87,4 @@ func (r *Response) decodeError() apitypes.ErrorBody {
 		return apitypes.ErrorBody{}
 	}
 	return body
-}
-
-func init() {
-	openapi3filter.RegisterBodyDecoder("text/html", openapi3filter.PlainBodyDecoder)
-}
-
-var loadOpenAPIRouter = sync.OnceValues(func() (routers.Router, error) {
-	document, err := server.LoadOpenAPI()
-	if err != nil {
-		return nil, err
-	}
-	return legacy.NewRouter(document)
-})
-
-func validateResponse(request *http.Request, response *Response) error {
-	router, err := loadOpenAPIRouter()
-	if err != nil {
-		return err
-	}
-	route, _, _ := router.FindRoute(request)
-	if route == nil {
-		return nil // The dev routes and the fakes are not part of the API.
-	}
-	body := io.NopCloser(bytes.NewReader(response.Body))
-	if response.Header.Get("Content-Encoding") == "gzip" && len(response.Body) > 0 {
-		if body, err = gzip.NewReader(body); err != nil {
-			return err
-		}
-	}
-	return openapi3filter.ValidateResponse(request.Context(), &openapi3filter.ResponseValidationInput{
-		RequestValidationInput: &openapi3filter.RequestValidationInput{Request: request, Route: route},
-		Status:                 response.Status,
-		Header:                 response.Header,
-		Body:                   body,
-		Options:                &openapi3filter.Options{IncludeResponseStatus: true},
-	})
 }

@@ -6,7 +6,6 @@ import (
 	"net/url"
 	"regexp"
 
-	"github.com/stretchr/testify/require"
 	"golang.org/x/oauth2"
 
 	"frischweg.de/server/internal/apitypes"
@@ -29,21 +28,6 @@ func BuildSignInQuery(provider string) url.Values {
 		"codeChallenge": {oauth2.S256ChallengeFromVerifier(SignInCodeVerifier)},
 		"returnUrl":     {SignInReturnURL},
 	}
-}
-
-// PostForm sends form as a browser does.
-func (c *Client) PostForm(path string, form url.Values) *Response {
-	c.t.Helper()
-	return c.WithHeader("Content-Type", "application/x-www-form-urlencoded").Post(path, []byte(form.Encode()))
-}
-
-// RequireRedirect requires status 302 and returns the target.
-func (r *Response) RequireRedirect() *url.URL {
-	r.t.Helper()
-	r.RequireStatus(http.StatusFound)
-	location, err := url.Parse(r.Header.Get("Location"))
-	require.NoError(r.t, err)
-	return location
 }
 
 // AuthorizeAtIssuer starts a sign-in, chooses login on the fake issuer's page, and returns the

@@ -30,7 +30,7 @@ type Fakes struct {
 	closers []func() error
 }
 
-func (f *Fakes) start(publicURL string, clock *Clock, overrides map[string]string) error {
+func (f *Fakes) startServers(publicURL string, clock *Clock, overrides map[string]string) error {
 	var err error
 	if f.Issuer, err = fakeissuer.NewServer(publicURL); err != nil {
 		return fmt.Errorf("start fake issuer: %w", err)
@@ -102,7 +102,7 @@ func (f *Fakes) registerRoutes(mux *http.ServeMux) {
 	mux.Handle("GET /dev/mail", f.SMTP)
 }
 
-func (f *Fakes) close() error {
+func (f *Fakes) closeServers() error {
 	var err error
 	for _, closeFake := range f.closers {
 		err = errors.Join(err, closeFake())

@@ -28,19 +28,19 @@ type Server struct {
 // settings, and must contain DATABASE_URL.
 func New(ctx context.Context, publicURL string, overrides map[string]string) (*Server, error) {
 	server := &Server{URL: publicURL, Fakes: &Fakes{}, Clock: &Clock{}}
-	if err := server.build(ctx, overrides); err != nil {
-		return nil, errors.Join(err, server.Fakes.close())
+	if err := server.buildHandler(ctx, overrides); err != nil {
+		return nil, errors.Join(err, server.Fakes.closeServers())
 	}
 	return server, nil
 }
 
 // Close stops the application and the fakes.
 func (s *Server) Close() error {
-	return errors.Join(s.App.Close(), s.Fakes.close())
+	return errors.Join(s.App.Close(), s.Fakes.closeServers())
 }
 
-func (s *Server) build(ctx context.Context, overrides map[string]string) error {
-	if err := s.Fakes.start(s.URL, s.Clock, overrides); err != nil {
+func (s *Server) buildHandler(ctx context.Context, overrides map[string]string) error {
+	if err := s.Fakes.startServers(s.URL, s.Clock, overrides); err != nil {
 		return err
 	}
 	s.Settings = buildDefaultSettings(s.URL)

@@ -45,13 +45,20 @@ func TestDeleteProfileLeavesSettlementUnchanged(t *testing.T) {
 	assert.Equal(t, expected, apitest.Decode[apitypes.Settlement](operator.Get("/settlement?month=2027-02")))
 }
 
-func TestDeleteProfileEndsSessionsOfAllDevices(t *testing.T) {
+func TestDeleteProfileEndsSessionOfOtherDevice(t *testing.T) {
+	first, second := signInOnTwoDevices(apitest.NewServer(t))
+
+	first.Delete("/profile").RequireSuccess()
+
+	second.Get("/profile").RequireError(apitypes.ErrorCodeUnauthorized)
+}
+
+func TestDeleteProfileClosesSocketOfOtherDevice(t *testing.T) {
 	first, second := signInOnTwoDevices(apitest.NewServer(t))
 	socket := second.OpenSocket()
 
 	first.Delete("/profile").RequireSuccess()
 
-	second.Get("/profile").RequireError(apitypes.ErrorCodeUnauthorized)
 	assert.Equal(t, apitest.CloseCodeUnauthorized, socket.WaitForClose())
 }
 

@@ -16,14 +16,14 @@ func TestEveryOperationEnforcesItsAccessRule(t *testing.T) {
 	for _, operation := range operationtable.ListOperations(t) {
 		t.Run(operation.OperationID, func(t *testing.T) {
 			var f *operationtable.Fixture
-			var arguments operationtable.Input
+			var input operationtable.Input
 			for index, caller := range operationtable.Callers {
 				if f == nil {
 					f = operationtable.NewFixture(t, server)
-					arguments = operation.BuildInput(f)
+					input = operation.BuildInput(f)
 				}
 
-				response := operation.Send(caller.GetClient(f), arguments)
+				response := operation.Send(caller.GetClient(f), input)
 
 				assert.Equal(t, operation.Access[index], response.ErrorCode(), "%s got %d %s", caller.Name, response.Status, response.Body)
 				isRead := operation.Method == http.MethodGet && response.Status != http.StatusFound

@@ -49,7 +49,7 @@ func (h *Handler) openEventStream(c *gin.Context) {
 		return
 	}
 	stream := eventStream{connection: connection, accounts: h.Accounts, broker: h.Events}
-	go stream.serve(context.WithoutCancel(c.Request.Context()), time.Tick(heartbeatInterval))
+	go stream.serveSocket(context.WithoutCancel(c.Request.Context()), time.Tick(heartbeatInterval))
 }
 
 // isSocketOriginAllowed also accepts the server's own origin, which React Native's WebSocket sends.
@@ -59,14 +59,14 @@ func (h *Handler) isSocketOriginAllowed(request *http.Request) bool {
 	return origin == "" || slices.Contains(ownOrigins, origin) || slices.Contains(h.Config.AllowedOrigins, origin)
 }
 
-// eventStream is one socket. serve is its only writer and discardMessages its only reader.
+// eventStream is one socket. serveSocket is its only writer and discardMessages its only reader.
 type eventStream struct {
 	connection *websocket.Conn
 	accounts   *account.Service
 	broker     *events.Broker
 }
 
-func (s eventStream) serve(ctx context.Context, heartbeats <-chan time.Time) {
+func (s eventStream) serveSocket(ctx context.Context, heartbeats <-chan time.Time) {
 	defer s.connection.Close()
 
 	err := s.sendEvents(ctx, heartbeats)

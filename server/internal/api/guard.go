@@ -20,7 +20,7 @@ type requestGuard struct {
 	accounts   *account.Service
 }
 
-func (g requestGuard) handle(c *gin.Context) {
+func (g requestGuard) handleRequest(c *gin.Context) {
 	operation, isDeclared := g.operations[routeKey{method: c.Request.Method, ginPath: c.FullPath()}]
 	if !isDeclared {
 		respondWithError(c, apperror.New(apitypes.ErrorCodeNotFound, "no operation has this method and path"))

@@ -50,8 +50,8 @@ func TestEveryOperationRejectsMalformedInputWithoutChanges(t *testing.T) {
 			})
 			tablesBefore := f.DumpTables()
 
-			for name, arguments := range inputs {
-				response := operation.Send(client, arguments)
+			for name, input := range inputs {
+				response := operation.Send(client, input)
 				isClientError := response.ErrorCode() != "" && response.Status < http.StatusInternalServerError
 				assert.True(t, isClientError, "%s got %d %.200s", name, response.Status, response.Body)
 			}

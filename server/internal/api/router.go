@@ -3,10 +3,7 @@ package api
 import (
 	"fmt"
 	"net/http"
-	"slices"
-	"time"
 
-	"github.com/gin-contrib/cors"
 	"github.com/gin-gonic/gin"
 	"github.com/prometheus/client_golang/prometheus"
 	"gorm.io/gorm"
@@ -52,7 +49,7 @@ func NewRouter(handler *Handler, registerer prometheus.Registerer) (http.Handler
 	if err := router.SetTrustedProxies(handler.Config.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
-	router.Use(observeRequests(registerer), recoverPanics(), allowOrigins(handler.Config.AllowedOrigins), guard.handle)
+	router.Use(observeRequests(registerer), recoverPanics(), allowOrigins(handler.Config.AllowedOrigins), guard.handleRequest)
 
 	strictHandler := NewStrictHandlerWithOptions(handler, []StrictMiddlewareFunc{copyContext}, StrictGinServerOptions{
 		RequestErrorHandlerFunc:  respondWithDecodingError,
@@ -72,23 +69,5 @@ func NewRouter(handler *Handler, registerer prometheus.Registerer) (http.Handler
 func copyContext(next StrictHandlerFunc, _ string) StrictHandlerFunc {
 	return func(c *gin.Context, request any) (any, error) {
 		return next(c.Copy(), request)
-	}
-}
-
-// allowOrigins adds CORS headers for origins. A request from another origin gets none but is still
-// served, because Apple posts the sign-in callback from its own origin and no operation uses cookies.
-func allowOrigins(origins []string) gin.HandlerFunc {
-	isAllowed := func(origin string) bool { return slices.Contains(origins, origin) }
-	addHeaders := cors.New(cors.Config{
-		AllowOriginFunc: isAllowed,
-		AllowMethods:    []string{http.MethodGet, http.MethodPost, http.MethodPut, http.MethodPatch, http.MethodDelete},
-		AllowHeaders:    []string{"Authorization", "Content-Type", "If-None-Match"},
-		ExposeHeaders:   []string{"ETag", "Retry-After", requestIDHeader},
-		MaxAge:          2 * time.Hour,
-	})
-	return func(c *gin.Context) {
-		if isAllowed(c.GetHeader("Origin")) {
-			addHeaders(c)
-		}
 	}
 }

@@ -82,14 +82,25 @@ func TestStaffCannotEditMenuOfAnotherBranch(t *testing.T) {
 	assert.Equal(t, expected, f.getMenu())
 }
 
-func TestRejectedMenuEditLeavesVersionAndPublishesNothing(t *testing.T) {
-	f := newFixture(t)
-	socket := f.NewCustomer().OpenSocket()
+func (f fixture) sendInvalidMenuEdit() {
 	body := mergeObjects(newGroupBody(f.branch.ID), apitest.Object{"maxPick": 0})
-
 	f.staff.Post("/component-groups", body).RequireError(apitypes.ErrorCodeInvalidPickLimits)
+}
+
+func TestRejectedMenuEditLeavesMenuVersion(t *testing.T) {
+	f := newFixture(t)
+
+	f.sendInvalidMenuEdit()
 
 	assert.Equal(t, f.branch.MenuVersion, f.getMenu().MenuVersion)
+}
+
+func TestRejectedMenuEditPublishesNothing(t *testing.T) {
+	f := newFixture(t)
+	socket := f.NewCustomer().OpenSocket()
+
+	f.sendInvalidMenuEdit()
+
 	assert.Empty(t, f.DrainEvents(socket))
 }
 

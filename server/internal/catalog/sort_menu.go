@@ -2,7 +2,6 @@ package catalog
 
 import (
 	"context"
-	"fmt"
 	"slices"
 
 	"github.com/google/uuid"
@@ -44,16 +43,4 @@ func (s *Service) SortMenu(ctx context.Context, caller model.Profile, branchID u
 			FROM unnest(?::uuid[]) WITH ORDINALITY AS sorted (id, position)
 			WHERE entry.id = sorted.id`, clause.Table{Name: table.name}, sortedIDs).Error
 	})
-}
-
-// findSiblingIDs returns the rows that share a parent with id, including id, in menu order.
-func (t menuTable) findSiblingIDs(tx *gorm.DB, branchID, id uuid.UUID) ([]uuid.UUID, error) {
-	parentID := tx.Table(t.name).Select(t.parentColumn).Where("id = ?", id)
-	var siblingIDs []uuid.UUID
-	err := tx.Table(t.name).Where("branch_id = ? AND ? = (?)", branchID, clause.Column{Name: t.parentColumn}, parentID).
-		Order(menuOrder).Pluck("id", &siblingIDs).Error
-	if err != nil {
-		return nil, fmt.Errorf("find siblings of %s %s: %w", t.resourceName, id, err)
-	}
-	return siblingIDs, nil
 }

@@ -106,7 +106,7 @@ func Load(environment map[string]string) (Config, error) {
 		}
 	}
 	config.validate(&problems)
-	return config, problems.join()
+	return config, problems.joinErrors()
 }
 
 // LoadDatabase reads only the PostgreSQL settings, for commands that need no other service.
@@ -114,7 +114,7 @@ func LoadDatabase(environment map[string]string) (Database, error) {
 	var database Database
 	problems := parseEnvironment(&database, environment)
 	database.validate(&problems)
-	return database, problems.join()
+	return database, problems.joinErrors()
 }
 
 func parseEnvironment(target any, environment map[string]string) problemList {
@@ -143,17 +143,4 @@ func findVariableName(structType reflect.Type, fieldName string) string {
 		}
 	}
 	return variableName
-}
-
-type problemList []error
-
-func (p *problemList) addf(format string, args ...any) {
-	*p = append(*p, fmt.Errorf(format, args...))
-}
-
-func (p *problemList) join() error {
-	if err := errors.Join(*p...); err != nil {
-		return fmt.Errorf("invalid configuration:\n%w", err)
-	}
-	return nil
 }

@@ -43,8 +43,8 @@ type Broker struct {
 	outgoing  chan message
 
 	mutex     sync.Mutex
-	byProfile index[uuid.UUID]
-	byScope   index[scope]
+	byProfile subscriptionIndex[uuid.UUID]
+	byScope   subscriptionIndex[scope]
 }
 
 // NewBroker returns a Broker without subscriptions.
@@ -52,51 +52,51 @@ func NewBroker() *Broker {
 	return &Broker{
 		replicaID: uuid.New(),
 		outgoing:  make(chan message, outgoingBufferSize),
-		byProfile: index[uuid.UUID]{},
-		byScope:   index[scope]{},
+		byProfile: subscriptionIndex[uuid.UUID]{},
+		byScope:   subscriptionIndex[scope]{},
 	}
 }
 
 // PublishToProfile sends event to every socket of profileID.
 func (b *Broker) PublishToProfile(profileID uuid.UUID, event apitypes.ServerEvent) {
-	b.publish(message{Kind: kindProfileEvent, ProfileID: profileID, Event: event})
+	b.publishMessage(message{Kind: kindProfileEvent, ProfileID: profileID, Event: event})
 }
 
 // PublishToBranch sends event to the staff of branchID and to all operators.
 func (b *Broker) PublishToBranch(branchID uuid.UUID, event apitypes.ServerEvent) {
-	b.publish(message{Kind: kindBranchEvent, BranchID: branchID, Event: event})
+	b.publishMessage(message{Kind: kindBranchEvent, BranchID: branchID, Event: event})
 }
 
 // PublishToAll sends event to every socket.
 func (b *Broker) PublishToAll(event apitypes.ServerEvent) {
-	b.publish(message{Kind: kindGlobalEvent, Event: event})
+	b.publishMessage(message{Kind: kindGlobalEvent, Event: event})
 }
 
 // CloseSession ends the subscriptions of one session of profileID with ErrSessionEnded.
 func (b *Broker) CloseSession(profileID, sessionID uuid.UUID) {
-	b.publish(message{Kind: kindCloseSession, ProfileID: profileID, SessionID: sessionID})
+	b.publishMessage(message{Kind: kindCloseSession, ProfileID: profileID, SessionID: sessionID})
 }
 
 // CloseProfile ends every subscription of profileID with ErrSessionEnded.
 func (b *Broker) CloseProfile(profileID uuid.UUID) {
-	b.publish(message{Kind: kindCloseProfile, ProfileID: profileID})
+	b.publishMessage(message{Kind: kindCloseProfile, ProfileID: profileID})
 }
 
 // ChangeRole makes the subscriptions of profile follow its current Role and BranchID.
 func (b *Broker) ChangeRole(profile model.Profile) {
-	b.publish(message{Kind: kindChangeRole, ProfileID: profile.ID, Scope: getScope(profile)})
+	b.publishMessage(message{Kind: kindChangeRole, ProfileID: profile.ID, Scope: getScope(profile)})
 }
 
-func (b *Broker) publish(outgoing message) {
+func (b *Broker) publishMessage(outgoing message) {
 	outgoing.ReplicaID = b.replicaID
-	b.deliver(outgoing)
+	b.deliverMessage(outgoing)
 	select {
 	case b.outgoing <- outgoing:
 	default: // The buffer is full only while Redis is unreachable, which Relay logs.
 	}
 }
 
-func (b *Broker) deliver(incoming message) {
+func (b *Broker) deliverMessage(incoming message) {
 	b.mutex.Lock()
 	defer b.mutex.Unlock()
 

@@ -80,7 +80,7 @@ func (b *Broker) receiveMessages(ctx context.Context, client *redis.Client, chan
 			if err := json.Unmarshal([]byte(redisMessage.Payload), &incoming); err != nil {
 				slog.WarnContext(ctx, "invalid message on Redis channel", "channel", channelName, "error", err)
 			} else if incoming.ReplicaID != b.replicaID {
-				b.deliver(incoming)
+				b.deliverMessage(incoming)
 			}
 		}
 	}

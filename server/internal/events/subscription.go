@@ -118,16 +118,16 @@ func (s *Subscription) Close() {
 
 type subscriptionSet map[*Subscription]struct{}
 
-type index[Key comparable] map[Key]subscriptionSet
+type subscriptionIndex[Key comparable] map[Key]subscriptionSet
 
-func (i index[Key]) add(key Key, subscription *Subscription) {
+func (i subscriptionIndex[Key]) add(key Key, subscription *Subscription) {
 	if i[key] == nil {
 		i[key] = subscriptionSet{}
 	}
 	i[key][subscription] = struct{}{}
 }
 
-func (i index[Key]) remove(key Key, subscription *Subscription) {
+func (i subscriptionIndex[Key]) remove(key Key, subscription *Subscription) {
 	delete(i[key], subscription)
 	if len(i[key]) == 0 {
 		delete(i, key)
