@@ -48,6 +48,14 @@ func TestRateLimitIgnoresForwardedAddressOfUntrustedProxy(t *testing.T) {
 	response.RequireError(apitypes.ErrorCodeRateLimited)
 }
 
+func TestRateLimitOfGuestsDoesNotFailProbes(t *testing.T) {
+	guest := newRateLimitedServer(t).Guest
+	sendUntilFailure(func(int) *apitest.Response { return guest.Get("/config") }).RequireError(apitypes.ErrorCodeRateLimited)
+
+	guest.Get("/health").RequireSuccess()
+	guest.Get("/ready").RequireSuccess()
+}
+
 func TestBodyLimitAppliesWithoutContentLength(t *testing.T) {
 	request := httptest.NewRequest(http.MethodPost, "/orders/quote", strings.NewReader(strings.Repeat(" ", 300<<10)))
 	request.ContentLength = -1

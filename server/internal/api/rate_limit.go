@@ -19,10 +19,12 @@ type rateLimiter struct {
 	buckets *otter.Cache[clientKey, *rate.Limiter]
 }
 
-// clientKey has one field set. Sessions get their own bucket because mobile networks share addresses.
+// clientKey identifies a bucket. Sessions get their own because mobile networks share addresses.
 type clientKey struct {
 	sessionID uuid.UUID
 	ipAddress string
+	// isProbe keeps guests behind a proxy from using up the bucket of its health checks.
+	isProbe bool
 }
 
 func newRateLimiter(limit config.RateLimit) *rateLimiter {
@@ -34,6 +36,7 @@ func (l *rateLimiter) checkRate(c *gin.Context, sessionID uuid.UUID) error {
 	key := clientKey{sessionID: sessionID}
 	if sessionID == uuid.Nil {
 		key.ipAddress = c.ClientIP()
+		key.isProbe = c.FullPath() == "/health" || c.FullPath() == "/ready"
 	}
 	bucket, _ := l.buckets.ComputeIfAbsent(key, func() (bucket *rate.Limiter, cancel bool) {
 		return rate.NewLimiter(rate.Limit(l.limit.RequestsPerSecond), l.limit.Burst), false
