@@ -2,6 +2,7 @@ package config
 
 import (
 	"net/url"
+	"strings"
 )
 
 func (c Config) validate(problems *problemList) {
@@ -53,4 +54,9 @@ func (s SignIn) validate(problems *problemList) {
 		"OIDC_CLIENT_SECRET": s.OIDCClientSecret,
 	})
 	problems.checkHTTPURL("OIDC_ISSUER_URL", s.OIDCIssuerURL)
+	for _, returnURL := range s.ReturnURLs {
+		if parsed, err := url.Parse(returnURL); err != nil || !parsed.IsAbs() || strings.ContainsAny(returnURL, "?#") {
+			problems.addf("SIGN_IN_RETURN_URLS entries must be absolute URLs without a query or fragment")
+		}
+	}
 }
