@@ -3,6 +3,7 @@ package testlog
 
 import (
 	"log"
+	"log/slog"
 	"strings"
 	"sync"
 	"testing"
@@ -11,11 +12,12 @@ import (
 // output receives the records of slog's default logger, which writes through the log package.
 var output lockedBuffer
 
-// Capture prints the records that are logged from now on only if t fails. The returned function
-// reads them. The logger is global, so they include the records of parallel tests.
+// Capture records the warnings and errors from now on, and prints them if t fails. The returned
+// function reads them. The logger is global, so they include those of parallel tests.
 func Capture(t testing.TB) (readLog func() string) {
 	t.Helper()
 	log.SetOutput(&output)
+	slog.SetLogLoggerLevel(slog.LevelWarn)
 	startOffset := len(output.String())
 	readLog = func() string { return output.String()[startOffset:] }
 	t.Cleanup(func() {
