@@ -31,6 +31,8 @@ var toleratedInputs = map[string][]string{
 	"quoteOrder":      {"body addressId unknown id", "body lines 0 itemId unknown id", "body lines 0 componentIds 0 unknown id"},
 	"createOrder":     {"body addressId unknown id", "body id unknown id"},
 	"redeemReward":    {"body id unknown id"},
+	"handOverOrder":   {"body attemptId unknown id"},
+	"markVoucherUsed": {"body attemptId unknown id"},
 	"refundOrderLine": {"body id unknown id"},
 }
 
