@@ -1,14 +1,18 @@
 package api
 
 import (
+	"bytes"
 	"context"
+	"fmt"
+	"net/http"
+	"strconv"
 
 	"frischweg.de/server/internal/apitypes"
 )
 
 func (h *Handler) GetQueue(ctx context.Context, request GetQueueRequestObject) (GetQueueResponseObject, error) {
-	orders, err := h.Orders.GetQueue(ctx, getCaller(ctx), request.ID)
-	return GetQueue200JSONResponse(orders), err
+	encodedOrders, err := h.Orders.GetQueue(ctx, getCaller(ctx), request.ID)
+	return queueResponse(encodedOrders), err
 }
 
 func (h *Handler) SearchBranchOrders(ctx context.Context, request SearchBranchOrdersRequestObject) (SearchBranchOrdersResponseObject, error) {
@@ -69,4 +73,16 @@ func (h *Handler) RefundOrderLine(ctx context.Context, request RefundOrderLineRe
 func (h *Handler) HandOverOrder(ctx context.Context, request HandOverOrderRequestObject) (HandOverOrderResponseObject, error) {
 	order, err := h.Orders.HandOverOrder(ctx, getCaller(ctx), *request.Body)
 	return HandOverOrder200JSONResponse(order), err
+}
+
+// queueResponse sends encoded orders as a StaffOrderList. json.Marshal would parse each one again.
+type queueResponse [][]byte
+
+func (r queueResponse) VisitGetQueueResponse(w http.ResponseWriter) error {
+	const prefix, suffix = `{"data":[`, `]}`
+	orders := bytes.Join(r, []byte(","))
+	w.Header().Set("Content-Type", "application/json")
+	w.Header().Set("Content-Length", strconv.Itoa(len(prefix)+len(orders)+len(suffix)))
+	_, err := fmt.Fprintf(w, "%s%s%s", prefix, orders, suffix)
+	return err
 }

@@ -23,10 +23,11 @@ func (s *Service) ListAffectedOrders(ctx context.Context, caller model.Profile, 
 	if err != nil {
 		return apitypes.AffectedOrderList{}, err
 	}
-	orders, err := s.listOpenOrders(s.DB.WithContext(ctx), &branch)
+	orders, err := s.listOpenOrders(ctx, preloadPendingRefund(s.DB.WithContext(ctx)).Where("branch_id = ?", branchID))
 	if err != nil {
 		return apitypes.AffectedOrderList{}, err
 	}
+	setBranch(orders, &branch)
 
 	now := s.Now()
 	affected := []apitypes.AffectedOrder{}

@@ -56,6 +56,7 @@ func convertOrders(orders []model.Order, now time.Time) []apitypes.Order {
 
 // convertStaffOrder returns the view of staff and operators, which has no pickup code.
 // order must have its lines, its pending refund and its branch with the town.
+// Whatever the result takes from caller, now or the branch must also be in queueKey.
 func convertStaffOrder(order *model.Order, caller model.Profile, now time.Time) apitypes.StaffOrder {
 	return apitypes.StaffOrder{
 		ID:              order.ID,

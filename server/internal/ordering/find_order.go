@@ -94,6 +94,26 @@ func loadChildRows[Row any](db *gorm.DB, orderID uuid.UUID, rows *[]Row) error {
 	return nil
 }
 
+// preloadDetails loads what convertOrder reads, with one query per table.
+func preloadDetails(query *gorm.DB) *gorm.DB {
+	return preloadCounterDetails(query).Preload("Branch").Preload("Payments", sortByCreation).Preload("Events", sortByID)
+}
+
+// preloadCounterDetails loads what convertStaffOrder reads, except for the branch.
+func preloadCounterDetails(query *gorm.DB) *gorm.DB {
+	return preloadPendingRefund(query).Preload("Lines", sortByLineIndex)
+}
+
+func preloadPendingRefund(query *gorm.DB) *gorm.DB {
+	return query.Preload("Refunds", "status = 'pending'")
+}
+
+func setBranch(orders []model.Order, branch *model.Branch) {
+	for index := range orders {
+		orders[index].Branch = branch
+	}
+}
+
 func sortByLineIndex(query *gorm.DB) *gorm.DB { return query.Order("line_index") }
 func sortByCreation(query *gorm.DB) *gorm.DB  { return query.Order("created_at, id") }
 func sortByID(query *gorm.DB) *gorm.DB        { return query.Order("id") }

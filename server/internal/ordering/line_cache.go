@@ -15,8 +15,7 @@ import (
 // maxCachedLineCount bounds the cache at about 10 MB.
 const maxCachedLineCount = 15_000
 
-// LineCache holds the lines of open orders. Staff fetch the whole queue after each change to one
-// order, and scanning the unchanged lines would be most of that request's cost.
+// LineCache holds the lines of open orders, which stay the same through most changes of an order.
 type LineCache struct {
 	entries *otter.Cache[linesKey, []model.OrderLine]
 }

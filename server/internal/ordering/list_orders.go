@@ -4,9 +4,6 @@ import (
 	"context"
 	"fmt"
 
-	"github.com/google/uuid"
-	"gorm.io/gorm"
-
 	"frischweg.de/server/internal/apitypes"
 	"frischweg.de/server/internal/database"
 	"frischweg.de/server/internal/model"
@@ -15,7 +12,7 @@ import (
 // ListOrders returns the caller's paid orders: all open ones by due time, or one page of the past
 // ones or of both, newest first.
 func (s *Service) ListOrders(ctx context.Context, caller model.Profile, params apitypes.ListOrdersParams) (apitypes.OrderList, error) {
-	query := preloadDetails(selectPaidOrders(s.DB.WithContext(ctx), caller.ID))
+	query := preloadDetails(s.DB.WithContext(ctx)).Where("profile_id = ? AND paid_at IS NOT NULL", caller.ID)
 	scope := getOrZero(params.Scope)
 
 	if scope == apitypes.ListOrdersParamsScopeOpen {
@@ -37,13 +34,4 @@ func (s *Service) ListOrders(ctx context.Context, caller model.Profile, params a
 		return apitypes.OrderList{}, err
 	}
 	return apitypes.OrderList{Data: convertOrders(page.Rows, s.Now()), NextCursor: page.NextCursor}, nil
-}
-
-func selectPaidOrders(db *gorm.DB, profileID uuid.UUID) *gorm.DB {
-	return db.Model(&model.Order{}).Where("profile_id = ? AND paid_at IS NOT NULL", profileID)
-}
-
-// preloadDetails loads what convertOrder reads, with one query per table.
-func preloadDetails(query *gorm.DB) *gorm.DB {
-	return preloadCounterDetails(query).Preload("Branch").Preload("Payments", sortByCreation).Preload("Events", sortByID)
 }

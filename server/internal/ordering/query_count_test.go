@@ -40,15 +40,26 @@ func TestQueueQueryCount(t *testing.T) {
 
 	queries := f.RecordQueries(func() { require.Len(t, f.getQueue(), 50) })
 
-	assert.Len(t, queries, 5, "session, branch, orders, lines and pending refunds")
+	assert.Len(t, queries, 5, "session, branch, queue, orders and lines")
 }
 
-func TestQueueDoesNotReadUnchangedLinesAgain(t *testing.T) {
+func TestQueueDoesNotReadUnchangedOrderAgain(t *testing.T) {
 	f := newOrderFixture(t)
-	f.customer.CreatePaidOrder(f.newThreeLineRequest())
+	f.createPaidOrder()
 	expected := f.getQueue()
 
 	queries := f.RecordQueries(func() { require.Equal(t, expected, f.getQueue()) })
 
-	assert.Len(t, queries, 4, "session, branch, orders and pending refunds")
+	assert.Len(t, queries, 3, "session, branch and queue")
+}
+
+func TestQueueDoesNotReadUnchangedLinesAgain(t *testing.T) {
+	f := newOrderFixture(t)
+	order := f.createPaidOrder()
+	f.getQueue()
+	f.staff.AdvanceOrder(order.ID, "accept")
+
+	queries := f.RecordQueries(func() { f.getQueue() })
+
+	assert.Len(t, queries, 4, "session, branch, queue and the changed order")
 }

@@ -3,98 +3,103 @@ package ordering
 import (
 	"context"
 	"fmt"
-	"strconv"
-	"strings"
+	"maps"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"frischweg.de/server/internal/access"
 	"frischweg.de/server/internal/apitypes"
 	"frischweg.de/server/internal/database"
 	"frischweg.de/server/internal/model"
 )
 
-// branchSearchPeriod limits SearchBranchOrders, so that its cost does not grow with a branch's age.
-const branchSearchPeriod = 30 * 24 * time.Hour
-
 // staffOrderColumns are the columns that convertStaffOrder and the LineCache read.
 const staffOrderColumns = `id, branch_id, order_number, customer_name, mode, status, due_at, paid_at, address_snapshot,
 	items_cents, fee_cents, total_cents, refunded_cents, lines_version`
 
-// GetQueue returns all open orders of a branch by due time.
-func (s *Service) GetQueue(ctx context.Context, caller model.Profile, branchID uuid.UUID) (apitypes.StaffOrderList, error) {
-	db := s.DB.WithContext(ctx)
-	branch, err := findManagedBranch(db, caller, branchID)
-	if err != nil {
-		return apitypes.StaffOrderList{}, err
-	}
-	orders, err := s.listOpenOrders(db, &branch)
-	if err != nil {
-		return apitypes.StaffOrderList{}, err
-	}
-	return apitypes.StaffOrderList{Data: convertStaffOrders(orders, caller, s.Now())}, nil
+// queueSQL reads the system column xmin, which PostgreSQL changes with every update of the row.
+// It covers the order's lines too, because their trigger updates the order.
+const queueSQL = `
+SELECT orders.id, orders.xmin AS row_version, due_at, refunds.id AS refund_id, order_line_id AS refund_line_id
+FROM orders LEFT JOIN refunds ON order_id = orders.id AND refunds.status = 'pending'
+WHERE orders.branch_id = ? AND ` + isOpenSQL + `
+ORDER BY due_at, order_number`
+
+// queueRow identifies the stored state of an open order.
+type queueRow struct {
+	ID         uuid.UUID
+	RowVersion uint32
+	DueAt      time.Time
+	// RefundID and RefundLineID belong to the order's pending refund.
+	RefundID     *uuid.UUID
+	RefundLineID *uuid.UUID
 }
 
-// SearchBranchOrders returns one page of a branch's paid orders, latest due time first. It matches
-// an order number, with or without "#", or a part of the customer's name.
-func (s *Service) SearchBranchOrders(ctx context.Context, caller model.Profile, branchID uuid.UUID, params apitypes.SearchBranchOrdersParams) (apitypes.StaffOrderList, error) {
+// GetQueue returns all open orders of a branch by due time, each encoded as an apitypes.StaffOrder.
+// Staff fetch the whole queue after each change to one order, so only changed orders are read and
+// encoded again.
+func (s *Service) GetQueue(ctx context.Context, caller model.Profile, branchID uuid.UUID) ([][]byte, error) {
+	if err := access.AuthorizeBranch(caller, branchID); err != nil {
+		return nil, err
+	}
 	db := s.DB.WithContext(ctx)
-	branch, err := findManagedBranch(db, caller, branchID)
+	branch, err := findBranchHours(db, branchID)
 	if err != nil {
-		return apitypes.StaffOrderList{}, err
+		return nil, err
+	}
+	var rows []queueRow
+	if err := db.Raw(queueSQL, branchID).Scan(&rows).Error; err != nil {
+		return nil, fmt.Errorf("list queue of branch %s: %w", branchID, err)
 	}
 
-	query := preloadCounterDetails(db).
-		Where("branch_id = ? AND due_at >= ? AND paid_at IS NOT NULL", branchID, s.Now().Add(-branchSearchPeriod))
-	search := strings.TrimSpace(getOrZero(params.Search))
-	if orderNumber, err := strconv.ParseInt(strings.TrimLeft(search, "# "), 10, 32); err == nil {
-		query = query.Where("order_number = ?", orderNumber)
-	} else {
-		// The ICU collation folds the case of umlauts, whatever the database's locale.
-		for word := range strings.FieldsSeq(search) {
-			query = query.Where(`customer_name COLLATE "de-x-icu" ILIKE ?`, database.BuildContainsPattern(word))
+	view := queueView{caller: caller, branch: &branch, now: s.Now()}
+	encodedOrders := make([][]byte, len(rows))
+	uncachedIndexByID := map[uuid.UUID]int{}
+	for index, row := range rows {
+		if encodedOrders[index] = s.queue.findOrder(row, view); encodedOrders[index] == nil {
+			uncachedIndexByID[row.ID] = index
 		}
 	}
-
-	pageOrder := database.PageOrder{TimeColumn: "due_at", IDColumn: "id"}
-	page, err := database.FindPage(query, pageOrder, params.Cursor, func(order model.Order) database.PageKey {
-		return database.PageKey{Time: order.DueAt, ID: order.ID}
-	})
-	if err != nil {
-		return apitypes.StaffOrderList{}, err
+	if len(uncachedIndexByID) == 0 {
+		return encodedOrders, nil
 	}
-	setBranch(page.Rows, &branch)
-	return apitypes.StaffOrderList{Data: convertStaffOrders(page.Rows, caller, s.Now()), NextCursor: page.NextCursor}, nil
+
+	orders, err := s.listOpenOrders(ctx, db.Where("id IN ?", slices.Collect(maps.Keys(uncachedIndexByID))))
+	if err != nil {
+		return nil, err
+	}
+	for _, order := range orders {
+		index := uncachedIndexByID[order.ID]
+		if encodedOrders[index], err = s.queue.addOrder(rows[index], view, order); err != nil {
+			return nil, err
+		}
+	}
+	// An order can have been closed between the two queries.
+	return slices.DeleteFunc(encodedOrders, func(encoded []byte) bool { return encoded == nil }), nil
 }
 
-// listOpenOrders returns orders with what convertStaffOrder reads.
-func (s *Service) listOpenOrders(db *gorm.DB, branch *model.Branch) ([]model.Order, error) {
+// findBranchHours returns a branch with only the fields that decide its opening ranges.
+func findBranchHours(db *gorm.DB, branchID uuid.UUID) (model.Branch, error) {
+	query := db.Select("opening_hours", "hours_overrides").Joins("Town", db.Select("federal_state"))
+	return database.FindByID[model.Branch](query, "branch", branchID)
+}
+
+// listOpenOrders returns the open orders that query selects by due time, with their lines.
+func (s *Service) listOpenOrders(ctx context.Context, query *gorm.DB) ([]model.Order, error) {
 	var orders []model.Order
-	err := db.Select(staffOrderColumns).Where("branch_id = ?", branch.ID).Where(isOpenSQL).Order("due_at, order_number").Find(&orders).Error
+	err := query.Select(staffOrderColumns).Where(isOpenSQL).Order("due_at, order_number").Find(&orders).Error
 	if err != nil {
-		return nil, fmt.Errorf("list open orders of branch %s: %w", branch.ID, err)
+		return nil, fmt.Errorf("list open orders: %w", err)
 	}
-	var refunds []model.Refund
-	if err := db.Find(&refunds, "branch_id = ? AND status = 'pending'", branch.ID).Error; err != nil {
-		return nil, fmt.Errorf("list pending refunds of branch %s: %w", branch.ID, err)
-	}
-	for _, refund := range refunds {
-		if order := findElement(orders, func(order model.Order) bool { return order.ID == refund.OrderID }); order != nil {
-			order.Refunds = append(order.Refunds, refund)
-		}
-	}
-	setBranch(orders, branch)
-	return orders, s.Lines.loadLines(db, orders)
+	return orders, s.Lines.loadLines(s.DB.WithContext(ctx), orders)
 }
 
-// preloadCounterDetails loads what convertStaffOrder reads, except for the branch.
-func preloadCounterDetails(query *gorm.DB) *gorm.DB {
-	return query.Preload("Lines", sortByLineIndex).Preload("Refunds", "status = 'pending'")
-}
-
-func setBranch(orders []model.Order, branch *model.Branch) {
-	for index := range orders {
-		orders[index].Branch = branch
+func (r queueRow) listPendingRefunds() []model.Refund {
+	if r.RefundID == nil {
+		return nil
 	}
+	return []model.Refund{{ID: *r.RefundID, Status: apitypes.RefundStatusPending, OrderLineID: r.RefundLineID}}
 }

@@ -36,6 +36,8 @@ type Service struct {
 	Lines   *LineCache
 	// PublicURL is the address of this server, without a trailing slash. PayPal redirects to it.
 	PublicURL string
+
+	queue queueCache
 }
 
 // detachWithPayPalTimeout limits all PayPal calls of one operation. It ignores the cancellation of
