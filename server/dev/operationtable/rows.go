@@ -27,7 +27,7 @@ func buildEmptyInput(*Fixture) Input       { return Input{} }
 func buildBranchInput(f *Fixture) Input    { return Input{ID: f.Branch.ID} }
 func buildPaidOrderInput(f *Fixture) Input { return Input{ID: f.createPickup().ID} }
 
-// rows says who may call each operation of openapi.yaml, and how to build a valid call.
+// rows holds the Row of each operationId in openapi.yaml.
 var rows = map[string]Row{
 	// System and sign-in
 	"getConfig":            {everyone, buildEmptyInput},
@@ -200,7 +200,8 @@ var rows = map[string]Row{
 		return Input{ID: order.ID, Body: object{"id": uuid.New(), "lineId": order.Lines[0].ID, "qty": 1}}
 	}},
 	"handOverOrder": {branchStaff, func(f *Fixture) Input {
-		return Input{Body: object{"code": *f.createPickup("accept", "ready").PickupCode, "branchId": f.Branch.ID}}
+		code := *f.createPickup("accept", "ready").PickupCode
+		return Input{Body: object{"code": code, "branchId": f.Branch.ID, "attemptId": uuid.New()}}
 	}},
 
 	// Support
@@ -226,6 +227,6 @@ var rows = map[string]Row{
 	}},
 	"checkVoucher": {anyStaff, func(f *Fixture) Input { return Input{Body: object{"code": f.createVoucherCode()}} }},
 	"markVoucherUsed": {branchStaff, func(f *Fixture) Input {
-		return Input{Body: object{"code": f.createVoucherCode(), "branchId": f.Branch.ID}}
+		return Input{Body: object{"code": f.createVoucherCode(), "branchId": f.Branch.ID, "attemptId": uuid.New()}}
 	}},
 }

@@ -1,8 +1,6 @@
 package api
 
-import (
-	"context"
-)
+import "context"
 
 func (h *Handler) ListSlots(ctx context.Context, request ListSlotsRequestObject) (ListSlotsResponseObject, error) {
 	slots, err := h.Orders.ListSlots(ctx, getOptionalCaller(ctx), request.ID, request.Params)

@@ -68,6 +68,14 @@ func TestRejectedRedemptionChangesNothing(t *testing.T) {
 	}
 }
 
+func TestSecondRedemptionNeedsRemainingPoints(t *testing.T) {
+	server := apitest.NewServer(t)
+	customer, rewardID := newCustomer(server, 50), server.CreateReward().ID
+	redeemReward(customer, rewardID).RequireSuccess()
+
+	redeemReward(customer, rewardID).RequireError(apitypes.ErrorCodeInsufficientPoints)
+}
+
 func TestUnknownRewardIsUnavailable(t *testing.T) {
 	redeemReward(newCustomer(apitest.NewServer(t), 50), uuid.New()).RequireError(apitypes.ErrorCodeRewardUnavailable)
 }

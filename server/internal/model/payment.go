@@ -25,7 +25,7 @@ type Payment struct {
 	BranchID      uuid.UUID
 	PaymentMethod apitypes.PaymentMethod
 	Status        apitypes.PaymentStatus
-	// FailureCode says why a failed payment was not captured.
+	// FailureCode is the reason why a failed payment was not captured.
 	FailureCode     *apitypes.ErrorCode
 	PayPalOrderID   string  `gorm:"column:paypal_order_id"`
 	PayPalCaptureID *string `gorm:"column:paypal_capture_id"`

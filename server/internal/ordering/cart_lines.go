@@ -75,3 +75,12 @@ func mergeFoodInformation(target *model.FoodInformation, ingredient model.FoodIn
 		target.Diet = ingredient.Diet
 	}
 }
+
+func appendMissing[Element comparable](elements, additions []Element) []Element {
+	for _, addition := range additions {
+		if !slices.Contains(elements, addition) {
+			elements = append(elements, addition)
+		}
+	}
+	return elements
+}

@@ -44,15 +44,15 @@ func (s *Service) CreateOrder(ctx context.Context, caller model.Profile, request
 
 	var replacedDraft *orderUpdate
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		sameID, previousDraft, err := lockCustomerAndFindConflicts(tx, caller.ID, order.ID)
+		existingOrder, previousDraft, err := lockCustomerAndFindConflicts(tx, caller.ID, order.ID)
 		if err != nil {
 			return err
 		}
-		if sameID != nil {
-			if getOrZero(sameID.ProfileID) != caller.ID || !bytes.Equal(sameID.RequestHash, order.RequestHash) {
+		if existingOrder != nil {
+			if getOrZero(existingOrder.ProfileID) != caller.ID || !bytes.Equal(existingOrder.RequestHash, order.RequestHash) {
 				return newIDConflictError(order.ID)
 			}
-			order = *sameID
+			order = *existingOrder
 			return loadDetails(tx, &order)
 		}
 		if previousDraft != nil {
@@ -122,7 +122,7 @@ func buildDraft(caller model.Profile, request apitypes.NewOrder, cart *cart) (mo
 
 // lockCustomerAndFindConflicts returns the order that already has orderID and the customer's
 // draft; each can be nil. The lock serializes a customer's checkouts and the account deletion.
-func lockCustomerAndFindConflicts(tx *gorm.DB, profileID, orderID uuid.UUID) (sameID, previousDraft *model.Order, err error) {
+func lockCustomerAndFindConflicts(tx *gorm.DB, profileID, orderID uuid.UUID) (existingOrder, previousDraft *model.Order, err error) {
 	result := tx.Exec("SELECT FROM profiles WHERE id = ? FOR NO KEY UPDATE", profileID)
 	if result.Error != nil {
 		return nil, nil, fmt.Errorf("lock profile %s: %w", profileID, result.Error)
@@ -137,12 +137,12 @@ func lockCustomerAndFindConflicts(tx *gorm.DB, profileID, orderID uuid.UUID) (sa
 	}
 	for _, order := range orders {
 		if order.ID == orderID {
-			sameID = &order
+			existingOrder = &order
 		} else {
 			previousDraft = &order
 		}
 	}
-	return sameID, previousDraft, nil
+	return existingOrder, previousDraft, nil
 }
 
 // cancelDraft cancels a draft for its customer, unless it was paid or expired in the meantime.

@@ -119,6 +119,13 @@ func (f *orderFixture) createPaidOrder() apitypes.Order {
 	return f.customer.CreatePaidOrder(f.newRequest())
 }
 
+func (f *orderFixture) createReadyOrder() apitypes.Order {
+	f.t.Helper()
+	order := f.createPaidOrder()
+	f.staff.AdvanceOrder(order.ID, "accept", "ready")
+	return order
+}
+
 func (f *orderFixture) createApprovedDraft() (orderID, paymentID uuid.UUID) {
 	f.t.Helper()
 	orderID = f.customer.CreateDraft(f.newRequest()).ID

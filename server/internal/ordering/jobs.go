@@ -3,17 +3,10 @@ package ordering
 import (
 	"context"
 	"errors"
-	"fmt"
-
-	"github.com/google/uuid"
-	"golang.org/x/sync/errgroup"
 
 	"frischweg.de/server/internal/mail"
 	"frischweg.de/server/internal/model"
 )
-
-// jobConcurrency is the number of orders that one job processes at a time.
-const jobConcurrency = 4
 
 // ExpireDrafts cancels the drafts that were not paid in time.
 func (s *Service) ExpireDrafts(ctx context.Context) error {
@@ -71,40 +64,4 @@ func (s *Service) flagOverdueOrder(ctx context.Context, order *model.Order) erro
 		}
 		return mail.EnqueueUnacceptedOrder(u.tx, u.order.ID)
 	})
-}
-
-// orderTask must check its condition again under the order's lock, because every replica runs it.
-type orderTask func(ctx context.Context, order *model.Order) error
-
-// processOrders runs task for each order ID that query selects, and joins the errors.
-func (s *Service) processOrders(ctx context.Context, task orderTask, query string, args ...any) error {
-	var orderIDs []uuid.UUID
-	// The random order keeps a few slow orders from using up the time of every run.
-	err := s.DB.WithContext(ctx).Raw("SELECT * FROM ("+query+") AS selected ORDER BY random()", args...).Scan(&orderIDs).Error
-	if err != nil {
-		return fmt.Errorf("select orders to process: %w", err)
-	}
-
-	errs := make([]error, len(orderIDs))
-	var group errgroup.Group
-	group.SetLimit(jobConcurrency)
-	for index, orderID := range orderIDs {
-		group.Go(func() error {
-			if err := s.processOrder(ctx, task, orderID); err != nil {
-				errs[index] = fmt.Errorf("process order %s: %w", orderID, err)
-			}
-			return nil
-		})
-	}
-	return errors.Join(group.Wait(), errors.Join(errs...))
-}
-
-func (s *Service) processOrder(ctx context.Context, task orderTask, orderID uuid.UUID) error {
-	order := model.Order{ID: orderID}
-	if err := s.reloadOrder(ctx, &order); err != nil {
-		return err
-	}
-	ctx, cancel := detachWithPayPalTimeout(ctx)
-	defer cancel()
-	return task(ctx, &order)
 }

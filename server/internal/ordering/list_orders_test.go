@@ -72,3 +72,12 @@ func TestPastOrdersArePagedNewestFirst(t *testing.T) {
 	assert.Equal(t, expected, slices.Concat(firstPage, secondPage))
 	assert.Nil(t, lastCursor)
 }
+
+func TestProfileCountsOnlyPaidOrders(t *testing.T) {
+	f := newOrderFixture(t)
+	f.createPaidOrder()
+	f.createPaidOrder()
+	f.customer.CreateDraft(f.newRequest())
+
+	assert.Equal(t, 2, apitest.Decode[apitypes.Profile](f.customer.Get("/profile")).OrderCount)
+}

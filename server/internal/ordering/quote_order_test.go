@@ -20,6 +20,14 @@ func TestGuestGetsQuoteWithFlatFee(t *testing.T) {
 	assert.Empty(t, quote.Problems)
 }
 
+func TestFeeIsTheSameForLargeOrder(t *testing.T) {
+	f := newOrderFixture(t)
+
+	quote := f.getQuote(apitest.NewOrderRequest(f.CreateItem(f.branch.ID, withPrice(4200)), 1))
+
+	assert.Equal(t, 29, quote.FeeCents)
+}
+
 func TestFeeEarnsNoPoints(t *testing.T) {
 	f := newOrderFixture(t)
 

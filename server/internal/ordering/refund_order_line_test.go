@@ -149,3 +149,14 @@ func TestLineRefundRejectsLineOfAnotherOrder(t *testing.T) {
 
 	f.postLineRefund(f.createPaidOrder(), newLineRefund(otherLine, 1)).RequireError(apitypes.ErrorCodeNotFound)
 }
+
+func TestPendingLineRefundBlocksOnlyOtherRefunds(t *testing.T) {
+	f := newOrderFixture(t)
+	order := f.createPaidOrder()
+	f.SetPayPalFaults(fakepaypal.Faults{Refund: fakepaypal.FaultPending})
+
+	actual := apitest.Decode[apitypes.StaffOrder](f.postLineRefund(order, newLineRefund(order.Lines[0], 1)))
+
+	assert.Equal(t, []apitypes.OrderAction{apitypes.OrderActionAccept}, actual.AllowedActions)
+	f.customer.PostOrderAction(order.ID, "cancel", nil).RequireError(apitypes.ErrorCodeRefundPending)
+}

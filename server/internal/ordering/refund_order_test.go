@@ -50,7 +50,16 @@ func TestCustomerCannotCancelDraft(t *testing.T) {
 	f.customer.PostOrderAction(order.ID, "cancel", nil).RequireError(apitypes.ErrorCodeInvalidTransition)
 }
 
-func TestRejectionRefundsTotalAndShowsReason(t *testing.T) {
+func TestRejectionRefundsTotal(t *testing.T) {
+	f := newOrderFixture(t)
+	order := f.createPaidOrder()
+
+	f.staff.PostOrderAction(order.ID, "reject", reasonBody).RequireSuccess()
+
+	f.assertMoneyMoved(order.ID, 779, 779)
+}
+
+func TestRejectionShowsReasonToCustomer(t *testing.T) {
 	f := newOrderFixture(t)
 	order := f.createPaidOrder()
 
@@ -63,7 +72,6 @@ func TestRejectionRefundsTotalAndShowsReason(t *testing.T) {
 		Reason:    &reasonBody.Reason,
 		CreatedAt: apitest.StartTime,
 	}, getLastEvent(f.customer.GetOrder(order.ID)))
-	f.assertMoneyMoved(order.ID, 779, 779)
 }
 
 func TestFailedRefundKeepsStatus(t *testing.T) {

@@ -1,6 +1,6 @@
 // Package ordering holds carts, orders, payments and refunds.
 //
-// Four rules keep the money right:
+// Four invariants keep orders, payments and refunds consistent:
 //
 //   - An order's row lock covers its lines, payments and refunds (updateOrder).
 //   - TransitionOrder is the only writer of an order's status.
@@ -11,15 +11,12 @@
 package ordering
 
 import (
-	"context"
-	"log/slog"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"frischweg.de/server/internal/apitypes"
-	"frischweg.de/server/internal/apperror"
 	"frischweg.de/server/internal/catalog"
 	"frischweg.de/server/internal/events"
 	"frischweg.de/server/internal/model"
@@ -38,23 +35,6 @@ type Service struct {
 	PublicURL string
 
 	queue queueCache
-}
-
-// detachWithPayPalTimeout limits all PayPal calls of one operation. It ignores the cancellation of
-// ctx, so that a client that disconnects does not turn a known result into an unknown one.
-func detachWithPayPalTimeout(ctx context.Context) (context.Context, context.CancelFunc) {
-	return context.WithTimeout(context.WithoutCancel(ctx), paypal.TotalTimeout)
-}
-
-// newProviderUnavailableError logs cause and keeps it out of the response.
-func newProviderUnavailableError(ctx context.Context, cause error) error {
-	slog.WarnContext(ctx, "PayPal is unavailable", "error", cause)
-	return apperror.New(apitypes.ErrorCodePaymentProviderUnavailable, "the request to PayPal failed")
-}
-
-// logUnknownResult logs an error after which a payment or refund stays pending for the jobs.
-func logUnknownResult(ctx context.Context, orderID uuid.UUID, err error) {
-	slog.WarnContext(ctx, "order is not reconciled with PayPal", "order_id", orderID, "error", err)
 }
 
 // getCounterActor returns the actor that an order event records for a staff member or operator.

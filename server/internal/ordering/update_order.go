@@ -43,17 +43,17 @@ func (s *Service) updateOrder(ctx context.Context, order *model.Order, apply fun
 	return nil
 }
 
-// lockOrder locks the row of known and reads it again with its details. known needs only its ID.
-func (s *Service) lockOrder(tx *gorm.DB, known *model.Order) (*orderUpdate, error) {
+// lockOrder locks the row of loaded and reads it again with its details. loaded needs only its ID.
+func (s *Service) lockOrder(tx *gorm.DB, loaded *model.Order) (*orderUpdate, error) {
 	lockingQuery := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate})
-	order, err := database.FindByID[model.Order](lockingQuery, "order", known.ID)
+	order, err := database.FindByID[model.Order](lockingQuery, "order", loaded.ID)
 	if err != nil {
 		return nil, err
 	}
 	// The lock does not cover the branch and a draft's lines never change, so neither is read twice.
-	order.Branch = known.Branch
+	order.Branch = loaded.Branch
 	if order.Status == draft {
-		order.Lines = known.Lines
+		order.Lines = loaded.Lines
 	}
 	if err := loadDetails(tx, &order); err != nil {
 		return nil, err
@@ -87,38 +87,4 @@ func (u *orderUpdate) saveColumns(row any, columns ...string) error {
 		return fmt.Errorf("update %v in %T of order %s: %w", columns, row, u.order.ID, err)
 	}
 	return nil
-}
-
-// publishEvents tells the customer and the branch about a committed update.
-func (s *Service) publishEvents(update *orderUpdate) {
-	if !update.hasChanges {
-		return
-	}
-	order := update.order
-	event := apitypes.ServerEvent{
-		OrderID:     &order.ID,
-		BranchID:    &order.BranchID,
-		OrderNumber: order.OrderNumber,
-		DueAt:       &order.DueAt,
-	}
-	// The app shows a notification for a status, so only a new one is sent.
-	isNewStatus := order.Status != update.previousStatus
-	if isNewStatus {
-		event.Status = &order.Status
-	}
-
-	if order.PaidAt != nil {
-		event.Type = apitypes.ServerEventTypeQueueChanged
-		if isNewStatus && order.Status == paid {
-			event.Type = apitypes.ServerEventTypeOrderReceived
-		}
-		s.Events.PublishToBranch(order.BranchID, event)
-	}
-	if order.ProfileID != nil {
-		event.Type = apitypes.ServerEventTypeOrderChanged
-		s.Events.PublishToProfile(*order.ProfileID, event)
-		if order.PointsAwarded != update.previousPoints {
-			s.Events.PublishToProfile(*order.ProfileID, apitypes.ServerEvent{Type: apitypes.ServerEventTypeProfileChanged})
-		}
-	}
 }

@@ -42,14 +42,14 @@ func (s *Service) ReceivePayPalWebhook(ctx context.Context, header http.Header, 
 		return fmt.Errorf("find payment of PayPal %s event: %w", event.Kind, err)
 	}
 
-	return s.processOrder(ctx, func(ctx context.Context, order *model.Order) error {
+	return s.processOrder(ctx, payment.OrderID, func(ctx context.Context, order *model.Order) error {
 		if event.Kind == paypal.EventKindRefund {
 			if err := s.handleRefundEvent(ctx, order, payment.ID); err != nil {
 				return err
 			}
 		}
 		return s.ReconcilePayment(ctx, order, payment.ID)
-	}, payment.OrderID)
+	})
 }
 
 func (s *Service) handleRefundEvent(ctx context.Context, order *model.Order, paymentID uuid.UUID) error {

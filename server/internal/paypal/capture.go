@@ -11,7 +11,7 @@ import (
 // Capture is the result of a capture. ID and the amounts are set only if PayPal created a capture.
 type Capture struct {
 	Outcome Outcome
-	// Issue is PayPal's code for a capture that did not complete, such as INSTRUMENT_DECLINED.
+	// Issue is PayPal's code for a capture request that it rejected, such as INSTRUMENT_DECLINED.
 	Issue string
 	ID    string
 	// AmountCents and Currency are what PayPal captured. The caller compares them with the order.
@@ -25,20 +25,15 @@ type Capture struct {
 	Refunds []Refund
 }
 
-type statusDetails struct {
-	Reason string `json:"reason"`
-}
-
 type feeBreakdown struct {
 	PayPalFee Money `json:"paypal_fee"`
 }
 
 type captureResponse struct {
-	ID            string        `json:"id"`
-	Status        string        `json:"status"`
-	StatusDetails statusDetails `json:"status_details"`
-	Amount        Money         `json:"amount"`
-	Breakdown     feeBreakdown  `json:"seller_receivable_breakdown"`
+	ID        string       `json:"id"`
+	Status    string       `json:"status"`
+	Amount    Money        `json:"amount"`
+	Breakdown feeBreakdown `json:"seller_receivable_breakdown"`
 }
 
 // CaptureOrder captures an approved PayPal order.
@@ -93,7 +88,6 @@ func (r orderResponse) findCapture() *Capture {
 	response := payments.Captures[0]
 	capture := &Capture{
 		Outcome:         classifyCaptureStatus(response.Status),
-		Issue:           response.StatusDetails.Reason,
 		ID:              response.ID,
 		AmountCents:     int(response.Amount.Value),
 		Currency:        response.Amount.CurrencyCode,
@@ -101,7 +95,7 @@ func (r orderResponse) findCapture() *Capture {
 		IsFullyRefunded: response.Status == "REFUNDED",
 	}
 	for _, refund := range payments.Refunds {
-		capture.Refunds = append(capture.Refunds, refund.toRefund())
+		capture.Refunds = append(capture.Refunds, convertRefund(refund))
 	}
 	return capture
 }

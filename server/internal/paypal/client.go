@@ -28,7 +28,7 @@ const (
 	maxResponseBytes   = 1 << 20
 )
 
-// Outcome tells whether a capture or refund moved money.
+// Outcome states whether a capture or refund moved money.
 type Outcome string
 
 const (

@@ -93,7 +93,7 @@ type orderResponse struct {
 	} `json:"purchase_units"`
 }
 
-// CreateOrder creates a PayPal order. It moves no money, so a failed call can simply be repeated.
+// CreateOrder creates a PayPal order. It moves no money, so a failed call can be repeated.
 func (c *Client) CreateOrder(ctx context.Context, order NewOrder) (CreatedOrder, error) {
 	body, err := json.Marshal(buildOrderRequest(order))
 	if err != nil {

@@ -22,14 +22,13 @@ type NewRefund struct {
 // Refund is the result of a refund. ID and the amounts are set only if PayPal created a refund.
 type Refund struct {
 	Outcome Outcome
-	// Issue is PayPal's code for a refund that did not complete, such as TRANSACTION_DISPUTED.
+	// Issue is PayPal's code for a refund request that it rejected, such as TRANSACTION_DISPUTED.
 	Issue string
 	ID    string
 	// CustomID is NewRefund.RefundID, which identifies a refund whose response was lost. A refund
 	// or reversal made at PayPal has the payment's id or uuid.Nil instead.
 	CustomID    uuid.UUID
 	AmountCents int
-	Currency    string
 	// FeeCents is the part of the capture's fee that PayPal gave back.
 	FeeCents int
 }
@@ -40,12 +39,11 @@ type refundRequest struct {
 }
 
 type refundResponse struct {
-	ID            string        `json:"id"`
-	Status        string        `json:"status"`
-	StatusDetails statusDetails `json:"status_details"`
-	CustomID      string        `json:"custom_id"`
-	Amount        Money         `json:"amount"`
-	Breakdown     feeBreakdown  `json:"seller_payable_breakdown"`
+	ID        string       `json:"id"`
+	Status    string       `json:"status"`
+	CustomID  string       `json:"custom_id"`
+	Amount    Money        `json:"amount"`
+	Breakdown feeBreakdown `json:"seller_payable_breakdown"`
 }
 
 // RefundCapture returns money to the payer.
@@ -70,7 +68,7 @@ func (c *Client) RefundCapture(ctx context.Context, refund NewRefund) Refund {
 	if err != nil {
 		return Refund{Outcome: classifyError(ctx, err), Issue: issue}
 	}
-	return response.toRefund()
+	return convertRefund(response)
 }
 
 // GetRefund reads a refund or reversal by PayPal's id.
@@ -80,18 +78,16 @@ func (c *Client) GetRefund(ctx context.Context, providerRefundID string) (Refund
 	if err := c.callAPI(ctx, request, &response); err != nil {
 		return Refund{}, err
 	}
-	return response.toRefund(), nil
+	return convertRefund(response), nil
 }
 
-func (r refundResponse) toRefund() Refund {
+func convertRefund(response refundResponse) Refund {
 	return Refund{
-		Outcome:     classifyRefundStatus(r.Status),
-		Issue:       r.StatusDetails.Reason,
-		ID:          r.ID,
-		CustomID:    parseCustomID(r.CustomID),
-		AmountCents: int(r.Amount.Value),
-		Currency:    r.Amount.CurrencyCode,
-		FeeCents:    int(r.Breakdown.PayPalFee.Value),
+		Outcome:     classifyRefundStatus(response.Status),
+		ID:          response.ID,
+		CustomID:    parseCustomID(response.CustomID),
+		AmountCents: int(response.Amount.Value),
+		FeeCents:    int(response.Breakdown.PayPalFee.Value),
 	}
 }
 

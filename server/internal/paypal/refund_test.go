@@ -56,6 +56,6 @@ func TestGetRefundReturnsAmountAndReturnedFee(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, paypal.Refund{
 		Outcome: paypal.OutcomeCompleted, ID: "REFUND", CustomID: newRefund.RefundID,
-		AmountCents: 180, Currency: "EUR", FeeCents: 4,
+		AmountCents: 180, FeeCents: 4,
 	}, actual)
 }

@@ -93,7 +93,7 @@ func (c *Client) VerifyWebhook(ctx context.Context, header http.Header, body []b
 	case response.VerificationStatus != "SUCCESS":
 		return Event{}, fmt.Errorf("%w: verification_status is %q", ErrInvalidWebhook, response.VerificationStatus)
 	}
-	return event.toEvent(), nil
+	return convertEvent(event), nil
 }
 
 // buildVerificationBody appends the event by hand: the signature covers its exact bytes, and
@@ -113,10 +113,10 @@ func (c *Client) buildVerificationBody(header http.Header, event []byte) ([]byte
 	return slices.Concat(bytes.TrimSuffix(object, []byte("}")), []byte(`,"webhook_event":`), event, []byte("}")), nil
 }
 
-func (b eventBody) toEvent() Event {
-	resource := b.Resource
+func convertEvent(body eventBody) Event {
+	resource := body.Resource
 	event := Event{Kind: EventKindOther, CustomID: parseCustomID(resource.CustomID)}
-	switch b.EventType {
+	switch body.EventType {
 	case "CHECKOUT.ORDER.APPROVED":
 		event.Kind = EventKindApproval
 		event.ProviderOrderID = resource.ID

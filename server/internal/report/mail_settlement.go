@@ -11,7 +11,7 @@ import (
 	"frischweg.de/server/internal/model"
 )
 
-// MailSettlement adds a mail to the operator with the settlement of month as CSV.
+// MailSettlement enqueues a mail to the operator with the settlement of month as CSV.
 func (s *Service) MailSettlement(ctx context.Context, operator model.Profile, month string) error {
 	monthStart, err := parseMonth(month)
 	if err != nil {

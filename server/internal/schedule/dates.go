@@ -25,14 +25,13 @@ var Berlin = mustLoadLocation("Europe/Berlin")
 // Date is a calendar date in Berlin. Its Time is midnight UTC, as in a PostgreSQL date column.
 type Date = apitypes.LocalDate
 
-// NewDate returns the given calendar date.
-func NewDate(year int, month time.Month, day int) Date {
+func newDate(year int, month time.Month, day int) Date {
 	return Date{Time: time.Date(year, month, day, 0, 0, 0, 0, time.UTC)}
 }
 
 // GetDate returns the calendar date in Berlin at instant.
 func GetDate(instant time.Time) Date {
-	return NewDate(instant.In(Berlin).Date())
+	return newDate(instant.In(Berlin).Date())
 }
 
 // AddDays returns the date dayCount days after date.

@@ -32,6 +32,6 @@ var holidaysByState = map[apitypes.FederalState][]*cal.Holiday{
 func isPublicHoliday(state apitypes.FederalState, date Date) bool {
 	return slices.ContainsFunc(holidaysByState[state], func(holiday *cal.Holiday) bool {
 		actual, _ := holiday.Calc(date.Year())
-		return NewDate(actual.Date()).Equal(date.Time)
+		return newDate(actual.Date()).Equal(date.Time)
 	})
 }

@@ -1,7 +1,6 @@
 package ordering
 
 import (
-	"context"
 	"fmt"
 	"time"
 
@@ -15,26 +14,6 @@ import (
 
 // openOrderRetention is how long after its due time an open order prevents account deletion.
 const openOrderRetention = 24 * time.Hour
-
-// CountPaidOrders returns the number of orders that a customer has paid.
-func (s *Service) CountPaidOrders(ctx context.Context, profileID uuid.UUID) (int, error) {
-	var orderCount int
-	err := s.DB.WithContext(ctx).Raw("SELECT order_count FROM paid_order_counters WHERE profile_id = ?", profileID).Scan(&orderCount).Error
-	if err != nil {
-		return 0, fmt.Errorf("count orders of profile %s: %w", profileID, err)
-	}
-	return orderCount, nil
-}
-
-// ExportOrders returns every order of a customer, unpaid ones included, newest first.
-func (s *Service) ExportOrders(ctx context.Context, profileID uuid.UUID) ([]apitypes.Order, error) {
-	var orders []model.Order
-	err := preloadDetails(s.DB.WithContext(ctx)).Where("profile_id = ?", profileID).Order("created_at DESC, id DESC").Find(&orders).Error
-	if err != nil {
-		return nil, fmt.Errorf("export orders of profile %s: %w", profileID, err)
-	}
-	return convertOrders(orders, s.Now()), nil
-}
 
 // LockPaidOrders must precede the profile lock of an account deletion. A change of points locks the
 // order and then the profile, so the opposite sequence can deadlock.

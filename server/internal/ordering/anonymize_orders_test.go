@@ -66,12 +66,3 @@ func TestAnonymizedOrderCanStillBeRefunded(t *testing.T) {
 	assert.Empty(t, actual.CustomerName)
 	f.assertMoneyMoved(order.ID, 779, 779)
 }
-
-func TestProfileCountsOnlyPaidOrders(t *testing.T) {
-	f := newOrderFixture(t)
-	f.customer.CreatePaidOrder(f.newRequest())
-	f.customer.CreatePaidOrder(f.newRequest())
-	f.customer.CreateDraft(f.newRequest())
-
-	assert.Equal(t, 2, apitest.Decode[apitypes.Profile](f.customer.Get("/profile")).OrderCount)
-}

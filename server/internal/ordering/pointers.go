@@ -16,12 +16,3 @@ func findElement[Element any](elements []Element, isMatch func(Element) bool) *E
 	}
 	return nil
 }
-
-func appendMissing[Element comparable](elements, additions []Element) []Element {
-	for _, addition := range additions {
-		if !slices.Contains(elements, addition) {
-			elements = append(elements, addition)
-		}
-	}
-	return elements
-}

@@ -8,15 +8,7 @@ import (
 
 	"frischweg.de/server/dev/apitest"
 	"frischweg.de/server/internal/apitypes"
-	"frischweg.de/server/internal/model"
 )
-
-func (f *orderFixture) createReadyOrder() apitypes.Order {
-	f.t.Helper()
-	order := f.createPaidOrder()
-	f.staff.AdvanceOrder(order.ID, "accept", "ready")
-	return order
-}
 
 func (f *orderFixture) postHandover(code string) *apitest.Response {
 	f.t.Helper()
@@ -103,38 +95,4 @@ func TestDeliveredOrderAwardsPoints(t *testing.T) {
 	f.staff.AdvanceOrder(order.ID, "accept", "dispatch", "deliver")
 
 	assert.Equal(t, 7, f.getPointBalance())
-}
-
-func TestNotCollectedWaitsForEndOfOpeningRange(t *testing.T) {
-	f := newOrderFixture(t)
-	order := f.createReadyOrder()
-
-	f.setClock("17:59")
-	f.staff.PostOrderAction(order.ID, "not-collected", nil).RequireError(apitypes.ErrorCodeInvalidTransition)
-
-	f.setClock("18:00")
-	f.staff.PostOrderAction(order.ID, "not-collected", nil).RequireSuccess()
-}
-
-func TestNotCollectedMailsCustomerWithoutRefundOrPoints(t *testing.T) {
-	f := newOrderFixture(t)
-	order := f.createReadyOrder()
-	f.setClock("19:00")
-
-	f.staff.AdvanceOrder(order.ID, "not-collected")
-
-	assert.Equal(t, 1, f.countOutboxMail(model.MailKindNotCollected))
-	assert.Zero(t, f.getPointBalance())
-	f.assertMoneyMoved(order.ID, 779, 0)
-}
-
-func TestNotCollectedWaitsForDueTimeOutsideChangedHours(t *testing.T) {
-	f := newOrderFixture(t)
-	order := f.createReadyOrder()
-	f.patchBranch(apitest.Object{"openingHours": apitest.NewDailyHours("06:00", "10:00")})
-	assert.NotContains(t, f.getQueue()[0].AllowedActions, apitypes.OrderActionNotCollected)
-
-	f.Clock.Set(order.DueAt)
-
-	assert.Contains(t, f.getQueue()[0].AllowedActions, apitypes.OrderActionNotCollected)
 }
