@@ -2,7 +2,6 @@ package ordering
 
 import (
 	"context"
-	"strconv"
 	"strings"
 	"time"
 
@@ -17,7 +16,7 @@ import (
 const branchSearchPeriod = 30 * 24 * time.Hour
 
 // SearchBranchOrders returns one page of a branch's paid orders, latest due time first. It matches
-// an order number, with or without "#", or a part of the customer's name.
+// an order number or parts of the customer's name.
 func (s *Service) SearchBranchOrders(ctx context.Context, caller model.Profile, branchID uuid.UUID, params apitypes.SearchBranchOrdersParams) (apitypes.StaffOrderList, error) {
 	db := s.DB.WithContext(ctx)
 	branch, err := findManagedBranch(db, caller, branchID)
@@ -28,12 +27,12 @@ func (s *Service) SearchBranchOrders(ctx context.Context, caller model.Profile, 
 	query := preloadCounterDetails(db).
 		Where("branch_id = ? AND due_at >= ? AND paid_at IS NOT NULL", branchID, s.Now().Add(-branchSearchPeriod))
 	search := strings.TrimSpace(getOrZero(params.Search))
-	if orderNumber, err := strconv.ParseInt(strings.TrimLeft(search, "# "), 10, 32); err == nil {
+	if orderNumber := findOrderNumber(search); orderNumber != "" {
 		query = query.Where("order_number = ?", orderNumber)
 	} else {
 		// The ICU collation folds the case of umlauts, whatever the database's locale.
-		for word := range strings.FieldsSeq(search) {
-			query = query.Where(`customer_name COLLATE "de-x-icu" ILIKE ?`, database.BuildContainsPattern(word))
+		for _, pattern := range buildNamePatterns(search) {
+			query = query.Where(`customer_name COLLATE "de-x-icu" ILIKE ?`, pattern)
 		}
 	}
 

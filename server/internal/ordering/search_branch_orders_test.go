@@ -26,13 +26,16 @@ func TestBranchSearchMatchesNumberOrNameAsTyped(t *testing.T) {
 	f.customer.CreateDraft(f.newRequest())
 
 	for search, expected := range map[string][]int{
-		"":            {2, 1},
-		"1":           {1},
-		" #02 ":       {2},
-		"MÜLL":        {2},
-		"müller ömer": {2},
-		"%":           nil,
-		"99999999999": nil,
+		"":             {2, 1},
+		"1":            {1},
+		" #02 ":        {2},
+		"Nr. 2":        {2},
+		"Nr.\u00a02":   {2},
+		"Müller, Ömer": {2},
+		"MÜLL":         {2},
+		"müller ömer":  {2},
+		"%":            nil,
+		"99999999999":  nil,
 	} {
 		assert.Equal(t, expected, f.searchOrderNumbers(search), "search %q", search)
 	}

@@ -7,6 +7,8 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
+	"golang.org/x/text/cases"
+	"golang.org/x/text/language"
 	"gorm.io/gorm"
 
 	"frischweg.de/server/internal/apitypes"
@@ -22,10 +24,7 @@ const (
 		(SELECT count(*) FROM payments WHERE order_id = orders.id AND status IN ('pending', 'completed')) > 0)`
 )
 
-var (
-	orderNumberPattern     = regexp.MustCompile(`^(?i:#|n[ro]\.?)?\s*(\d{1,9})$`)
-	payPalReferencePattern = regexp.MustCompile(`^[\w-]{12,}$`)
-)
+var payPalReferencePattern = regexp.MustCompile(`^[\w-]{12,}$`)
 
 // SearchOrders returns one page of the orders of all branches, newest first. An ID or a PayPal
 // reference finds any order; the other searches leave out carts that were never charged.
@@ -58,8 +57,8 @@ func buildSearchQuery(db *gorm.DB, search string) (*gorm.DB, error) {
 		// PayPal's dashboard shows the order's ID as the invoice and the payment's ID as custom text.
 		return db.Where("id IN (?, (SELECT order_id FROM payments WHERE id = ?))", id, id), nil
 	}
-	if match := orderNumberPattern.FindStringSubmatch(search); match != nil {
-		return db.Where("order_number = ?", match[1]), nil
+	if orderNumber := findOrderNumber(search); orderNumber != "" {
+		return db.Where("order_number = ?", orderNumber), nil
 	}
 	if payPalReferencePattern.MatchString(search) {
 		orderIDs, err := findOrderIDsByPayPalReference(db, strings.ToUpper(search))
@@ -76,8 +75,9 @@ func buildSearchQuery(db *gorm.DB, search string) (*gorm.DB, error) {
 
 func buildCustomerQuery(db *gorm.DB, search string) (*gorm.DB, error) {
 	customers := db.Model(&model.Profile{}).Select("id")
-	for word := range strings.FieldsSeq(strings.ToLower(strings.ReplaceAll(search, ",", " "))) {
-		customers = customers.Where(matchesCustomerSQL, database.BuildContainsPattern(word))
+	// Like ICU, and unlike strings.ToLower, cases.Lower keeps the dot of "İ".
+	for _, pattern := range buildNamePatterns(cases.Lower(language.German).String(search)) {
+		customers = customers.Where(matchesCustomerSQL, pattern)
 	}
 	// Without MATERIALIZED, the LIMIT makes PostgreSQL scan all profiles instead of the search index.
 	var customerIDs []uuid.UUID

@@ -46,6 +46,13 @@ func TestSearchOrdersMatchesPartsOfCustomerNameAndEmail(t *testing.T) {
 	f.assertSearchesFindOnly(order.ID, "özlem", "SCHWARZENBACHER", " Schwarz, Özlem ", "oezlem@post.test")
 }
 
+func TestSearchOrdersMatchesNameWithDottedCapitalI(t *testing.T) {
+	f := newOrderFixture(t)
+	customer := f.SignIn(devserver.SessionRequest{Role: apitypes.RoleCustomer, DisplayName: new("İrem Yılmaz")})
+
+	f.assertSearchesFindOnly(customer.CreatePaidOrder(f.newRequest()).ID, "İrem Yılmaz")
+}
+
 func TestSearchOrdersMatchesOrderNumber(t *testing.T) {
 	f := newOrderFixture(t)
 	f.createPaidOrder()
