@@ -10,7 +10,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { toBerlinDate, toBerlinTime } from '../../../i18n/berlinTime';
 import { useFormatters } from '../../../i18n/formatters';
-import { colors, minTouchSize, radii } from '../../../theme';
+import { colors, minTouchSize, radii, spacing } from '../../../theme';
 import { listCalendarWeeks } from '../calendarWeeks';
 
 const maxCellFontScale = 1.3;
@@ -40,7 +40,7 @@ export function DateCalendar({
   }
 
   return (
-    <View>
+    <View style={styles.calendar}>
       <Row>
         <IconButton
           icon="chevron-back"
@@ -135,6 +135,8 @@ function DateButton({
 }
 
 const styles = StyleSheet.create({
+  // Uses the card's padding, which widens the targets on a narrow phone.
+  calendar: { marginHorizontal: -spacing.md },
   cell: { flex: 1 },
   target: {
     height: minTouchSize,

@@ -31,20 +31,22 @@ export function HoursRow({
       onPress={() => onPress()}
     >
       <Row gap="sm" style={styles.row}>
-        <Text fill variant="label">
-          {title}
-        </Text>
-        <Column align="flex-end">
-          {rangeTexts.map(text => (
-            <Text
-              key={text}
-              color={isClosed ? 'textSecondary' : 'text'}
-              style={styles.range}
-            >
-              {text}
-            </Text>
-          ))}
-        </Column>
+        <Row fill wrap justify="space-between" style={styles.texts}>
+          <Text variant="label" style={styles.title}>
+            {title}
+          </Text>
+          <Column>
+            {rangeTexts.map(text => (
+              <Text
+                key={text}
+                color={isClosed ? 'textSecondary' : 'text'}
+                style={styles.range}
+              >
+                {text}
+              </Text>
+            ))}
+          </Column>
+        </Row>
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       </Row>
     </Touchable>
@@ -58,5 +60,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
   },
+  texts: { columnGap: spacing.sm },
+  title: { flexShrink: 1 },
   range: { fontVariant: ['tabular-nums'] },
 });

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { OpeningHours, OpeningRanges } from '../../../api';
+import type { OpeningHours } from '../../../api';
 import { RowCard } from '../../../components/Card';
-import { Sheet } from '../../../components/Sheet';
 import { useDisclosure } from '../../../components/useDisclosure';
 import {
   scheduleDays,
   setRangesOfDays,
   type ScheduleDay,
 } from '../openingRanges';
-import { DayHoursForm } from './DayHoursForm';
+import { DayHoursSheet } from './DayHoursSheet';
 import { HoursRow } from './HoursRow';
 
 interface OpeningHoursEditorProps {
@@ -25,12 +24,6 @@ export function OpeningHoursEditor({
 }: OpeningHoursEditorProps): ReactNode {
   const { t } = useTranslation();
   const sheet = useDisclosure<ScheduleDay>();
-
-  function applyRanges(days: ScheduleDay[], ranges: OpeningRanges): void {
-    onChange(setRangesOfDays(value, days, ranges));
-    sheet.close();
-  }
-
   return (
     <>
       <RowCard>
@@ -44,18 +37,15 @@ export function OpeningHoursEditor({
         ))}
       </RowCard>
       {sheet.value && (
-        <Sheet
+        <DayHoursSheet
+          day={sheet.value}
+          ranges={value[sheet.value]}
           isOpen={sheet.isOpen}
           onClose={sheet.close}
-          title={t(`common.weekday.${sheet.value}`)}
-        >
-          <DayHoursForm
-            key={sheet.value}
-            day={sheet.value}
-            ranges={value[sheet.value]}
-            onSubmit={applyRanges}
-          />
-        </Sheet>
+          onApply={(days, ranges) =>
+            onChange(setRangesOfDays(value, days, ranges))
+          }
+        />
       )}
     </>
   );

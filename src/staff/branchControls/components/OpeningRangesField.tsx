@@ -1,45 +1,44 @@
 import { useState, type ReactNode } from 'react';
+import {
+  useController,
+  type FieldPathByValue,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { limits } from '../../../api';
 import { Button } from '../../../components/Button';
-import { Icon } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
-import { Column, Row } from '../../../components/Layout';
+import { Column } from '../../../components/Layout';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { Text } from '../../../components/Text';
-import { TextField } from '../../../components/TextField';
-import { spacing, typography } from '../../../theme';
 import {
+  areRangesValid,
   findRangeProblems,
-  isOvernightRange,
-  parseClockTime,
   type RangeInput,
-  type RangeProblems,
 } from '../openingRanges';
+import { OpeningRangeRow } from './OpeningRangeRow';
 
 const emptyRange: RangeInput = { open: '', close: '' };
 
-const timeFields = [
-  { name: 'open', labelKey: 'branchControls.hours.from' },
-  { name: 'close', labelKey: 'branchControls.hours.until' },
-] as const;
-
-interface OpeningRangesFieldProps {
-  value: RangeInput[];
-  onChange: (value: RangeInput[]) => void;
-  shouldShowProblems: boolean;
+interface OpeningRangesFieldProps<Values extends FieldValues> {
+  form: UseFormReturn<Values>;
+  name: FieldPathByValue<Values, RangeInput[]>;
 }
 
 /** Edits the opening ranges of one day. No range means closed. */
-export function OpeningRangesField({
-  value,
-  onChange,
-  shouldShowProblems,
-}: OpeningRangesFieldProps): ReactNode {
+export function OpeningRangesField<Values extends FieldValues>({
+  form,
+  name,
+}: OpeningRangesFieldProps<Values>): ReactNode {
   const { t } = useTranslation();
+  const { field, fieldState } = useController({
+    control: form.control,
+    name,
+    rules: { validate: areRangesValid },
+  });
+  const value: RangeInput[] = field.value;
+  const { onChange } = field;
   const [rangesBeforeClosing, setRangesBeforeClosing] = useState([emptyRange]);
-  const problems = shouldShowProblems ? findRangeProblems(value) : [];
+  const problems = fieldState.invalid ? findRangeProblems(value) : [];
   const state = value.length > 0 ? 'open' : 'closed';
 
   function changeState(nextState: typeof state): void {
@@ -71,24 +70,22 @@ export function OpeningRangesField({
         onChange={changeState}
       />
       {value.map((range, index) => (
-        <RangeRow
+        <OpeningRangeRow
           key={index}
           range={range}
           problems={problems[index]}
           onChange={nextRange => replaceRange(index, nextRange)}
-        >
-          {value.length > 1 && (
-            <IconButton
-              icon="trash-outline"
-              variant="subtle"
-              label={t('branchControls.hours.removeRange', {
-                number: index + 1,
-              })}
-              onPress={() => removeRange(index)}
-              style={styles.removeButton}
-            />
-          )}
-        </RangeRow>
+          removal={
+            value.length > 1
+              ? {
+                  label: t('branchControls.hours.removeRange', {
+                    number: index + 1,
+                  }),
+                  onPress: () => removeRange(index),
+                }
+              : undefined
+          }
+        />
       ))}
       {state === 'open' && value.length < limits.OpeningRanges.maxItems && (
         <Button
@@ -102,62 +99,3 @@ export function OpeningRangesField({
     </Column>
   );
 }
-
-interface RangeRowProps {
-  range: RangeInput;
-  problems?: RangeProblems;
-  onChange: (range: RangeInput) => void;
-  children: ReactNode;
-}
-
-function RangeRow({
-  range,
-  problems = {},
-  onChange,
-  children,
-}: RangeRowProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Column gap="xs">
-      <Row gap="sm" align="flex-start">
-        {timeFields.map(({ name, labelKey }) => (
-          <Column key={name} fill>
-            <TextField
-              label={t(labelKey)}
-              inputMode="decimal"
-              selectTextOnFocus
-              value={range[name]}
-              error={
-                problems[name] &&
-                t(`branchControls.hours.problem.${problems[name]}`)
-              }
-              onChangeText={text => onChange({ ...range, [name]: text })}
-              onBlur={() =>
-                onChange({
-                  ...range,
-                  [name]: parseClockTime(range[name]) ?? range[name],
-                })
-              }
-            />
-          </Column>
-        ))}
-        {children}
-      </Row>
-      {isOvernightRange(range) && (
-        <Row gap="xs">
-          <Icon name="moon-outline" size={14} color="textSecondary" />
-          <Text fill variant="caption" color="textSecondary">
-            {t('branchControls.hours.endsNextDay')}
-          </Text>
-        </Row>
-      )}
-    </Column>
-  );
-}
-
-const styles = StyleSheet.create({
-  // Aligns the button with the inputs, below their labels.
-  removeButton: {
-    marginTop: typography.bodyStrong.lineHeight + spacing.xs + spacing.xxs,
-  },
-});

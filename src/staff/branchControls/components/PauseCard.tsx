@@ -9,6 +9,7 @@ import { Column, Row } from '../../../components/Layout';
 import { LiveText } from '../../../components/LiveText';
 import { Text } from '../../../components/Text';
 import { showErrorToast } from '../../../components/Toast';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
 import { useFormatters } from '../../../i18n/formatters';
 import { useAppDispatch } from '../../../store/hooks';
 import {
@@ -22,6 +23,7 @@ type PauseChange = PauseDuration | 'end';
 export function PauseCard({ branch }: { branch: Branch }): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
+  const isTextLarge = useIsTextLarge();
   const dispatch = useAppDispatch();
   const [updateBranch] = useUpdateBranchMutation();
   const [pendingChange, setPendingChange] = useState<PauseChange>();
@@ -47,7 +49,9 @@ export function PauseCard({ branch }: { branch: Branch }): ReactNode {
   return (
     <Card gap="md">
       <Row gap="md" align="flex-start">
-        <IconCircle icon="pause" tone={pausedUntil ? 'warning' : 'primary'} />
+        {!isTextLarge && (
+          <IconCircle icon="pause" tone={pausedUntil ? 'warning' : 'primary'} />
+        )}
         <Column fill gap="xxs">
           <LiveText variant="heading" role="heading">
             {pausedUntil

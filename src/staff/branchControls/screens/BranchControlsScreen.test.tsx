@@ -1,6 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { branch } from '../../../../dev/fakeApi/fixtures/catalog';
-import { paidOrder } from '../../../../dev/fakeApi/fixtures/queue';
+import {
+  acceptedOrder,
+  paidOrder,
+} from '../../../../dev/fakeApi/fixtures/queue';
 import { fakeApi } from '../../../../dev/testing/renderApp';
 import { renderCounter } from '../../../../dev/testing/renderCounter';
 import {
@@ -97,6 +100,32 @@ it('shows an invalid time beside its field', async () => {
   ).toBeOnTheScreen();
 });
 
+it('asks before discarding the typed hours of a day', async () => {
+  await openControls();
+  await pressButton(/Weekly hours/);
+  await pressButton('Monday: 06:00–18:00');
+  await fillField('Until', '14');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
+it('shows the hours of each day after another day was edited', async () => {
+  await openControls();
+  await pressButton(/Weekly hours/);
+  await pressButton('Monday: 06:00–18:00');
+  await fillField('Until', '14');
+  await pressButton('Apply');
+  await screen.findByLabelText('Monday: 06:00–14:00');
+
+  await pressButton('Tuesday: 06:00–18:00');
+
+  await waitFor(() =>
+    expect(screen.getByLabelText('Until')).toHaveDisplayValue('18:00'),
+  );
+});
+
 it('closes the branch on each chosen date', async () => {
   await openControls();
   await pressButton(/Add a special day/);
@@ -121,10 +150,14 @@ it('requires a date for a special day', async () => {
   expect(await screen.findByText('Choose at least one day.')).toBeOnTheScreen();
 });
 
-it('deletes a special day', async () => {
-  await openControls({ hoursOverrides: [{ date: '2099-01-05', ranges: [] }] });
-  await pressButton('Mon, 5 Jan 2099: Closed');
-  await pressButton('Delete special day');
+it('deletes consecutive special days together', async () => {
+  const hoursOverrides = [
+    { date: '2099-01-05', ranges: [] },
+    { date: '2099-01-06', ranges: [] },
+  ];
+  await openControls({ hoursOverrides });
+  await pressButton('Mon, 5 Jan 2099 – Tue, 6 Jan 2099: Closed');
+  await pressButton('Delete 2 special days');
 
   await pressButton('Delete');
 
@@ -147,4 +180,17 @@ it('names each conflict of an affected order', async () => {
     await screen.findByText('Due outside the opening hours'),
   ).toBeOnTheScreen();
   expect(screen.getByText('Unavailable: Laugenbrezel')).toBeOnTheScreen();
+});
+
+it('offers Reject on the card of an affected order that is accepted', async () => {
+  fakeApi.setResponse('GET /branches/:id/affected-orders', {
+    data: [{ order: acceptedOrder, problems: [{ code: 'branch_paused' }] }],
+  });
+  await openControls();
+
+  await pressButton('View');
+
+  expect(
+    await screen.findByRole('button', { name: 'Reject' }),
+  ).toBeOnTheScreen();
 });

@@ -8,10 +8,8 @@ import { colors, spacing } from '../../../theme';
 import type { ScreenProps } from '../../../types/navigation';
 import { AffectedOrdersNotice } from '../components/AffectedOrdersNotice';
 import { BranchLoader } from '../components/BranchLoader';
-import {
-  HoursSection,
-  OrderLimitsSection,
-} from '../components/SettingsSections';
+import { HoursSection } from '../components/HoursSection';
+import { OrderLimitsSection } from '../components/OrderLimitsSection';
 import { PauseCard } from '../components/PauseCard';
 
 export function BranchControlsScreen({

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -12,14 +12,17 @@ import { Field } from '../../../components/Field';
 import type { Deletion } from '../../../components/form/DeleteButton';
 import { FocusTarget } from '../../../components/form/FormContent';
 import { FormScreen } from '../../../components/form/FormScreen';
-import type { ScreenProps } from '../../../types/navigation';
 import { useToday } from '../../../menu/useToday';
+import type { ScreenProps } from '../../../types/navigation';
 import { BranchLoader } from '../components/BranchLoader';
 import { DateCalendar } from '../components/DateCalendar';
 import { OpeningRangesField } from '../components/OpeningRangesField';
-import { applyOverrideChange, maxOverrideCount } from '../hoursOverrides';
 import {
-  areRangesValid,
+  applyOverrideChange,
+  listUpcomingPeriods,
+  maxOverrideCount,
+} from '../hoursOverrides';
+import {
   toOpeningRanges,
   toRangeInputs,
   type RangeInput,
@@ -57,13 +60,17 @@ function HoursOverrideForm({
   });
   const today = useToday();
   const [updateBranch] = useUpdateBranchMutation();
-  const editedOverride = branch.hoursOverrides.find(
-    ({ date }) => date === editedDate,
+  // Read once, so that a refetch cannot add dates that saving would remove.
+  const [editedPeriod] = useState(() =>
+    listUpcomingPeriods(branch.hoursOverrides, today).find(
+      ({ firstDate }) => firstDate === editedDate,
+    ),
   );
+  const editedDates = editedPeriod?.dates ?? [];
   const form = useForm<OverrideValues>({
     defaultValues: {
-      dates: editedDate ? [editedDate] : [],
-      ranges: toRangeInputs(editedOverride?.ranges),
+      dates: editedDates,
+      ranges: toRangeInputs(editedPeriod?.ranges),
     },
   });
 
@@ -74,7 +81,7 @@ function HoursOverrideForm({
     }));
     return applyOverrideChange(
       branch.hoursOverrides,
-      { removedDate: editedDate, addedOverrides },
+      { removedDates: editedDates, addedOverrides },
       today,
     );
   }
@@ -101,12 +108,12 @@ function HoursOverrideForm({
   }
 
   const deletion: Deletion = {
-    label: t('delete'),
-    confirmTitle: t('deleteTitle'),
+    label: t('delete', { count: editedDates.length }),
+    confirmTitle: t('deleteTitle', { count: editedDates.length }),
     confirmMessage: t('deleteMessage'),
     async onDelete() {
       await saveOverrides({ dates: [], ranges: [] }).unwrap();
-      return t('deleted');
+      return t('deleted', { count: editedDates.length });
     },
   };
 
@@ -116,21 +123,12 @@ function HoursOverrideForm({
       subtitle={branch.name}
       form={form}
       onSubmit={saveOverrides}
-      deletion={editedDate ? deletion : undefined}
+      deletion={editedPeriod && deletion}
     >
       <Card>
-        <Controller
-          control={form.control}
-          name="ranges"
-          rules={{ validate: areRangesValid }}
-          render={({ field, fieldState }) => (
-            <OpeningRangesField
-              value={field.value}
-              onChange={field.onChange}
-              shouldShowProblems={fieldState.invalid}
-            />
-          )}
-        />
+        <Field label={t('hours')}>
+          <OpeningRangesField form={form} name="ranges" />
+        </Field>
       </Card>
       <Card>
         <Controller
