@@ -1,4 +1,9 @@
-import { getOrderCard, test, typeCode } from '../support/counter';
+import {
+  dropNextResponse,
+  getOrderCard,
+  test,
+  typeCode,
+} from '../support/counter';
 import { expect } from '../support/fixtures';
 import { getButton, getText, openTab } from '../support/userActions';
 
@@ -74,4 +79,45 @@ test('a second use of a voucher names the time and branch of the first', async (
   await expect(
     getText(staff, 'Today, 10:00 · Backstube Morgenrot'),
   ).toBeVisible();
+});
+
+test('a retry confirms a handover whose response was lost', async ({
+  counter,
+  openApp,
+}) => {
+  const order = await counter.createOrder();
+  await counter.applyActions(order, 'accept', 'ready');
+  const staff = await openApp({ token: counter.staffToken });
+  await getButton(staff, 'Enter code').click();
+  await dropNextResponse(staff, /handover$/);
+  await typeCode(staff, order.pickupCode);
+  await expect
+    .poll(() => counter.getOrder(order))
+    .toMatchObject({ status: 'collected' });
+
+  await getButton(staff, 'Try again').click();
+
+  await expect(
+    getText(staff, 'Code is right · marked as collected'),
+  ).toBeVisible();
+});
+
+test('a retry confirms a voucher use whose response was lost', async ({
+  counter,
+  openApp,
+}) => {
+  const { code } = await counter.createVoucher();
+  const staff = await openApp({ token: counter.staffToken });
+  await getButton(staff, 'Enter code').click();
+  await staff.getByRole('radio', { name: 'Voucher' }).click();
+  await typeCode(staff, code);
+  await dropNextResponse(staff, /vouchers\/use$/);
+  await getButton(staff, 'Mark as used').click();
+  await expect
+    .poll(() => counter.sendAsStaff('POST /vouchers/check', { code }))
+    .toMatchObject({ status: 'used' });
+
+  await getButton(staff, 'Mark as used').click();
+
+  await expect(getText(staff, 'Voucher marked as used')).toBeVisible();
 });

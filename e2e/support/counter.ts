@@ -63,6 +63,7 @@ class Counter {
     return this.api.send(`GET /orders/${id}`, { token: this.customerToken });
   }
 
+  /** Returns the earliest order of the queue that has `status`. */
   async findQueueOrder(status: StaffOrder['status']): Promise<StaffOrder> {
     const queue = await this.sendAsStaff<StaffOrderList>(
       `GET /branches/${this.branch.id}/queue`,
@@ -112,4 +113,19 @@ export async function typeCode(page: Page, code = ''): Promise<void> {
 export async function openCustomerOrder(page: Page): Promise<void> {
   await openTab(page, 'Orders');
   await getButton(page, /^Pickup code/).click();
+}
+
+/** Lets the next matching request reach the server, and drops its response. */
+export async function dropNextResponse(
+  page: Page,
+  urlPattern: RegExp,
+): Promise<void> {
+  await page.route(
+    urlPattern,
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
 }

@@ -11,30 +11,24 @@ export const handover = {
     delivered: 'Code stimmt · als geliefert gebucht',
     collectedWithoutCode: 'Ohne Code als abgeholt gebucht',
     notReady: 'Code stimmt · noch nicht bereit',
-    unconfirmed: 'Vermutlich schon als abgeholt gebucht',
-    unconfirmedHint:
-      'Beim ersten Versuch brach die Verbindung ab. Frag nach dem Namen und such die Bestellung.',
     otherOrder: 'Achtung: Der Code gehört nicht zu Nr. {{number}}.',
     otherDay: 'Bestellt für {{time}}',
     alreadyPaid: 'Bereits bezahlt',
-    completeSteps: 'Jetzt übergeben',
+    completeSteps: 'Übergeben',
   },
   withoutCode: {
     open: 'Ohne Code übergeben',
     chooseTitle: 'Welche Bestellung?',
     noneReady:
       'Gerade ist keine Bestellung bereit. Tipp in der Liste zuerst auf „Bereit“.',
-    title: 'Nr. {{number}} ohne Code übergeben?',
-    message:
-      'Frag nach dem Namen: {{name}}. Wir vermerken, dass kein Code gezeigt wurde.',
-    confirm: 'Übergeben',
+    onlyReady: 'Nicht dabei? Tipp in der Liste zuerst auf „Bereit“.',
   },
   voucher: {
     tab: 'Gutschein',
     label: 'Gutscheincode eingeben',
     prompt: 'Frag nach dem Gutscheincode',
     hint: 'Du siehst zuerst die Prämie und löst sie danach ein.',
-    valid: 'Gutschein ist gültig',
+    valid: 'Gültig · noch nicht eingelöst',
     validHint: 'Lös ihn ein und gib die Prämie heraus.',
     markUsed: 'Einlösen',
     used: 'Gutschein eingelöst',

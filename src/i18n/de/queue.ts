@@ -49,17 +49,20 @@ export const queue = {
     reject: 'Ablehnen',
     refund_line: 'Artikel fehlt',
     not_collected: 'Nicht abgeholt',
+    not_delivered: 'Nicht zugestellt',
   },
   actionHint: {
     reject: 'Die ganze Bestellung erstatten',
     refund_line: 'Einzelne Stücke erstatten',
     not_collected: 'Ohne Erstattung abschließen',
   },
+  orderClosed: 'Nr. {{number}} ist abgeschlossen',
   refundStarted: 'Die Erstattung läuft',
   reject: {
     title: 'Nr. {{number}} ablehnen',
     reason: 'Grund',
-    reasonHint: 'Der Grund steht in der App und in der E-Mail zur Erstattung.',
+    reasonPlaceholder: 'Eigener Grund',
+    reasonHint: 'Wer bestellt hat, liest ihn in der App und per E-Mail.',
     presets: {
       soldOut: 'Leider ausverkauft',
       tooBusy: 'Heute zu viel los',
@@ -71,17 +74,50 @@ export const queue = {
   missingItem: {
     title: 'Was fehlt bei Nr. {{number}}?',
     quantity: 'Fehlende Menge',
-    hint: 'Der Rest der Bestellung bleibt bestehen. Fehlt alles, lehn sie ab.',
-    choose: 'Wähl einen Artikel',
+    hint: 'Fehlt alles, lehn stattdessen die Bestellung ab.',
+    item: 'Artikel',
+    itemRequired: 'Wähl den Artikel, der fehlt.',
+    refund: 'Erstatten',
     confirm: '{{amount}} erstatten',
     done: '{{amount}} erstattet',
   },
-  notCollected: {
-    title: 'Nr. {{number}} nicht abgeholt?',
-    message:
-      'Die Bestellung wird ohne Erstattung und ohne Punkte abgeschlossen. Wir schicken dazu eine E-Mail.',
-    confirm: 'Abschließen',
-    done: 'Nr. {{number}} als nicht abgeholt gebucht',
+  confirmation: {
+    ready: {
+      title: 'Ist Nr. {{number}} schon bereit?',
+      message:
+        'Bestellt ist sie erst für {{time}}. {{name}} bekommt sofort Bescheid.',
+      confirm: 'Ja, ist bereit',
+    },
+    dispatch: {
+      title: 'Ist Nr. {{number}} schon unterwegs?',
+      message:
+        'Bestellt ist sie erst für {{time}}. {{name}} bekommt sofort Bescheid.',
+      confirm: 'Ja, ist unterwegs',
+    },
+    deliver: {
+      title: 'Ist Nr. {{number}} angekommen?',
+      message:
+        'Das schließt die Lieferung an {{name}} ab und lässt sich nicht zurücknehmen.',
+      confirm: 'Ja, geliefert',
+    },
+    collect: {
+      title: 'Nr. {{number}} ohne Code übergeben?',
+      message:
+        'Frag nach dem Namen: {{name}}. Wir vermerken, dass kein Code gezeigt wurde.',
+      confirm: 'Übergeben',
+    },
+    not_collected: {
+      title: 'Nr. {{number}} nicht abgeholt?',
+      message:
+        'Die Bestellung endet ohne Erstattung und ohne Punkte. {{name}} bekommt eine E-Mail.',
+      confirm: 'Abschließen',
+    },
+    not_delivered: {
+      title: 'Nr. {{number}} nicht zugestellt?',
+      message:
+        'Die Bestellung endet ohne Erstattung und ohne Punkte. {{name}} bekommt eine E-Mail.',
+      confirm: 'Abschließen',
+    },
   },
   search: {
     title: 'Bestellung suchen',
@@ -112,5 +148,15 @@ export const queue = {
     permissionDenied:
       'Mitteilungen sind aus. Du könntest Bestellungen verpassen.',
     openSettings: 'Einschalten',
+    outage: {
+      connection: {
+        title: 'Keine Verbindung',
+        body: 'Neue Bestellungen kommen hier gerade nicht an. Prüf das WLAN.',
+      },
+      session: {
+        title: 'Du wurdest abgemeldet',
+        body: 'Melde dich wieder an, damit neue Bestellungen hier ankommen.',
+      },
+    },
   },
 };

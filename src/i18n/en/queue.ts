@@ -51,17 +51,20 @@ export const queue: typeof de = {
     reject: 'Reject',
     refund_line: 'Missing item',
     not_collected: 'Not collected',
+    not_delivered: 'Not delivered',
   },
   actionHint: {
     reject: 'Refund the whole order',
     refund_line: 'Refund single pieces',
     not_collected: 'Close without a refund',
   },
+  orderClosed: 'No. {{number}} is closed',
   refundStarted: 'The refund is in progress',
   reject: {
     title: 'Reject No. {{number}}',
     reason: 'Reason',
-    reasonHint: 'The customer sees it in the app and in the refund email.',
+    reasonPlaceholder: 'Another reason',
+    reasonHint: 'The customer reads it in the app and by email.',
     presets: {
       soldOut: 'Sorry, sold out',
       tooBusy: 'Too busy today',
@@ -73,17 +76,46 @@ export const queue: typeof de = {
   missingItem: {
     title: 'What is missing from No. {{number}}?',
     quantity: 'Missing quantity',
-    hint: 'The rest of the order stands. If everything is missing, reject it.',
-    choose: 'Choose an item',
+    hint: 'If everything is missing, reject the order.',
+    item: 'Item',
+    itemRequired: 'Choose the item that is missing.',
+    refund: 'Refund',
     confirm: 'Refund {{amount}}',
     done: '{{amount}} refunded',
   },
-  notCollected: {
-    title: 'No. {{number}} not collected?',
-    message:
-      'The order is closed with no refund and no points. The customer gets an email.',
-    confirm: 'Close the order',
-    done: 'No. {{number}} marked as not collected',
+  confirmation: {
+    ready: {
+      title: 'Is No. {{number}} ready already?',
+      message: 'It is not due until {{time}}. {{name}} is told right away.',
+      confirm: 'Yes, it is ready',
+    },
+    dispatch: {
+      title: 'Is No. {{number}} on its way already?',
+      message: 'It is not due until {{time}}. {{name}} is told right away.',
+      confirm: 'Yes, it is on its way',
+    },
+    deliver: {
+      title: 'Has No. {{number}} arrived?',
+      message: 'This closes the delivery to {{name}} and can’t be undone.',
+      confirm: 'Yes, delivered',
+    },
+    collect: {
+      title: 'Hand over No. {{number}} without a code?',
+      message: 'Ask for the name: {{name}}. We record that no code was shown.',
+      confirm: 'Hand over',
+    },
+    not_collected: {
+      title: 'No. {{number}} not collected?',
+      message:
+        'The order is closed with no refund and no points. {{name}} gets an email.',
+      confirm: 'Close the order',
+    },
+    not_delivered: {
+      title: 'No. {{number}} not delivered?',
+      message:
+        'The order is closed with no refund and no points. {{name}} gets an email.',
+      confirm: 'Close the order',
+    },
   },
   search: {
     title: 'Find an order',
@@ -114,5 +146,15 @@ export const queue: typeof de = {
     queueStale: 'The list is out of date. Orders may be missing.',
     permissionDenied: 'Notifications are off. You may miss orders.',
     openSettings: 'Turn on',
+    outage: {
+      connection: {
+        title: 'No connection',
+        body: 'New orders are not reaching this device. Check the Wi-Fi.',
+      },
+      session: {
+        title: 'You were signed out',
+        body: 'Sign in again, so that new orders reach this device.',
+      },
+    },
   },
 };

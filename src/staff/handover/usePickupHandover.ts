@@ -2,12 +2,12 @@ import { useState } from 'react';
 import {
   getErrorCode,
   getErrorDetails,
-  isConnectionError,
   useHandOverOrderMutation,
   type HandoverRequest,
   type RequestError,
   type StaffOrder,
 } from '../../api';
+import { useAttemptIds } from './useAttemptIds';
 
 export interface PickupResult {
   order: StaffOrder;
@@ -21,8 +21,6 @@ interface PickupState {
 
 interface PickupHandover extends PickupState {
   isBusy: boolean;
-  /** The code is unknown after a request that got no response, which may have completed its order. */
-  isPossiblyCollected: boolean;
   submitCode: (code: string) => Promise<void>;
   /** Hands over the order of the last code, although it is not ready. */
   completeMissingSteps: () => Promise<void>;
@@ -51,22 +49,21 @@ export function usePickupHandover(branchId: string): PickupHandover {
   const [handOverOrder, { isLoading, originalArgs }] =
     useHandOverOrderMutation();
   const [state, setState] = useState<PickupState>({});
-  const [unconfirmedCode, setUnconfirmedCode] = useState<string>();
+  const { getAttemptId, finishAttempt } = useAttemptIds();
 
-  async function sendRequest(handoverRequest: HandoverRequest): Promise<void> {
-    const response = await handOverOrder({ handoverRequest });
-    setState(toPickupState(response));
-    if (isConnectionError(response.error)) {
-      setUnconfirmedCode(handoverRequest.code);
+  async function sendRequest(request: HandoverRequest): Promise<void> {
+    const response = await handOverOrder({
+      handoverRequest: { ...request, attemptId: getAttemptId(request.code) },
+    });
+    if (response.data) {
+      finishAttempt(request.code);
     }
+    setState(toPickupState(response));
   }
 
   return {
     ...state,
     isBusy: isLoading,
-    isPossiblyCollected:
-      getErrorCode(state.error) === 'pickup_code_unknown' &&
-      originalArgs?.handoverRequest.code === unconfirmedCode,
     async submitCode(code) {
       setState({});
       await sendRequest({ code, branchId });

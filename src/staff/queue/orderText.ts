@@ -1,4 +1,4 @@
-import type { OrderLine, StaffOrder } from '../../api';
+import type { OrderAction, OrderLine, StaffOrder } from '../../api';
 import { i18n } from '../../i18n';
 
 const minuteMs = 60_000;
@@ -36,4 +36,14 @@ export function formatMinutesUntil(
 
 export function formatOrderTitle(order: StaffOrder): string {
   return `${formatOrderNumber(order)} · ${formatCustomerName(order)}`;
+}
+
+/** The API has one action for an order that nobody received, which a delivery words differently. */
+export function getActionTextKey<Action extends OrderAction>(
+  { mode }: StaffOrder,
+  action: Action,
+): Action | 'not_delivered' {
+  return action === 'not_collected' && mode === 'delivery'
+    ? 'not_delivered'
+    : action;
 }

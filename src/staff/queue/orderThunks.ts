@@ -1,8 +1,14 @@
-import { api, type RequestError, type StaffOrder } from '../../api';
+import {
+  api,
+  type NewLineRefund,
+  type RequestError,
+  type StaffOrder,
+} from '../../api';
 import { showToast } from '../../components/Toast';
 import { i18n } from '../../i18n';
 import { isOpenOrder } from '../../orders/orderState';
 import type { AppThunk } from '../../store/createStore';
+import type { StatusAction } from './orderActions';
 
 const statusEndpoints = {
   accept: api.endpoints.acceptOrder,
@@ -13,7 +19,10 @@ const statusEndpoints = {
   not_collected: api.endpoints.markOrderNotCollected,
 };
 
-export type StatusAction = keyof typeof statusEndpoints;
+interface OrderResponse {
+  data?: StaffOrder;
+  error?: RequestError;
+}
 
 /** Writes a changed order into the cached queue, so that its card does not wait for the refetch. */
 function storeQueueOrder(order: StaffOrder): AppThunk {
@@ -37,29 +46,60 @@ function storeQueueOrder(order: StaffOrder): AppThunk {
 export function changeOrderStatus(
   orderId: string,
   action: StatusAction,
-): AppThunk<Promise<{ data?: StaffOrder; error?: RequestError }>> {
+): AppThunk<Promise<OrderResponse>> {
   return async dispatch => {
-    const result = await dispatch(
+    const response = await dispatch(
       statusEndpoints[action].initiate({ id: orderId }, { track: false }),
     );
-    if (result.data) {
-      dispatch(storeQueueOrder(result.data));
+    if (response.data) {
+      dispatch(storeQueueOrder(response.data));
     }
-    return result;
+    return response;
   };
 }
 
 /** Stores a refund's response. `successMessage` is shown only if PayPal has completed the refund. */
-export function reportRefund(
-  order: StaffOrder,
+function reportRefund(
+  response: OrderResponse,
   successMessage: string,
-): AppThunk {
+): AppThunk<OrderResponse> {
   return dispatch => {
-    dispatch(storeQueueOrder(order));
-    if (order.isRefundPending) {
-      showToast(i18n.t('queue.refundStarted'), 'info');
-    } else {
-      showToast(successMessage);
+    if (response.data) {
+      dispatch(storeQueueOrder(response.data));
+      if (response.data.isRefundPending) {
+        showToast(i18n.t('queue.refundStarted'), 'info');
+      } else {
+        showToast(successMessage);
+      }
     }
+    return response;
+  };
+}
+
+export function rejectOrder(
+  orderId: string,
+  reason: string,
+  successMessage: string,
+): AppThunk<Promise<OrderResponse>> {
+  return async dispatch => {
+    const request = api.endpoints.rejectOrder.initiate(
+      { id: orderId, refundRequest: { reason } },
+      { track: false },
+    );
+    return dispatch(reportRefund(await dispatch(request), successMessage));
+  };
+}
+
+export function refundOrderLine(
+  orderId: string,
+  newLineRefund: NewLineRefund,
+  successMessage: string,
+): AppThunk<Promise<OrderResponse>> {
+  return async dispatch => {
+    const request = api.endpoints.refundOrderLine.initiate(
+      { id: orderId, newLineRefund },
+      { track: false },
+    );
+    return dispatch(reportRefund(await dispatch(request), successMessage));
   };
 }

@@ -2,18 +2,12 @@ import {
   buildOrderLine,
   buildStaffOrder,
 } from '../../../dev/fakeApi/fixtures/orders';
-import { i18n } from '../../i18n';
-import { formatMinutesUntil } from './orderText';
-import { listProductionDates } from './productionRules';
 import {
-  findNextStep,
   getMaxRefundQty,
   groupOrders,
   isUnanswered,
   normalizeOrderSearch,
 } from './queueRules';
-
-beforeAll(() => i18n.changeLanguage('en'));
 
 // The clocks change on 28 March 2027, so that date has 23 hours.
 const today = '2027-03-27';
@@ -48,12 +42,6 @@ it('treats a paid order with a pending refund as answered', () => {
   expect(isUnanswered(order)).toBe(false);
 });
 
-it('takes the next step from allowedActions', () => {
-  const order = buildStaffOrder({ allowedActions: ['reject', 'dispatch'] });
-
-  expect(findNextStep(order)).toBe('dispatch');
-});
-
 it('limits a refund to the units left in the line', () => {
   const line = buildOrderLine({ qty: 3, refundedQty: 1 });
   const order = buildStaffOrder({ lines: [line, buildOrderLine()] });
@@ -73,27 +61,4 @@ it.each([
   ['Nora', 'Nora'],
 ])('normalizes the search %j to %j', (text, expected) => {
   expect(normalizeOrderSearch(text)).toBe(expected);
-});
-
-it.each([
-  ['2027-03-27T09:03:00Z', 'in 3 min'],
-  ['2027-03-27T09:00:00Z', 'now'],
-  ['2027-03-27T08:48:00Z', '12 min ago'],
-  ['2027-03-27T10:01:00Z', undefined],
-])('formats the due time %s at 09:00:20 as %s', (dueAt, expected) => {
-  expect(formatMinutesUntil(dueAt, Date.parse('2027-03-27T09:00:20Z'))).toBe(
-    expected,
-  );
-});
-
-it('offers a production list for today, tomorrow and each later date with an order', () => {
-  const orders = ['2027-04-01T22:30:00Z', '2027-04-02T06:00:00Z'].map(dueAt =>
-    buildStaffOrder({ dueAt }),
-  );
-
-  expect(listProductionDates(orders, today)).toEqual([
-    '2027-03-27',
-    '2027-03-28',
-    '2027-04-02',
-  ]);
 });

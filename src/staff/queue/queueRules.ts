@@ -1,35 +1,9 @@
-import type { LocalDate, OrderAction, OrderLine, StaffOrder } from '../../api';
+import type { LocalDate, OrderLine, StaffOrder } from '../../api';
 import { toBerlinTime } from '../../i18n/berlinTime';
 
 export const queueFilters = ['new', 'today', 'tomorrow', 'later'] as const;
 export type QueueFilter = (typeof queueFilters)[number];
 export type QueueGroups = Record<QueueFilter, StaffOrder[]>;
-
-const stepActions = [
-  'accept',
-  'ready',
-  'collect',
-  'dispatch',
-  'deliver',
-] satisfies OrderAction[];
-export type StepAction = (typeof stepActions)[number];
-
-const secondaryActions = [
-  'refund_line',
-  'not_collected',
-  'reject',
-] satisfies OrderAction[];
-export type SecondaryAction = (typeof secondaryActions)[number];
-
-export function findNextStep(order: StaffOrder): StepAction | undefined {
-  return stepActions.find(action => order.allowedActions.includes(action));
-}
-
-export function listSecondaryActions(order: StaffOrder): SecondaryAction[] {
-  return secondaryActions.filter(action =>
-    order.allowedActions.includes(action),
-  );
-}
 
 /** A paid order whose refund is pending cannot be accepted, so it counts as answered. */
 export function isUnanswered(order: StaffOrder): boolean {

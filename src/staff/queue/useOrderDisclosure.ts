@@ -1,11 +1,22 @@
 import type { StaffOrder } from '../../api';
-import { useDisclosure, type Disclosure } from '../../components/useDisclosure';
+import { useDisclosure } from '../../components/useDisclosure';
 
-export type OrderDisclosure = Disclosure<StaffOrder>;
+/** The props of a sheet or dialog about one order. */
+export interface OrderOverlayProps {
+  order: StaffOrder;
+  isOpen: boolean;
+  onClose: () => void;
+}
 
-/** A disclosure whose value follows `orders`, so an open sheet shows another device's change. */
+interface OrderDisclosure {
+  open: (order: StaffOrder) => void;
+  /** Undefined until the first call of `open`. */
+  props?: OrderOverlayProps;
+}
+
+/** A disclosure whose order follows `orders`, so an open sheet shows another device's change. */
 export function useOrderDisclosure(orders: StaffOrder[]): OrderDisclosure {
-  const disclosure = useDisclosure<StaffOrder>();
-  const currentOrder = orders.find(({ id }) => id === disclosure.value?.id);
-  return { ...disclosure, value: currentOrder ?? disclosure.value };
+  const { value, isOpen, open, close } = useDisclosure<StaffOrder>();
+  const order = orders.find(({ id }) => id === value?.id) ?? value;
+  return { open, props: order && { order, isOpen, onClose: close } };
 }

@@ -1,18 +1,22 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
-import { isConnectionError, type RequestError } from '../../../api';
+import {
+  getErrorCode,
+  isConnectionError,
+  type RequestError,
+} from '../../../api';
 import { Button, type ButtonProps } from '../../../components/Button';
 import { CodeInput } from '../../../components/CodeInput';
 import { codeLength } from '../../../components/CodeSquares';
-import { DockedBar } from '../../../components/DockedBar';
 import { getErrorText } from '../../../components/errorText';
-import { Row } from '../../../components/Layout';
+import { Column } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { Spinner } from '../../../components/Spinner';
-import { useStackNavigation } from '../../../components/useStackNavigation';
 import { spacing } from '../../../theme';
+import { handoverStyles } from '../handoverStyles';
+import { ResultActions } from './ResultActions';
 
 interface CodeFormProps {
   label: string;
@@ -46,11 +50,11 @@ export function CodeForm({
   footer,
 }: CodeFormProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
   const inputRef = useRef<TextInput>(null);
   const [code, setCode] = useState('');
   const hasResult = Boolean(result);
-  const canRetry = isConnectionError(error);
+  const canRetry =
+    isConnectionError(error) || getErrorCode(error) === 'internal_error';
 
   // The keyboard would cover the result.
   useEffect(() => {
@@ -76,81 +80,53 @@ export function CodeForm({
     inputRef.current?.focus();
   }
 
+  function renderRequestState(): ReactNode {
+    if (isBusy) {
+      return <Spinner size="large" style={styles.spinner} />;
+    }
+    if (!error) {
+      return prompt;
+    }
+    return (
+      <>
+        <Notice tone="danger" message={getErrorText(error)} />
+        <Button
+          label={t(canRetry ? 'common.retry' : 'handover.enterAgain')}
+          onPress={canRetry ? () => onSubmit(code) : clearCode}
+        />
+      </>
+    );
+  }
+
   return (
     <>
-      <ScrollContent contentContainerStyle={styles.content}>
-        {!isInputHidden && (
-          <CodeInput
-            ref={inputRef}
-            autoFocus
-            label={label}
-            value={code}
-            hasError={error !== undefined && !canRetry}
-            onChange={changeCode}
-          />
-        )}
-        {result ?? (
-          <>
-            {isBusy && <Spinner size="large" style={styles.spinner} />}
-            {!isBusy && !error && prompt}
-            {error && (
-              <>
-                <Notice tone="danger" message={getErrorText(error)} />
-                <Button
-                  label={t(canRetry ? 'common.retry' : 'handover.enterAgain')}
-                  onPress={canRetry ? () => onSubmit(code) : clearCode}
-                />
-              </>
-            )}
-            {!isBusy && footer}
-          </>
-        )}
+      <ScrollContent>
+        <Column gap="lg" style={handoverStyles.column}>
+          {!isInputHidden && (
+            <CodeInput
+              ref={inputRef}
+              autoFocus
+              label={label}
+              value={code}
+              hasError={error !== undefined && !canRetry}
+              onChange={changeCode}
+            />
+          )}
+          {result ?? renderRequestState()}
+          {!hasResult && !isBusy && footer}
+        </Column>
       </ScrollContent>
       {hasResult && (
-        <DockedBar>
-          <Row wrap gap="sm">
-            {confirmation ? (
-              <>
-                <Button
-                  label={t('common.cancel')}
-                  variant="secondary"
-                  disabled={isBusy}
-                  onPress={clearCode}
-                />
-                <Button
-                  {...confirmation}
-                  isBusy={isBusy}
-                  style={styles.mainButton}
-                />
-              </>
-            ) : (
-              <>
-                <Button
-                  label={t('common.done')}
-                  variant="secondary"
-                  onPress={navigation.goBack}
-                />
-                <Button
-                  label={t('handover.nextCode')}
-                  onPress={clearCode}
-                  style={styles.mainButton}
-                />
-              </>
-            )}
-          </Row>
-        </DockedBar>
+        <ResultActions
+          confirmation={confirmation}
+          isBusy={isBusy}
+          onClear={clearCode}
+        />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    gap: spacing.lg,
-    width: '100%',
-    maxWidth: 560,
-    alignSelf: 'center',
-  },
   spinner: { padding: spacing.xl },
-  mainButton: { flexGrow: 1 },
 });

@@ -7,6 +7,7 @@ import { Column, Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { Thumbnail } from '../../../components/Thumbnail';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
 import { useNow } from '../../../components/useNow';
 import { countDaysFromNow } from '../../../i18n/berlinTime';
 import { useFormatters } from '../../../i18n/formatters';
@@ -29,6 +30,7 @@ export function OrderResult({
 }: OrderResultProps): ReactNode {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
+  const isTextLarge = useIsTextLarge();
   // Order numbers restart each day, so today's bag with this number would be the wrong one.
   const isDueOnAnotherDay = countDaysFromNow(order.dueAt, useNow()) !== 0;
   return (
@@ -73,7 +75,7 @@ export function OrderResult({
       <Divider />
       {order.lines.map(line => (
         <Row key={line.id} gap="md">
-          <Thumbnail owner={line} size={44} />
+          {!isTextLarge && <Thumbnail owner={line} size={44} />}
           <Column fill>
             <OrderLineText line={line} />
           </Column>

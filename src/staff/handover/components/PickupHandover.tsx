@@ -6,14 +6,14 @@ import { Button } from '../../../components/Button';
 import { useDisclosure } from '../../../components/useDisclosure';
 import { useStackNavigation } from '../../../components/useStackNavigation';
 import { StatusChangeDialog } from '../../queue/components/StatusChangeDialog';
-import { formatCustomerName, formatOrderTitle } from '../../queue/orderText';
+import type { StatusChange } from '../../queue/orderActions';
+import { formatOrderTitle } from '../../queue/orderText';
 import { useQueue } from '../../queue/useQueue';
 import { usePickupHandover } from '../usePickupHandover';
 import { CodeForm } from './CodeForm';
 import { CodePrompt } from './CodePrompt';
 import { OrderResult } from './OrderResult';
 import { ReadyOrdersSheet } from './ReadyOrdersSheet';
-import { UnconfirmedResult } from './UnconfirmedResult';
 
 interface PickupHandoverProps {
   branchId: string;
@@ -33,16 +33,20 @@ export function PickupHandover({
   );
   const expectedOrder = readyOrders.find(order => order.id === expectedOrderId);
   const ordersSheet = useDisclosure();
-  const dialog = useDisclosure<StaffOrder>();
+  const dialog = useDisclosure<StatusChange>();
   const confirmation = {
     label: t('handover.pickup.completeSteps'),
     onPress: handover.completeMissingSteps,
   };
 
+  function confirmWithoutCode(order: StaffOrder): void {
+    dialog.open({ order, action: 'collect' });
+  }
+
   function startWithoutCode(): void {
     Keyboard.dismiss();
     if (expectedOrder) {
-      dialog.open(expectedOrder);
+      confirmWithoutCode(expectedOrder);
     } else {
       ordersSheet.open();
     }
@@ -54,17 +58,6 @@ export function PickupHandover({
       navigation.setParams({ orderId: undefined });
     }
     handover.resetState();
-  }
-
-  function renderResult(): ReactNode {
-    if (handover.isPossiblyCollected) {
-      return <UnconfirmedResult branchId={branchId} />;
-    }
-    return (
-      handover.result && (
-        <OrderResult {...handover.result} expectedOrder={expectedOrder} />
-      )
-    );
   }
 
   return (
@@ -85,8 +78,12 @@ export function PickupHandover({
           />
         }
         isBusy={handover.isBusy}
-        error={handover.isPossiblyCollected ? undefined : handover.error}
-        result={renderResult()}
+        error={handover.error}
+        result={
+          handover.result && (
+            <OrderResult {...handover.result} expectedOrder={expectedOrder} />
+          )
+        }
         isInputHidden={handover.result?.outcome === 'collectedWithoutCode'}
         confirmation={
           handover.result?.outcome === 'notReady' ? confirmation : undefined
@@ -105,25 +102,12 @@ export function PickupHandover({
       <ReadyOrdersSheet
         disclosure={ordersSheet}
         orders={readyOrders}
-        onSelect={dialog.open}
+        onSelect={confirmWithoutCode}
       />
-      {dialog.value && (
-        <StatusChangeDialog
-          isOpen={dialog.isOpen}
-          orderId={dialog.value.id}
-          action="collect"
-          icon="bag-check-outline"
-          title={t('handover.withoutCode.title', {
-            number: dialog.value.orderNumber,
-          })}
-          message={t('handover.withoutCode.message', {
-            name: formatCustomerName(dialog.value),
-          })}
-          confirmLabel={t('handover.withoutCode.confirm')}
-          onClose={dialog.close}
-          onChanged={handover.showCollectedOrder}
-        />
-      )}
+      <StatusChangeDialog
+        disclosure={dialog}
+        onChanged={handover.showCollectedOrder}
+      />
     </>
   );
 }

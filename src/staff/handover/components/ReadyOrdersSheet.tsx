@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { StaffOrder } from '../../../api';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { Notice } from '../../../components/Notice';
+import { Text } from '../../../components/Text';
 import type { Disclosure } from '../../../components/useDisclosure';
 import { useFormatters } from '../../../i18n/formatters';
 import { formatOrderTitle } from '../../queue/orderText';
@@ -35,8 +36,10 @@ export function ReadyOrdersSheet({
         onPress: () => onSelect(order),
       }))}
     >
-      {orders.length === 0 && (
-        <Notice tone="neutral" message={t('handover.withoutCode.noneReady')} />
+      {orders.length > 0 ? (
+        <Text color="textSecondary">{t('handover.withoutCode.onlyReady')}</Text>
+      ) : (
+        <Notice tone="info" message={t('handover.withoutCode.noneReady')} />
       )}
     </ActionSheet>
   );

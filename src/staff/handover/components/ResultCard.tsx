@@ -7,6 +7,7 @@ import { Text } from '../../../components/Text';
 
 const toneIcons = {
   success: 'checkmark',
+  info: 'gift-outline',
   warning: 'hourglass-outline',
   danger: 'close',
 } as const;

@@ -7,6 +7,7 @@ import {
   useMarkVoucherUsedMutation,
 } from '../../../api';
 import { showErrorToast } from '../../../components/Toast';
+import { useAttemptIds } from '../useAttemptIds';
 import { CodeForm } from './CodeForm';
 import { CodePrompt } from './CodePrompt';
 import { VoucherResult } from './VoucherResult';
@@ -15,6 +16,7 @@ export function VoucherHandover({ branchId }: { branchId: string }): ReactNode {
   const { t } = useTranslation();
   const [checkVoucher, checkState] = useCheckVoucherMutation();
   const [markVoucherUsed, markState] = useMarkVoucherUsedMutation();
+  const { getAttemptId, finishAttempt } = useAttemptIds();
   // The error carries the voucher when another device has used it since the check.
   const voucher =
     markState.data ??
@@ -22,8 +24,12 @@ export function VoucherHandover({ branchId }: { branchId: string }): ReactNode {
     checkState.data;
 
   async function confirmUse(code: string): Promise<void> {
-    const { error } = await markVoucherUsed({ voucherUse: { code, branchId } });
-    if (error && getErrorCode(error) !== 'voucher_already_used') {
+    const { error } = await markVoucherUsed({
+      voucherUse: { code, branchId, attemptId: getAttemptId(code) },
+    });
+    if (!error) {
+      finishAttempt(code);
+    } else if (getErrorCode(error) !== 'voucher_already_used') {
       showErrorToast(error);
     }
   }

@@ -5,8 +5,15 @@ import { Divider } from '../../../components/Divider';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { Thumbnail } from '../../../components/Thumbnail';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
 import { capitalizeFirstLetter, useFormatters } from '../../../i18n/formatters';
 import { ResultCard } from './ResultCard';
+
+const outcomeTones = {
+  valid: 'info',
+  used: 'success',
+  alreadyUsed: 'danger',
+} as const;
 
 interface VoucherResultProps {
   voucher: Redemption;
@@ -20,8 +27,9 @@ export function VoucherResult({
 }: VoucherResultProps): ReactNode {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
-  const isAlreadyUsed = voucher.status === 'used' && !isJustUsed;
-  const textKey = isJustUsed ? 'used' : 'valid';
+  const isTextLarge = useIsTextLarge();
+  const usedOutcome = isJustUsed ? 'used' : 'alreadyUsed';
+  const outcome = voucher.status === 'issued' ? 'valid' : usedOutcome;
   const earlierUse = [
     voucher.usedAt && capitalizeFirstLetter(formatDayAndTime(voucher.usedAt)),
     voucher.branchName,
@@ -30,23 +38,27 @@ export function VoucherResult({
     .join(' · ');
   return (
     <ResultCard
-      tone={isAlreadyUsed ? 'danger' : 'success'}
-      status={t(`handover.voucher.${isAlreadyUsed ? 'alreadyUsed' : textKey}`)}
+      tone={outcomeTones[outcome]}
+      status={t(`handover.voucher.${outcome}`)}
     >
       <Divider />
       <Row gap="md">
-        <Thumbnail
-          owner={voucher}
-          fallback="gift-box"
-          size={80}
-          isDimmed={isAlreadyUsed}
-        />
+        {!isTextLarge && (
+          <Thumbnail
+            owner={voucher}
+            fallback="gift-box"
+            size={80}
+            isDimmed={outcome === 'alreadyUsed'}
+          />
+        )}
         <Column fill gap="xs">
           <Text variant="heading" role="heading">
             {voucher.rewardName}
           </Text>
           <Text color="textSecondary">
-            {isAlreadyUsed ? earlierUse : t(`handover.voucher.${textKey}Hint`)}
+            {outcome === 'alreadyUsed'
+              ? earlierUse
+              : t(`handover.voucher.${outcome}Hint`)}
           </Text>
         </Column>
       </Row>

@@ -35,7 +35,7 @@ describe('pickup code', () => {
     await fillField(codeLabel, 'k7m-4xp');
 
     await screen.findByText('Code is right · marked as collected');
-    expect(getHandoverBodies()).toEqual([
+    expect(getHandoverBodies()).toMatchObject([
       { code: 'K7M4XP', branchId: readyOrder.branchId },
     ]);
   });
@@ -49,7 +49,7 @@ describe('pickup code', () => {
     expect(screen.getByLabelText(codeLabel)).toHaveDisplayValue('');
   });
 
-  it('retries the same code after a connection failure', async () => {
+  it('repeats the same request after a lost response', async () => {
     fakeApi.dropResponses(handoverRoute);
     await fillField(codeLabel, 'K7M4XP');
     await screen.findByText(/can’t be reached/);
@@ -57,20 +57,29 @@ describe('pickup code', () => {
 
     await pressButton('Try again');
 
-    expect(await screen.findByText('No. 14')).toBeOnTheScreen();
+    await screen.findByText('Code is right · marked as collected');
+    const [firstBody, secondBody] = getHandoverBodies();
+    expect(secondBody).toEqual(firstBody);
   });
 
-  it('does not report a wrong code when a lost request may have used it', async () => {
-    fakeApi.dropResponses(handoverRoute);
+  it('offers a retry of the code after a server error', async () => {
+    fakeApi.setError(handoverRoute, 500, 'internal_error');
+
     await fillField(codeLabel, 'K7M4XP');
-    await screen.findByText(/can’t be reached/);
-    fakeApi.setError(handoverRoute, 404, 'pickup_code_unknown');
 
-    await pressButton('Try again');
+    expect(await screen.findByText('Try again')).toBeOnTheScreen();
+  });
 
-    expect(
-      await screen.findByText('Probably marked as collected already'),
-    ).toBeOnTheScreen();
+  it('sends a new attemptId for a code that has succeeded before', async () => {
+    fakeApi.setResponse(handoverRoute, collectedOrder);
+    await fillField(codeLabel, 'K7M4XP');
+    await pressButton('Next code');
+
+    await fillField(codeLabel, 'K7M4XP');
+
+    await screen.findByText('Code is right · marked as collected');
+    const [firstBody, secondBody] = getHandoverBodies();
+    expect(secondBody.attemptId).not.toBe(firstBody.attemptId);
   });
 
   it('completes no missing step without the confirmation', async () => {
@@ -83,7 +92,11 @@ describe('pickup code', () => {
 
     await screen.findByText('Ask for the pickup code');
     expect(getHandoverBodies()).toEqual([
-      { code: 'K7M4XP', branchId: paidOrder.branchId },
+      {
+        code: 'K7M4XP',
+        branchId: paidOrder.branchId,
+        attemptId: expect.any(String),
+      },
     ]);
   });
 

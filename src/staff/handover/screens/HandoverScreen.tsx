@@ -8,6 +8,7 @@ import { spacing } from '../../../theme';
 import type { ScreenProps } from '../../../types/navigation';
 import { PickupHandover } from '../components/PickupHandover';
 import { VoucherHandover } from '../components/VoucherHandover';
+import { handoverStyles } from '../handoverStyles';
 
 export function HandoverScreen({ route }: ScreenProps<'Handover'>): ReactNode {
   const { branchId, orderId } = route.params;
@@ -17,14 +18,16 @@ export function HandoverScreen({ route }: ScreenProps<'Handover'>): ReactNode {
     <Screen>
       <ScreenHeader title={t('handover.title')} />
       <View style={styles.codeTypes}>
-        <SegmentedControl
-          options={[
-            { value: 'pickup', label: t('handover.pickup.tab') },
-            { value: 'voucher', label: t('handover.voucher.tab') },
-          ]}
-          value={codeType}
-          onChange={setCodeType}
-        />
+        <View style={handoverStyles.column}>
+          <SegmentedControl
+            options={[
+              { value: 'pickup', label: t('handover.pickup.tab') },
+              { value: 'voucher', label: t('handover.voucher.tab') },
+            ]}
+            value={codeType}
+            onChange={setCodeType}
+          />
+        </View>
       </View>
       {codeType === 'pickup' ? (
         <PickupHandover branchId={branchId} expectedOrderId={orderId} />

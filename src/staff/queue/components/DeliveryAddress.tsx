@@ -7,7 +7,7 @@ import { Column, Row } from '../../../components/Layout';
 import { callPhoneNumber } from '../../../components/openLink';
 import { Text } from '../../../components/Text';
 import { colors, radii } from '../../../theme';
-import { CustomerNote } from './OrderLineText';
+import { CustomerNote } from './CustomerNote';
 
 export function DeliveryAddress({
   address,

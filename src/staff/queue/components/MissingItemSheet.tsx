@@ -1,122 +1,121 @@
 import { useState, type ReactNode } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
-import {
-  useRefundOrderLineMutation,
-  type NewLineRefund,
-  type OrderLine,
-  type StaffOrder,
-} from '../../../api';
-import { Button } from '../../../components/Button';
-import { getErrorText } from '../../../components/errorText';
+import type { OrderLine, StaffOrder } from '../../../api';
+import { Field } from '../../../components/Field';
+import { FormSheet } from '../../../components/form/FormSheet';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
-import { Notice } from '../../../components/Notice';
 import { OptionTile } from '../../../components/OptionTile';
 import { QuantityStepper } from '../../../components/QuantityStepper';
-import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { Thumbnail } from '../../../components/Thumbnail';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
 import { useFormatters } from '../../../i18n/formatters';
 import { useAppDispatch } from '../../../store/hooks';
 import { formatComponentNames } from '../orderText';
-import { reportRefund } from '../orderThunks';
+import { refundOrderLine } from '../orderThunks';
 import { getMaxRefundQty, getRemainingQty } from '../queueRules';
-import type { OrderDisclosure } from '../useOrderDisclosure';
+import type { OrderOverlayProps } from '../useOrderDisclosure';
 
-export function MissingItemSheet({
-  disclosure,
-}: {
-  disclosure: OrderDisclosure;
-}): ReactNode {
-  const { t } = useTranslation();
-  const { isOpen, close, value: order } = disclosure;
-  return (
-    order && (
-      <Sheet
-        isOpen={isOpen}
-        onClose={close}
-        title={t('queue.missingItem.title', { number: order.orderNumber })}
-      >
-        <MissingItemForm key={order.id} order={order} onRefunded={close} />
-      </Sheet>
-    )
-  );
+function getDefaultLineId({ lines }: StaffOrder): string {
+  const [firstLine] = lines;
+  return firstLine && lines.length === 1 ? firstLine.id : '';
 }
 
-function MissingItemForm({
+export function MissingItemSheet({
   order,
-  onRefunded,
-}: {
-  order: StaffOrder;
-  onRefunded: () => void;
-}): ReactNode {
-  const { t } = useTranslation();
+  isOpen,
+  onClose,
+}: OrderOverlayProps): ReactNode {
+  const { t } = useTranslation(undefined, { keyPrefix: 'queue.missingItem' });
   const { formatPrice } = useFormatters();
   const dispatch = useAppDispatch();
-  const [refundOrderLine, { error, isLoading }] = useRefundOrderLineMutation();
-  const [refund, setRefund] = useState<NewLineRefund>();
-  const lines = order.lines.filter(line => getRemainingQty(line) > 0);
-  const selectedLine = lines.find(line => line.id === refund?.lineId);
-  const amount = formatPrice(
-    (refund?.qty ?? 0) * (selectedLine?.unitCents ?? 0),
+  // A retry after a lost response repeats `refundId`, so the server refunds once.
+  const [refundId, setRefundId] = useState(() => createUuid());
+  const form = useForm({ values: { lineId: getDefaultLineId(order), qty: 1 } });
+  const qty = useWatch({ control: form.control, name: 'qty' });
+  const {
+    field: lineField,
+    fieldState: { error: lineError },
+    formState: { isSubmitting },
+  } = useController({
+    control: form.control,
+    name: 'lineId',
+    rules: { required: t('itemRequired') },
+  });
+  const selectedLine = order.lines.find(({ id }) => id === lineField.value);
+  const lines = order.lines.filter(
+    line => line === selectedLine || getRemainingQty(line) > 0,
   );
+  const amount = formatPrice(qty * (selectedLine?.unitCents ?? 0));
 
-  // The id changes only with the selection, so a retry after a lost response refunds once.
-  function selectUnits(lineId: string, qty: number): void {
-    if (!isLoading && (lineId !== refund?.lineId || qty !== refund.qty)) {
-      setRefund({ id: createUuid(), lineId, qty });
+  function selectUnits(line: OrderLine, nextQty: number): void {
+    if (!isSubmitting && (line !== selectedLine || nextQty !== qty)) {
+      // `setValue` leaves the form clean, so closing the sheet needs no confirmation.
+      form.setValue('lineId', line.id, { shouldValidate: true });
+      form.setValue('qty', nextQty);
+      setRefundId(createUuid());
     }
   }
 
-  async function submitRefund(newLineRefund: NewLineRefund): Promise<void> {
-    const { data } = await refundOrderLine({ id: order.id, newLineRefund });
-    if (data) {
-      onRefunded();
-      dispatch(reportRefund(data, t('queue.missingItem.done', { amount })));
-    }
+  function closeSheet(): void {
+    setRefundId(createUuid());
+    onClose();
   }
 
   return (
-    <>
-      <Text color="textSecondary">{t('queue.missingItem.hint')}</Text>
-      <Column role="radiogroup" gap="sm">
-        {lines.map(line => (
-          <LineOption
-            key={line.id}
-            line={line}
-            isSelected={line === selectedLine}
-            onPress={() => selectUnits(line.id, 1)}
-          />
-        ))}
-      </Column>
-      {refund && selectedLine && (
-        <Row gap="md">
-          <Text fill variant="label">
-            {t('queue.missingItem.quantity')}
-          </Text>
-          <QuantityStepper
-            name={t('queue.missingItem.quantity')}
-            size="large"
-            value={refund.qty}
-            minimum={1}
-            maximum={getMaxRefundQty(order, selectedLine)}
-            onChange={qty => selectUnits(selectedLine.id, qty)}
-          />
-        </Row>
+    <FormSheet
+      isOpen={isOpen}
+      onClose={closeSheet}
+      title={t('title', { number: order.orderNumber })}
+      form={form}
+      submitLabel={selectedLine ? t('confirm', { amount }) : t('refund')}
+      onSubmit={values =>
+        dispatch(
+          refundOrderLine(
+            order.id,
+            { id: refundId, ...values },
+            t('done', { amount }),
+          ),
+        )
+      }
+    >
+      {() => (
+        <>
+          <Field label={t('item')} hint={t('hint')} error={lineError?.message}>
+            <Column role="radiogroup" aria-label={t('item')} gap="sm">
+              {lines.map(line => (
+                <LineOption
+                  key={line.id}
+                  line={line}
+                  isSelected={line === selectedLine}
+                  onPress={() =>
+                    selectUnits(line, line === selectedLine ? qty : 1)
+                  }
+                />
+              ))}
+            </Column>
+          </Field>
+          {selectedLine && (
+            <Row gap="md">
+              <Text fill variant="bodyStrong">
+                {t('quantity')}
+              </Text>
+              <QuantityStepper
+                name={t('quantity')}
+                size="large"
+                value={qty}
+                minimum={1}
+                maximum={getMaxRefundQty(order, selectedLine)}
+                onChange={nextQty => selectUnits(selectedLine, nextQty)}
+              />
+            </Row>
+          )}
+        </>
       )}
-      {error && <Notice tone="danger" message={getErrorText(error)} />}
-      <Button
-        label={
-          selectedLine
-            ? t('queue.missingItem.confirm', { amount })
-            : t('queue.missingItem.choose')
-        }
-        disabled={!selectedLine}
-        isBusy={isLoading}
-        onPress={() => refund && submitRefund(refund)}
-      />
-    </>
+    </FormSheet>
   );
 }
 
@@ -127,10 +126,11 @@ interface LineOptionProps {
 }
 
 function LineOption({ line, isSelected, onPress }: LineOptionProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   return (
     <OptionTile isSelected={isSelected} onPress={onPress}>
       <Row gap="md">
-        <Thumbnail owner={line} size={40} />
+        {!isTextLarge && <Thumbnail owner={line} size={40} />}
         <Column fill>
           <Text variant="label">
             {getRemainingQty(line)} × {line.name}

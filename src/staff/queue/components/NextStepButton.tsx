@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { StaffOrder } from '../../../api';
@@ -6,75 +6,76 @@ import { Button } from '../../../components/Button';
 import { showErrorToast } from '../../../components/Toast';
 import { useStackNavigation } from '../../../components/useStackNavigation';
 import { useAppDispatch } from '../../../store/hooks';
+import {
+  needsConfirmation,
+  type OrderCardHandlers,
+  type StepAction,
+} from '../orderActions';
 import { changeOrderStatus } from '../orderThunks';
-import type { StepAction } from '../queueRules';
-
-const confirmationDurationMs = 500;
+import { useHasNewStatus } from '../useHasNewStatus';
 
 interface NextStepButtonProps {
   order: StaffOrder;
-  step: StepAction;
-  isDoubleTap: () => boolean;
+  action: StepAction;
+  handlers: OrderCardHandlers;
   style: StyleProp<ViewStyle>;
 }
 
-/** After a step it shows the new status briefly and is disabled, so a late second tap takes no step. */
+/** It is briefly disabled after a status change, so that a tap meant for the previous step takes none. */
 export function NextStepButton({
   order,
-  step,
-  isDoubleTap,
+  action,
+  handlers,
   style,
 }: NextStepButtonProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useStackNavigation();
-  // Both states identify their order, because the list recycles this component for other orders.
+  const hasNewStatus = useHasNewStatus(order);
+  // An id and not a boolean, because the list recycles this component for other orders.
   const [pendingOrderId, setPendingOrderId] = useState<string>();
-  const [confirmedOrder, setConfirmedOrder] = useState<StaffOrder>();
 
-  useEffect(() => {
-    if (!confirmedOrder) {
-      return;
-    }
-    const timeout = setTimeout(
-      () => setConfirmedOrder(undefined),
-      confirmationDurationMs,
-    );
-    return () => clearTimeout(timeout);
-  }, [confirmedOrder]);
-
-  async function takeStep(): Promise<void> {
-    if (isDoubleTap()) {
-      return;
-    }
-    if (step === 'collect') {
-      navigation.navigate('Handover', {
-        branchId: order.branchId,
-        orderId: order.id,
-      });
-      return;
-    }
+  async function sendAction(): Promise<void> {
     setPendingOrderId(order.id);
-    const { data, error } = await dispatch(changeOrderStatus(order.id, step));
+    const { error } = await dispatch(changeOrderStatus(order.id, action));
     setPendingOrderId(undefined);
-    setConfirmedOrder(data);
     if (error) {
       showErrorToast(error);
     }
   }
 
-  const isConfirmed = confirmedOrder?.id === order.id;
+  async function takeStep(): Promise<void> {
+    if (handlers.isDoubleTap()) {
+      return;
+    }
+    if (action === 'collect') {
+      navigation.navigate('Handover', {
+        branchId: order.branchId,
+        orderId: order.id,
+      });
+    } else if (
+      action !== 'accept' &&
+      needsConfirmation({ order, action }, Date.now())
+    ) {
+      handlers.onConfirmChange({ order, action });
+    } else {
+      await sendAction();
+    }
+  }
+
   return (
     <Button
       label={
-        isConfirmed
-          ? t(`common.orderStatus.${confirmedOrder.status}`)
-          : t(`queue.action.${step}`)
+        hasNewStatus
+          ? t(`common.orderStatus.${order.status}`)
+          : t(`queue.action.${action}`)
       }
-      icon={isConfirmed ? 'checkmark' : undefined}
-      variant={step === 'collect' || step === 'deliver' ? 'success' : 'primary'}
+      icon={hasNewStatus ? 'checkmark' : undefined}
+      variant={
+        action === 'collect' || action === 'deliver' ? 'success' : 'primary'
+      }
       isBusy={pendingOrderId === order.id}
-      disabled={isConfirmed}
+      disabled={hasNewStatus}
       onPress={takeStep}
       style={style}
     />

@@ -3,40 +3,31 @@ import { useTranslation } from 'react-i18next';
 import type { StaffOrder } from '../../../api';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { Divider } from '../../../components/Divider';
-import type { IconName } from '../../../components/Icon';
 import { Column } from '../../../components/Layout';
-import { formatOrderTitle } from '../orderText';
-import { listSecondaryActions, type SecondaryAction } from '../queueRules';
-import type { OrderDisclosure } from '../useOrderDisclosure';
+import { actionIcons } from '../actionIcons';
+import { listSecondaryActions, type SecondaryAction } from '../orderActions';
+import { formatOrderTitle, getActionTextKey } from '../orderText';
+import type { OrderOverlayProps } from '../useOrderDisclosure';
 import { OrderLineText } from './OrderLineText';
 
-const actionIcons: Record<SecondaryAction, IconName> = {
-  refund_line: 'bag-remove-outline',
-  not_collected: 'time-outline',
-  reject: 'close-circle-outline',
-};
-
-interface OrderActionsSheetProps {
-  disclosure: OrderDisclosure;
+interface OrderActionsSheetProps extends OrderOverlayProps {
   onSelect: (action: SecondaryAction, order: StaffOrder) => void;
 }
 
 export function OrderActionsSheet({
-  disclosure,
+  order,
+  isOpen,
+  onClose,
   onSelect,
 }: OrderActionsSheetProps): ReactNode {
   const { t } = useTranslation();
-  const order = disclosure.value;
-  if (!order) {
-    return null;
-  }
   return (
     <ActionSheet
-      sheet={disclosure}
+      sheet={{ isOpen, close: onClose }}
       title={formatOrderTitle(order)}
       actions={listSecondaryActions(order).map(action => ({
         icon: actionIcons[action],
-        title: t(`queue.action.${action}`),
+        title: t(`queue.action.${getActionTextKey(order, action)}`),
         subtitle: t(`queue.actionHint.${action}`),
         onPress: () => onSelect(action, order),
       }))}

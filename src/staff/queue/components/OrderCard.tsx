@@ -9,6 +9,7 @@ import { Column } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { colors } from '../../../theme';
+import type { OrderCardHandlers } from '../orderActions';
 import { formatOrderNumber } from '../orderText';
 import { countRemainingUnits, isPacked, isUnanswered } from '../queueRules';
 import { DeliveryAddress } from './DeliveryAddress';
@@ -19,9 +20,7 @@ import { OrderLineText } from './OrderLineText';
 interface OrderCardProps {
   order: StaffOrder;
   warnings?: string[];
-  isDoubleTap: () => boolean;
-  onReject: (order: StaffOrder) => void;
-  onShowMore: (order: StaffOrder) => void;
+  handlers: OrderCardHandlers;
 }
 
 /** Compares by value, because a refetch creates new objects for all orders after a removed one. */
@@ -34,10 +33,8 @@ function arePropsEqual(
 
 export const OrderCard = memo(function OrderCard({
   order,
-  warnings,
-  isDoubleTap,
-  onReject,
-  onShowMore,
+  warnings = [],
+  handlers,
 }: OrderCardProps): ReactNode {
   const { t } = useTranslation();
   return (
@@ -51,7 +48,7 @@ export const OrderCard = memo(function OrderCard({
         order.isOverdue && styles.overdue,
       ]}
     >
-      <OrderCardHeader order={order} onShowMore={onShowMore} />
+      <OrderCardHeader order={order} onShowMore={handlers.onShowMore} />
       <Divider />
       {order.isOverdue && (
         <Notice tone="danger" icon="alarm" message={t('queue.card.overdue')} />
@@ -59,7 +56,7 @@ export const OrderCard = memo(function OrderCard({
       {order.isRefundPending && (
         <Notice tone="info" message={t('queue.card.refundPending')} />
       )}
-      {warnings?.map(warning => (
+      {warnings.map(warning => (
         <Notice key={warning} tone="warning" message={warning} />
       ))}
       {isPacked(order) ? (
@@ -79,8 +76,8 @@ export const OrderCard = memo(function OrderCard({
       )}
       <OrderCardActions
         order={order}
-        isDoubleTap={isDoubleTap}
-        onReject={onReject}
+        hasWarnings={warnings.length > 0}
+        handlers={handlers}
       />
     </Card>
   );

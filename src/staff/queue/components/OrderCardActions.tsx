@@ -2,43 +2,67 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { StaffOrder } from '../../../api';
-import { Button } from '../../../components/Button';
+import { Button, type ButtonProps } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
 import { radii, spacing } from '../../../theme';
-import { findNextStep } from '../queueRules';
+import { buttonRowStyles } from '../../buttonRowStyles';
+import { findNextStep, type OrderCardHandlers } from '../orderActions';
+import { getActionTextKey } from '../orderText';
 import { NextStepButton } from './NextStepButton';
 
 interface OrderCardActionsProps {
   order: StaffOrder;
-  isDoubleTap: () => boolean;
-  onReject: (order: StaffOrder) => void;
+  hasWarnings: boolean;
+  handlers: OrderCardHandlers;
 }
 
+/** The next step, and beside it the exception that is likely for this order. */
 export function OrderCardActions({
   order,
-  isDoubleTap,
-  onReject,
+  hasWarnings,
+  handlers,
 }: OrderCardActionsProps): ReactNode {
   const { t } = useTranslation();
   const step = findNextStep(order);
   if (!step) {
     return null;
   }
+
+  function findSecondaryButton(): ButtonProps | undefined {
+    if (order.allowedActions.includes('not_collected')) {
+      return {
+        label: t(`queue.action.${getActionTextKey(order, 'not_collected')}`),
+        onPress: () =>
+          handlers.onConfirmChange({ order, action: 'not_collected' }),
+      };
+    }
+    if (
+      order.allowedActions.includes('reject') &&
+      (step === 'accept' || hasWarnings)
+    ) {
+      return {
+        label: t('queue.action.reject'),
+        onPress: () => handlers.onReject(order),
+      };
+    }
+    return undefined;
+  }
+
+  const secondaryButton = findSecondaryButton();
   return (
     <Row wrap gap="sm" style={styles.row}>
-      {step === 'accept' && order.allowedActions.includes('reject') && (
+      {secondaryButton && (
         <Button
-          label={t('queue.action.reject')}
+          {...secondaryButton}
           variant="secondary"
-          onPress={() => onReject(order)}
-          style={styles.button}
+          style={[styles.button, buttonRowStyles.secondary]}
         />
       )}
       <NextStepButton
         order={order}
-        step={step}
-        isDoubleTap={isDoubleTap}
-        style={[styles.button, styles.nextStep]}
+        action={step}
+        handlers={handlers}
+        style={[styles.button, buttonRowStyles.main]}
       />
     </Row>
   );
@@ -46,6 +70,9 @@ export function OrderCardActions({
 
 const styles = StyleSheet.create({
   row: { marginTop: 'auto' },
-  button: { paddingHorizontal: spacing.lg, borderRadius: radii.input },
-  nextStep: { flexGrow: 1, boxShadow: 'none' },
+  button: {
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.input,
+    boxShadow: 'none',
+  },
 });

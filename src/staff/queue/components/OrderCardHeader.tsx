@@ -12,12 +12,13 @@ import { countDaysFromNow } from '../../../i18n/berlinTime';
 import { useFormatters } from '../../../i18n/formatters';
 import { isOpenOrder } from '../../../orders/orderState';
 import { spacing } from '../../../theme';
+import { listSecondaryActions } from '../orderActions';
 import {
   formatCustomerName,
   formatMinutesUntil,
   formatOrderNumber,
 } from '../orderText';
-import { isUnanswered, listSecondaryActions } from '../queueRules';
+import { isUnanswered } from '../queueRules';
 
 interface OrderCardHeaderProps {
   order: StaffOrder;

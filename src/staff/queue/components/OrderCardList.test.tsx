@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildOrderLine } from '../../../../dev/fakeApi/fixtures/orders';
 import {
   acceptedOrder,
+  dispatchedOrder,
   paidOrder,
   readyOrder,
 } from '../../../../dev/fakeApi/fixtures/queue';
@@ -45,6 +46,14 @@ describe('reject', () => {
     );
   });
 
+  it('asks before discarding a typed reason', async () => {
+    await fillField('Reason', 'The oven is broken');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   it('does not report a pending refund as completed', async () => {
     setOrderResponse(route, {
       ...paidOrder,
@@ -61,16 +70,27 @@ describe('reject', () => {
   });
 });
 
-describe('missing item', () => {
+it('requires the missing item of an order with several lines', async () => {
+  const lines = [buildOrderLine(), buildOrderLine({ id: 'line-2' })];
+  await renderCounter([{ ...acceptedOrder, lines }]);
+  await pressButton('More for No. 14');
+  await pressButton(/Missing item/);
+
+  await pressButton('Refund');
+
+  expect(
+    await screen.findByText('Choose the item that is missing.'),
+  ).toBeOnTheScreen();
+});
+
+describe('missing item of an order with one line', () => {
   const route = 'POST /orders/:id/line-refunds';
+  const order = { ...acceptedOrder, lines: [buildOrderLine({ qty: 3 })] };
 
   beforeEach(async () => {
-    await renderCounter([
-      { ...acceptedOrder, lines: [buildOrderLine({ qty: 3 })] },
-    ]);
+    await renderCounter([order]);
     await pressButton('More for No. 14');
     await pressButton(/Missing item/);
-    await pressControl('radio', /Laugenbrezel/);
   });
 
   it('refunds the chosen units', async () => {
@@ -98,6 +118,20 @@ describe('missing item', () => {
     const [firstRequest, secondRequest] = fakeApi.getRequests(route);
     expect(secondRequest.body).toEqual(firstRequest.body);
   });
+
+  it('sends a new id for a second refund of the same units', async () => {
+    setOrderResponse(route, order);
+    await pressButton('Refund €1.10');
+    await screen.findByText('€1.10 refunded');
+    await pressButton('More for No. 14');
+    await pressButton(/Missing item/);
+
+    await pressButton('Refund €1.10');
+
+    await waitFor(() => expect(fakeApi.getRequests(route)).toHaveLength(2));
+    const [firstRequest, secondRequest] = fakeApi.getRequests(route);
+    expect(secondRequest.body.id).not.toBe(firstRequest.body.id);
+  });
 });
 
 describe('not collected', () => {
@@ -110,18 +144,50 @@ describe('not collected', () => {
     expect(screen.queryByText('Not collected')).not.toBeOnTheScreen();
   });
 
+  it('reads Not delivered on a delivery', async () => {
+    await renderCounter([
+      { ...dispatchedOrder, allowedActions: ['deliver', 'not_collected'] },
+    ]);
+
+    await pressButton('Not delivered');
+
+    expect(await screen.findByText('No. 14 not delivered?')).toBeOnTheScreen();
+  });
+
   it('closes the order after a confirmation', async () => {
     setOrderResponse(
       'POST /orders/:id/not-collected',
       { ...readyOrder, status: 'cancelled' },
       [],
     );
-    await renderCounter([{ ...readyOrder, allowedActions: ['not_collected'] }]);
-    await pressButton('More for No. 14');
-    await pressButton(/Not collected/);
+    await renderCounter([
+      { ...readyOrder, allowedActions: ['collect', 'not_collected'] },
+    ]);
+    await pressButton('Not collected');
 
     await pressButton('Close the order');
 
     expect(await screen.findByText('Nothing open today')).toBeOnTheScreen();
+  });
+});
+
+describe('a step that is costly when tapped by mistake', () => {
+  it('asks before marking a delivery as delivered', async () => {
+    await renderCounter([dispatchedOrder]);
+
+    await pressButton('Delivered');
+
+    expect(await screen.findByText('Has No. 14 arrived?')).toBeOnTheScreen();
+  });
+
+  it('asks before marking the order of a later day as ready', async () => {
+    await renderCounter([{ ...acceptedOrder, dueAt: '2099-01-01T08:00:00Z' }]);
+    await pressControl('radio', 'Later · 1');
+
+    await pressButton('Ready');
+
+    expect(
+      await screen.findByText('Is No. 14 ready already?'),
+    ).toBeOnTheScreen();
   });
 });

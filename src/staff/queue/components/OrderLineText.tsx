@@ -5,9 +5,10 @@ import type { OrderLine } from '../../../api';
 import { Badge } from '../../../components/Badge';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
-import { colors, fonts, spacing } from '../../../theme';
+import { fonts, spacing } from '../../../theme';
 import { formatComponentNames } from '../orderText';
 import { getRemainingQty } from '../queueRules';
+import { CustomerNote } from './CustomerNote';
 
 /** Shows the units that belong in the bag, which excludes refunded ones. */
 export function OrderLineText({ line }: { line: OrderLine }): ReactNode {
@@ -47,32 +48,9 @@ export function OrderLineText({ line }: { line: OrderLine }): ReactNode {
   );
 }
 
-export function CustomerNote({ note }: { note?: string }): ReactNode {
-  const { t } = useTranslation();
-  if (!note) {
-    return null;
-  }
-  return (
-    <Column style={styles.note}>
-      <Text variant="label" color="warning">
-        {t('queue.card.note', { note })}
-      </Text>
-    </Column>
-  );
-}
-
 const styles = StyleSheet.create({
   titleRow: { columnGap: spacing.sm },
   title: { flexShrink: 1 },
   name: { fontFamily: fonts.regular },
   refunded: { textDecorationLine: 'line-through' },
-  note: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    marginVertical: spacing.xxs,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xxs,
-    borderRadius: spacing.sm,
-    backgroundColor: colors.warningTint,
-  },
 });

@@ -14,6 +14,7 @@ import { useStackNavigation } from '../../../components/useStackNavigation';
 import { ProfileButton } from '../../../profile/components/ProfileButton';
 import { useBranch } from '../../../store/cachedQueries';
 import { colors, minTouchSize, radii } from '../../../theme';
+import { buttonRowStyles } from '../../buttonRowStyles';
 import { BranchStatusLine } from './BranchStatusLine';
 
 const compactMaxWidth = 374;
@@ -22,7 +23,8 @@ export function QueueHeader({ branchId }: { branchId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const isTab = useRoute().name === 'QueueTab';
-  const isCompact = useWindowDimensions().width <= compactMaxWidth;
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale <= compactMaxWidth;
   const { data: branch } = useBranch(branchId);
   return (
     <GradientHeader
@@ -60,7 +62,7 @@ export function QueueHeader({ branchId }: { branchId: string }): ReactNode {
           variant="headerPrimary"
           size="medium"
           onPress={() => navigation.navigate('Handover', { branchId })}
-          style={styles.codeButton}
+          style={buttonRowStyles.main}
         />
         <Button
           label={t(
@@ -70,6 +72,7 @@ export function QueueHeader({ branchId }: { branchId: string }): ReactNode {
           variant="headerSecondary"
           size="medium"
           onPress={() => navigation.navigate('ProductionList', { branchId })}
+          style={buttonRowStyles.secondary}
         />
         <Touchable
           aria-label={t('queue.search.title')}
@@ -84,7 +87,6 @@ export function QueueHeader({ branchId }: { branchId: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  codeButton: { flexGrow: 1 },
   searchButton: {
     width: minTouchSize,
     minHeight: minTouchSize,

@@ -1,36 +1,42 @@
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { StaffOrder } from '../../../api';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { showErrorToast } from '../../../components/Toast';
+import type { Disclosure } from '../../../components/useDisclosure';
+import { useFormatters } from '../../../i18n/formatters';
 import { useAppDispatch } from '../../../store/hooks';
-import { changeOrderStatus, type StatusAction } from '../orderThunks';
+import { actionIcons } from '../actionIcons';
+import type { StatusChange } from '../orderActions';
+import { formatCustomerName, getActionTextKey } from '../orderText';
+import { changeOrderStatus } from '../orderThunks';
 
-interface StatusChangeDialogProps extends Omit<
-  ComponentProps<typeof ConfirmDialog>,
-  'isBusy' | 'onConfirm' | 'onCancel'
-> {
-  orderId: string;
-  action: StatusAction;
-  onClose: () => void;
+interface StatusChangeDialogProps {
+  disclosure: Disclosure<StatusChange>;
   onChanged: (order: StaffOrder) => void;
 }
 
-/** Applies `action` to an order after a confirmation. */
+/** Applies a status change after a confirmation. */
 export function StatusChangeDialog({
-  orderId,
-  action,
-  onClose,
+  disclosure,
   onChanged,
-  ...dialogProps
 }: StatusChangeDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDayAndTime } = useFormatters();
   const dispatch = useAppDispatch();
   const [isBusy, setIsBusy] = useState(false);
+  if (!disclosure.value) {
+    return null;
+  }
+  const { order, action } = disclosure.value;
+  const textKey =
+    `queue.confirmation.${getActionTextKey(order, action)}` as const;
 
   async function applyAction(): Promise<void> {
     setIsBusy(true);
-    const { data, error } = await dispatch(changeOrderStatus(orderId, action));
+    const { data, error } = await dispatch(changeOrderStatus(order.id, action));
     setIsBusy(false);
-    onClose();
+    disclosure.close();
     if (data) {
       onChanged(data);
     } else {
@@ -40,10 +46,18 @@ export function StatusChangeDialog({
 
   return (
     <ConfirmDialog
-      {...dialogProps}
+      isOpen={disclosure.isOpen}
+      icon={actionIcons[action]}
+      title={t(`${textKey}.title`, { number: order.orderNumber })}
+      message={t(`${textKey}.message`, {
+        name: formatCustomerName(order),
+        time: formatDayAndTime(order.dueAt),
+      })}
+      confirmLabel={t(`${textKey}.confirm`)}
+      isDestructive={action === 'not_collected'}
       isBusy={isBusy}
       onConfirm={applyAction}
-      onCancel={onClose}
+      onCancel={disclosure.close}
     />
   );
 }

@@ -19,6 +19,7 @@ import {
   setQueue,
 } from '../../../../dev/testing/renderCounter';
 import { pressButton, pressControl } from '../../../../dev/testing/userActions';
+import { errors } from '../../../i18n/en/errors';
 import * as headerModule from '../components/OrderCardHeader';
 
 const acceptRoute = 'POST /orders/:id/accept';
@@ -115,7 +116,7 @@ it('names the cause when a step is refused', async () => {
 
   await pressButton('Accept');
 
-  expect(await screen.findByText(/refund/i)).toBeOnTheScreen();
+  expect(await screen.findByText(errors.refund_pending)).toBeOnTheScreen();
 });
 
 it('takes one step when a double tap reaches two cards', async () => {
