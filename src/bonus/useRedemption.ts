@@ -1,35 +1,37 @@
-import { useRef } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { useRedeemRewardMutation, type Redemption, type Reward } from '../api';
-import { showErrorToast } from '../components/Toast';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import {
+  redemptionStarted,
+  selectRedemptionAttempts,
+} from '../store/slices/bonusSlice';
 
 interface RedemptionController {
   isRedeeming: boolean;
-  /** Resolves to the voucher, or to undefined after showing why there is none. */
-  redeemReward: (reward: Reward) => Promise<Redemption | undefined>;
+  /** Resolves to an unused voucher, or rejects with the request's error. */
+  redeemReward: (reward: Reward) => Promise<Redemption>;
 }
 
 export function useRedemption(): RedemptionController {
-  const [sendRedemption, { isLoading }] = useRedeemRewardMutation();
-  // An id is kept until its voucher arrives, so that a retry after a lost response redeems once.
-  const idsByRewardId = useRef(new Map<string, string>());
+  const dispatch = useAppDispatch();
+  const attempts = useAppSelector(selectRedemptionAttempts);
+  const [createRedemption, { isLoading }] = useRedeemRewardMutation();
 
-  async function redeemReward(reward: Reward): Promise<Redemption | undefined> {
-    const id = idsByRewardId.current.get(reward.id) ?? createUuid();
-    idsByRewardId.current.set(reward.id, id);
-    const { data: voucher, error } = await sendRedemption({
-      newRedemption: {
-        id,
-        rewardId: reward.id,
-        expectedPointCost: reward.pointCost,
-      },
-    });
-    if (voucher) {
-      idsByRewardId.current.delete(reward.id);
-    } else {
-      showErrorToast(error);
-    }
-    return voucher;
+  function sendRedemption(reward: Reward, id: string): Promise<Redemption> {
+    const attempt = { id, rewardId: reward.id };
+    dispatch(redemptionStarted(attempt));
+    return createRedemption({
+      newRedemption: { ...attempt, expectedPointCost: reward.pointCost },
+    }).unwrap();
+  }
+
+  async function redeemReward(reward: Reward): Promise<Redemption> {
+    const attempt = attempts.find(({ rewardId }) => rewardId === reward.id);
+    const voucher = await sendRedemption(reward, attempt?.id ?? createUuid());
+    // An attempt outlives its voucher when staff read the code from the list.
+    return voucher.status === 'used'
+      ? sendRedemption(reward, createUuid())
+      : voucher;
   }
 
   return { isRedeeming: isLoading, redeemReward };

@@ -19,6 +19,7 @@ import {
   reduceCatalogCache,
   reduceMenuCache,
 } from './responseCache';
+import { bonusSlice } from './slices/bonusSlice';
 import { cartSlice } from './slices/cartSlice';
 import { connectivitySlice } from './slices/connectivitySlice';
 import { paymentSlice } from './slices/paymentSlice';
@@ -32,6 +33,7 @@ const reducers = {
   connectivity: connectivitySlice.reducer,
   cart: cartSlice.reducer,
   payment: paymentSlice.reducer,
+  bonus: bonusSlice.reducer,
   menuCache: reduceMenuCache,
   catalogCache: reduceCatalogCache,
   accountCache: reduceAccountCache,
@@ -50,7 +52,7 @@ export type AppThunk<Result = void> = ThunkAction<
   ThunkExtra,
   UnknownAction
 >;
-export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 function createRootReducer(storage: Storage): {
   [Key in keyof RootState]: Reducer<RootState[Key]>;
@@ -72,6 +74,7 @@ function createRootReducer(storage: Storage): {
       'paymentMethod',
       'attempts',
     ]),
+    bonus: createPersistedReducer(storage, 'bonus', reducers.bonus),
     menuCache: createPersistedReducer(storage, 'menuCache', reducers.menuCache),
     catalogCache: createPersistedReducer(
       storage,

@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Redemption, Reward } from '../../api';
 import { Button } from '../../components/Button';
-import { CodeSquares } from '../../components/CodeSquares';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { OwnerImage } from '../../components/Thumbnail';
+import { showErrorToast, showToast } from '../../components/Toast';
 import type { Disclosure } from '../../components/useDisclosure';
 import { useRedemption } from '../useRedemption';
+import { VoucherCode } from './VoucherCode';
 
 export type RewardSheetContent =
   | { step: 'confirm'; reward: Reward; remainingPoints: number }
@@ -27,12 +28,17 @@ export function RewardSheet({
   const content = sheet.value;
 
   async function confirmRedemption(reward: Reward): Promise<void> {
-    const voucher = await redeemReward(reward);
-    if (voucher) {
-      sheet.open({ step: 'voucher', voucher });
-    } else {
+    try {
+      sheet.open({ step: 'voucher', voucher: await redeemReward(reward) });
+    } catch (error) {
+      showErrorToast(error);
       sheet.close();
     }
+  }
+
+  function handleVoucherUsed(): void {
+    sheet.close();
+    showToast(t('bonus.voucherUsed'));
   }
 
   if (!content) {
@@ -70,7 +76,7 @@ export function RewardSheet({
       {isConfirming ? (
         <Confirmation {...content} />
       ) : (
-        <VoucherCode {...content} />
+        <VoucherCode voucher={content.voucher} onUsed={handleVoucherUsed} />
       )}
     </Sheet>
   );
@@ -101,26 +107,6 @@ function Confirmation({
           points: t('common.pointCount', { count: remainingPoints }),
         })}
       />
-    </>
-  );
-}
-
-function VoucherCode({ voucher }: { voucher: Redemption }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <>
-      <Column>
-        <Text variant="bodyStrong" color="success" align="center">
-          {t('bonus.redeemedTitle')}
-        </Text>
-        <Text variant="title" role="heading" align="center">
-          {voucher.rewardName}
-        </Text>
-      </Column>
-      <CodeSquares code={voucher.code} />
-      <Text color="textSecondary" align="center">
-        {t('bonus.redeemedMessage')}
-      </Text>
     </>
   );
 }

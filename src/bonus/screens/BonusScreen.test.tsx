@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { buildProfile } from '../../../dev/fakeApi/fixtures/account';
-import { fakeApi, renderApp, restartApp } from '../../../dev/testing/renderApp';
+import {
+  fakeApi,
+  renderApp,
+  restartApp,
+  services,
+} from '../../../dev/testing/renderApp';
 import { pressButton } from '../../../dev/testing/userActions';
 
 const coffee = {
@@ -32,6 +37,21 @@ async function redeemCoffee() {
   await pressButton('Redeem for 40 points');
 }
 
+function acceptRedemptions() {
+  fakeApi.setResponse('POST /redemptions', ({ body }) => ({
+    ...voucher,
+    id: body.id,
+  }));
+}
+
+function listRedemptionIds() {
+  return fakeApi.getRequests('POST /redemptions').map(({ body }) => body.id);
+}
+
+function findVoucherCode() {
+  return screen.findByRole('img', { name: 'R 8 T 3 N Q' });
+}
+
 it('shows the points missing to the next reward', async () => {
   await openBonus();
 
@@ -48,18 +68,71 @@ it('does not offer a reward that is out of stock', async () => {
   ).toBeDisabled();
 });
 
-it('repeats a redemption with the same id after a lost response', async () => {
-  fakeApi.dropResponses('POST /redemptions');
+it('uses a new id for a second voucher of the same reward', async () => {
+  acceptRedemptions();
   await openBonus();
   await redeemCoffee();
-  await screen.findByText(/can’t be reached/);
-  fakeApi.setResponse('POST /redemptions', voucher);
+  await pressButton('Done');
 
   await redeemCoffee();
 
-  await screen.findByRole('img', { name: 'R 8 T 3 N Q' });
-  const [first, second] = fakeApi.getRequests('POST /redemptions');
-  expect(second.body.id).toBe(first.body.id);
+  await findVoucherCode();
+  expect(new Set(listRedemptionIds()).size).toBe(2);
+});
+
+describe('after a lost response', () => {
+  beforeEach(async () => {
+    fakeApi.dropResponses('POST /redemptions');
+    await openBonus();
+    await redeemCoffee();
+    await screen.findByText(/can’t be reached/);
+    acceptRedemptions();
+  });
+
+  it('repeats the id', async () => {
+    await redeemCoffee();
+
+    await findVoucherCode();
+    const [firstId, secondId] = listRedemptionIds();
+    expect(secondId).toBe(firstId);
+  });
+
+  it('repeats the id after a restart', async () => {
+    await restartApp();
+    await pressButton('Bonus');
+
+    await redeemCoffee();
+
+    await findVoucherCode();
+    const [firstId, secondId] = listRedemptionIds();
+    expect(secondId).toBe(firstId);
+  });
+
+  it('issues a new voucher when the first has been used', async () => {
+    const [firstId] = listRedemptionIds();
+    fakeApi.setResponse('POST /redemptions', ({ body: { id } }) =>
+      id === firstId
+        ? { ...voucher, id, code: 'USED22', status: 'used' }
+        : { ...voucher, id },
+    );
+
+    await redeemCoffee();
+
+    expect(await findVoucherCode()).toBeOnTheScreen();
+  });
+});
+
+it('closes a voucher when staff mark it as used', async () => {
+  fakeApi.setResponse('GET /redemptions', { data: [voucher] });
+  await openBonus();
+  await pressButton(/^Your voucher/);
+  await findVoucherCode();
+
+  fakeApi.setResponse('GET /redemptions', { data: [] });
+  services.push.emitEvent({ type: 'profile_changed' });
+
+  await screen.findByText('Voucher used. Enjoy!');
+  expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
 });
 
 it('shows voucher codes offline after a restart', async () => {

@@ -5,6 +5,7 @@ export const bonus = {
   nextReward_other: 'Noch {{count}} Punkte bis „{{name}}“',
   signIn: 'Anmelden und Punkte sammeln',
   voucherHint: 'An der Theke vorzeigen',
+  voucherUsed: 'Gutschein eingelöst. Viel Freude damit!',
   rewards: 'Prämien',
   noRewards: 'Neue Prämien sind in Arbeit. Deine Punkte bleiben dir.',
   missingPoints_one: 'Noch {{count}} Punkt',

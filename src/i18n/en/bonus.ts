@@ -7,6 +7,7 @@ export const bonus: typeof de = {
   nextReward_other: '{{count}} more points for “{{name}}”',
   signIn: 'Sign in to collect points',
   voucherHint: 'Show it to staff',
+  voucherUsed: 'Voucher used. Enjoy!',
   rewards: 'Rewards',
   noRewards: 'New rewards are on their way. Your points are kept.',
   missingPoints_one: '{{count}} more point',
