@@ -16,7 +16,7 @@ const openStatuses: OrderStatus[] = [
 
 export interface TimelineStep {
   status: OrderStatus;
-  /** Absent for a step that lies ahead. */
+  /** Undefined for a pending step. */
   reachedAt?: string;
 }
 
@@ -28,6 +28,18 @@ export function isAbortedStatus(status: OrderStatus): boolean {
   return status === 'refunded' || status === 'cancelled';
 }
 
+/** Refines the status for the texts in `orders.headline` and `orders.subline`. */
+export function getDisplayStatus({
+  status,
+  mode,
+  isRefundPending,
+}: Order): OrderStatus | 'undelivered' | 'refunding' {
+  if (status === 'paid' && isRefundPending) {
+    return 'refunding';
+  }
+  return status === 'cancelled' && mode === 'delivery' ? 'undelivered' : status;
+}
+
 /** Returns the pickup code while the counter can still ask for it. */
 export function getUsablePickupCode(order: Order): string | undefined {
   return order.mode === 'pickup' && isOpenOrder(order)
@@ -35,7 +47,7 @@ export function getUsablePickupCode(order: Order): string | undefined {
     : undefined;
 }
 
-/** A refunded or uncollected order shows the last steps that it reached, then its end. */
+/** A refunded or uncollected order has the last steps that it reached, then its final status. */
 export function listTimelineSteps({
   mode,
   status,

@@ -48,7 +48,7 @@ export function planReorder(order: Order, menu: Menu): ReorderPlan {
   return plan;
 }
 
-/** Leaves out the units that the cart already holds, so that a second tap doubles nothing. */
+/** Subtracts the quantities in `cartLines`, so that a repeated reorder is idempotent. */
 export function subtractCartLines(
   lines: NewCartLine[],
   cartLines: CartLine[],

@@ -62,15 +62,20 @@ it('only updates the screen when notifications are off', async () => {
   expect(services.notifications.scheduleNotification).not.toHaveBeenCalled();
 });
 
-it('asks for the permission only once an order is paid', async () => {
+it('does not request the permission without an open order', async () => {
   services.notifications.getPermission.mockResolvedValue('undetermined');
   fakeApi.setResponse('GET /orders', { data: [] });
+
   await renderApp({ profile: buildProfile() });
+
   await screen.findByText(order.branch.name);
   expect(services.notifications.requestPermission).not.toHaveBeenCalled();
+});
 
-  fakeApi.setResponse('GET /orders', { data: [order] });
-  services.push.emitEvent({ ...acceptedEvent, status: 'paid' });
+it('requests the permission for an open order', async () => {
+  services.notifications.getPermission.mockResolvedValue('undetermined');
+
+  await renderWithOpenOrder();
 
   await waitFor(() =>
     expect(services.notifications.requestPermission).toHaveBeenCalled(),

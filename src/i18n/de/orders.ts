@@ -43,7 +43,7 @@ export const orders = {
     title: 'Bestellung',
     numberedTitle: 'Bestellung Nr. {{number}}',
     pickupCode: 'Dein Abholcode',
-    stepAhead: 'steht noch aus',
+    stepPending: 'steht noch aus',
     call: '{{name}} anrufen',
     paidWith: {
       paypal: 'Bezahlt mit PayPal',
@@ -102,7 +102,7 @@ export const orders = {
       collected: 'Guten Appetit und bis bald!',
       delivered: 'Guten Appetit und bis bald!',
       cancelled: 'Sie konnte bis Ladenschluss nicht übergeben werden.',
-      refunded: 'Dein Geld geht an dich zurück. Tipp für die Details.',
+      refunded: 'Dein Geld geht an dich zurück. Mehr dazu in der App.',
     },
   },
   reminder: {

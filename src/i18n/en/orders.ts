@@ -44,7 +44,7 @@ export const orders: typeof de = {
     title: 'Order',
     numberedTitle: 'Order No. {{number}}',
     pickupCode: 'Your pickup code',
-    stepAhead: 'not yet',
+    stepPending: 'not yet',
     call: 'Call {{name}}',
     paidWith: {
       paypal: 'Paid with PayPal',

@@ -13,11 +13,12 @@ import { countDaysFromNow } from '../../i18n/berlinTime';
 import { useFormatters } from '../../i18n/formatters';
 import { useOpenOrders } from '../../store/cachedQueries';
 import { colors, durationsMs, radii, shadows, spacing } from '../../theme';
+import { getDisplayStatus } from '../orderState';
 
 /** The `bottomClearance` of a list that lies under the card. */
 export const liveOrderCardClearance = 72;
 
-/** Floats at the foot of its parent and shows the next open order. Without one it renders nothing. */
+/** Shows the next open order, if any, over the bottom edge of its parent. */
 export function LiveOrderCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
@@ -39,7 +40,7 @@ export function LiveOrderCard(): ReactNode {
           <Thumbnail owner={{}} size={44} />
           <Column fill>
             <Text variant="label" numberOfLines={1}>
-              {t(`orders.headline.${order.status}`)}
+              {t(`orders.headline.${getDisplayStatus(order)}`)}
             </Text>
             <Row gap="xs">
               <Text

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Order } from '../../api';
 import { RowCard } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
+import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { callPhoneNumber } from '../../components/openLink';
 import { Thumbnail } from '../../components/Thumbnail';
@@ -10,16 +11,16 @@ import { useFormatters } from '../../i18n/formatters';
 import { AddressRow } from '../../profile/components/AddressRow';
 
 export function OrderBranchCard({ order }: { order: Order }): ReactNode {
-  const { branch, dueAt, addressSnapshot } = order;
+  const { branch, mode, dueAt, addressSnapshot } = order;
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
-  const dueTime = formatDayAndTime(dueAt).replaceAll(', ', ',\u00a0');
+  const dueTime = `${t(`common.orderMode.${mode}`)} ${formatDayAndTime(dueAt)}`;
   return (
     <RowCard>
       <ListRow
         leading={<Thumbnail owner={branch} fallback="storefront" />}
         title={branch.name}
-        subtitle={`${order.mode === 'pickup' ? branch.street : t('common.orderMode.delivery')} · ${dueTime}`}
+        subtitle={`${branch.street}\n${dueTime}`}
         trailing={
           <IconButton
             icon="call"
@@ -29,7 +30,13 @@ export function OrderBranchCard({ order }: { order: Order }): ReactNode {
           />
         }
       />
-      {addressSnapshot && <AddressRow address={addressSnapshot} />}
+      {addressSnapshot && (
+        <AddressRow
+          address={addressSnapshot}
+          icon={undefined}
+          leading={<IconCircle icon="home-outline" size={48} />}
+        />
+      )}
     </RowCard>
   );
 }

@@ -14,8 +14,9 @@ import {
   stateIllustrations,
   type StateIllustrationKey,
 } from '../../theme';
+import { getDisplayStatus } from '../orderState';
 
-/** How far the first card reaches into the gradient. */
+/** The height by which the first card overlaps the gradient. */
 export const heroOverlap = 52;
 
 const narrowScreenWidth = 360;
@@ -27,22 +28,11 @@ const illustrationKeys: Partial<Record<OrderStatus, StateIllustrationKey>> = {
   refunded: 'paper-bag-empty',
 };
 
-function getHeroState({
-  status,
-  mode,
-  isRefundPending,
-}: Order): OrderStatus | 'undelivered' | 'refunding' {
-  if (status === 'paid' && isRefundPending) {
-    return 'refunding';
-  }
-  return status === 'cancelled' && mode === 'delivery' ? 'undelivered' : status;
-}
-
 export function OrderHero({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const { formatDayAndTime, formatPrice } = useFormatters();
   const isNarrow = useWindowDimensions().width < narrowScreenWidth;
-  const state = getHeroState(order);
+  const status = getDisplayStatus(order);
   return (
     <BrandGradient style={styles.hero}>
       <Row gap="sm">
@@ -52,10 +42,10 @@ export function OrderHero({ order }: { order: Order }): ReactNode {
             role="heading"
             color="textInverse"
           >
-            {t(`orders.headline.${state}`)}
+            {t(`orders.headline.${status}`)}
           </LiveText>
           <Text color="textInverse">
-            {t(`orders.subline.${state}`, {
+            {t(`orders.subline.${status}`, {
               mode: t(`common.orderMode.${order.mode}`),
               time: formatDayAndTime(order.dueAt),
               amount: formatPrice(order.refundedCents),

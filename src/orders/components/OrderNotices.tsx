@@ -15,7 +15,7 @@ const explainedCauses = [
   'not_collected',
 ] as const;
 
-/** Explains whatever departs from the usual course of an order. */
+/** Explains a refund, a cancellation or a late acceptance. */
 export function OrderNotices({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
@@ -24,7 +24,7 @@ export function OrderNotices({ order }: { order: Order }): ReactNode {
   const hasMissingUnits = order.lines.some(line => line.refundedQty > 0);
   return (
     <>
-      {isAbortedStatus(order.status) && <EndNotice order={order} />}
+      {isAbortedStatus(order.status) && <AbortNotice order={order} />}
       {order.isRefundPending && (
         <Notice
           tone="info"
@@ -59,7 +59,7 @@ export function OrderNotices({ order }: { order: Order }): ReactNode {
   );
 }
 
-function EndNotice({ order }: { order: Order }): ReactNode {
+function AbortNotice({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const event = order.events.find(({ status }) => status === order.status);
   const cause = explainedCauses.find(candidate => candidate === event?.cause);

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Order } from '../../api';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { toBerlinDate } from '../../i18n/berlinTime';
 import { useFormatters } from '../../i18n/formatters';
 import { colors, radii, spacing } from '../../theme';
 import {
@@ -15,23 +16,35 @@ import {
 
 /** Four labels share one row, so they cannot grow as far as other text. */
 const maxLabelScale = 1.2;
+/** Below this window width, the longest label needs more than a quarter of the row. */
+const minEqualStepsWidth = 375;
 
 export function OrderTimeline({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
+  const { formatDate, formatTime } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const hasEqualSteps = width / fontScale >= minEqualStepsWidth;
   const steps = listTimelineSteps(order);
+
+  // A time without its date would be read as a time on the due date.
+  function formatStepTime(reachedAt: string): string {
+    return toBerlinDate(reachedAt) === toBerlinDate(order.dueAt)
+      ? formatTime(reachedAt)
+      : formatDate(reachedAt);
+  }
+
   return (
     <Row align="flex-start" style={styles.timeline}>
       {steps.map((step, stepIndex) => {
         const label = t(`common.orderStatus.${step.status}`);
-        const time = step.reachedAt && formatTime(step.reachedAt);
+        const time = step.reachedAt && formatStepTime(step.reachedAt);
         return (
           <Column
             key={step.status}
             accessible
             role="group"
-            aria-label={`${label}: ${time ?? t('orders.detail.stepAhead')}`}
-            style={styles.step}
+            aria-label={`${label}: ${time ?? t('orders.detail.stepPending')}`}
+            style={[styles.step, hasEqualSteps && styles.equalStep]}
           >
             <Row style={styles.track}>
               <Connector target={stepIndex > 0 ? step : undefined} />
@@ -67,7 +80,7 @@ function Connector({ target }: { target?: TimelineStep }): ReactNode {
     <View
       style={[
         styles.connector,
-        target && (target.reachedAt ? styles.reached : styles.ahead),
+        target && (target.reachedAt ? styles.reached : styles.pending),
       ]}
     />
   );
@@ -82,7 +95,7 @@ function StepMarker({
 }): ReactNode {
   if (!step.reachedAt) {
     return (
-      <View style={[styles.marker, styles.ahead]}>
+      <View style={[styles.marker, styles.pending]}>
         <Text
           variant="captionStrong"
           color="textSecondary"
@@ -109,6 +122,7 @@ function StepMarker({
 const styles = StyleSheet.create({
   timeline: { paddingHorizontal: spacing.xs, paddingVertical: spacing.lg },
   step: { flexGrow: 1, flexShrink: 1, minWidth: '17%' },
+  equalStep: { flexBasis: 0 },
   track: { marginBottom: spacing.xs },
   connector: { flex: 1, height: 2 },
   marker: {
@@ -119,6 +133,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
   },
   reached: { backgroundColor: colors.primary },
-  ahead: { backgroundColor: colors.border },
+  pending: { backgroundColor: colors.border },
   aborted: { backgroundColor: colors.textSecondary },
 });

@@ -46,7 +46,27 @@ async function openOrder(order) {
 it('shows the due time in Berlin time', async () => {
   await openOrder(buildOrder({ dueAt: '2027-07-06T05:30:00Z' }));
 
-  expect(screen.getByText(/^Marktgasse 12 · .*07:30$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Marktgasse 12 Pickup .*07:30$/)).toBeOnTheScreen();
+});
+
+it('shows the time of a step on the due date', async () => {
+  await openOrder(buildOrder());
+
+  expect(screen.getByLabelText('Paid: 07:15')).toBeOnTheScreen();
+});
+
+it('shows the date of a step before the due date', async () => {
+  await openOrder(buildOrder({ dueAt: '2027-07-07T05:00:00Z' }));
+
+  expect(screen.getByLabelText(/^Paid: 6 Jul/)).toBeOnTheScreen();
+});
+
+it('shows a pending cancellation on the live order card', async () => {
+  setOrder(buildOrder({ isRefundPending: true }));
+
+  await renderApp({ profile: buildProfile() });
+
+  expect(await screen.findByText('Refund started')).toBeOnTheScreen();
 });
 
 it('offers no Cancel button once the order is accepted', async () => {
@@ -55,7 +75,7 @@ it('offers no Cancel button once the order is accepted', async () => {
   expect(screen.queryByText('Cancel order')).toBeNull();
 });
 
-it('says so when the order was accepted just before the cancellation', async () => {
+it('shows an error when the order was accepted just before the cancellation', async () => {
   await openOrder(buildOrder());
   fakeApi.setError('POST /orders/:id/cancel', 409, 'invalid_transition');
 

@@ -28,7 +28,7 @@ export function OrderDetailScreen({
 }: ScreenProps<'OrderDetail'>): ReactNode {
   const { t } = useTranslation();
   const query = useOrderDetail(route.params.orderId);
-  const number = query.data?.orderNumber;
+  const orderNumber = query.data?.orderNumber;
   return (
     <Screen>
       <GradientHeader
@@ -41,8 +41,8 @@ export function OrderDetailScreen({
             align="center"
             style={styles.title}
           >
-            {number
-              ? t('orders.detail.numberedTitle', { number })
+            {orderNumber
+              ? t('orders.detail.numberedTitle', { number: orderNumber })
               : t('orders.detail.title')}
           </Text>
         }
