@@ -11,11 +11,11 @@ export const profile = {
   notifications: {
     title: 'Mitteilungen',
     denied: 'Dein Telefon blockiert Mitteilungen von Frischweg.',
-    openSettings: 'Erlauben',
+    openSettings: 'Einstellungen öffnen',
   },
   language: {
     title: 'Sprache',
-    device: 'Wie das Telefon',
+    device: 'Sprache des Telefons',
     de: 'Deutsch',
     en: 'English',
   },
@@ -50,10 +50,10 @@ export const profile = {
     crashReports: 'Absturzberichte',
     crashReportsHint:
       'Sendet technische Angaben zu Fehlern an Firebase Crashlytics (Google), ohne Namen und Bestellungen.',
-    export: 'Kopie deiner Daten',
+    export: 'Datenkopie anfordern',
     exportHint:
       'Wir schicken dir alles, was wir über dich speichern, per E-Mail.',
-    exportSent: 'Die Kopie ist unterwegs an {{email}}.',
+    exportSent: 'Die Kopie ist per E-Mail unterwegs.',
   },
   signOut: {
     title: 'Abmelden?',

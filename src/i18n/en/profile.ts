@@ -13,7 +13,7 @@ export const profile: typeof de = {
   notifications: {
     title: 'Notifications',
     denied: 'Your phone blocks notifications from Frischweg.',
-    openSettings: 'Allow',
+    openSettings: 'Open settings',
   },
   language: {
     title: 'Language',
@@ -52,9 +52,9 @@ export const profile: typeof de = {
     crashReports: 'Crash reports',
     crashReportsHint:
       'Sends technical details of errors to Firebase Crashlytics (Google), without your name or orders.',
-    export: 'A copy of your data',
+    export: 'Request your data',
     exportHint: 'We email you everything that we store about you.',
-    exportSent: 'The copy is on its way to {{email}}.',
+    exportSent: 'The copy is on its way by email.',
   },
   signOut: {
     title: 'Sign out?',

@@ -7,19 +7,20 @@ import { Sheet } from '../../components/Sheet';
 import { Spinner } from '../../components/Spinner';
 import { showErrorToast, showToast } from '../../components/Toast';
 import { Toggle } from '../../components/Toggle';
+import { useDisclosure } from '../../components/useDisclosure';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectProfile } from '../../store/slices/sessionSlice';
 import {
   selectSettings,
   settingsChanged,
 } from '../../store/slices/settingsSlice';
+import { ContactSheet } from './ContactSheet';
 import type { SheetState } from './SheetRow';
 
 export function PrivacySheet(sheetState: SheetState): ReactNode {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const profile = useAppSelector(selectProfile);
-  const settings = useAppSelector(selectSettings);
+  const contactSheet = useDisclosure();
   const [exportProfile, { isLoading }] = useExportProfileMutation();
 
   async function requestExport(): Promise<void> {
@@ -27,37 +28,55 @@ export function PrivacySheet(sheetState: SheetState): ReactNode {
     if (error) {
       showErrorToast(error);
     } else {
-      showToast(t('profile.privacy.exportSent', { email: profile?.email }));
+      sheetState.onClose();
+      showToast(t('profile.privacy.exportSent'));
     }
   }
 
+  const startExport = profile?.email ? requestExport : contactSheet.open;
   return (
-    <Sheet {...sheetState} title={t('profile.privacy.title')}>
-      <RowCard isFlat>
-        <ListRow
-          icon="bug-outline"
-          title={t('profile.privacy.crashReports')}
-          subtitle={t('profile.privacy.crashReportsHint')}
-          trailing={
-            <Toggle
-              label={t('profile.privacy.crashReports')}
-              value={settings.isCrashReportingEnabled}
-              onChange={isCrashReportingEnabled =>
-                dispatch(settingsChanged({ isCrashReportingEnabled }))
-              }
+    <>
+      <Sheet {...sheetState} title={t('profile.privacy.title')}>
+        <RowCard isFlat>
+          <CrashReportsRow />
+          {profile && (
+            <ListRow
+              icon="download-outline"
+              title={t('profile.privacy.export')}
+              subtitle={t('profile.privacy.exportHint')}
+              trailing={isLoading && <Spinner />}
+              onPress={isLoading ? undefined : startExport}
             />
+          )}
+        </RowCard>
+      </Sheet>
+      <ContactSheet
+        isOpen={contactSheet.isOpen}
+        onClose={contactSheet.close}
+        onSaved={requestExport}
+      />
+    </>
+  );
+}
+
+function CrashReportsRow(): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const settings = useAppSelector(selectSettings);
+  return (
+    <ListRow
+      icon="bug-outline"
+      title={t('profile.privacy.crashReports')}
+      subtitle={t('profile.privacy.crashReportsHint')}
+      trailing={
+        <Toggle
+          label={t('profile.privacy.crashReports')}
+          value={settings.isCrashReportingEnabled}
+          onChange={isCrashReportingEnabled =>
+            dispatch(settingsChanged({ isCrashReportingEnabled }))
           }
         />
-        {profile && (
-          <ListRow
-            icon="download-outline"
-            title={t('profile.privacy.export')}
-            subtitle={t('profile.privacy.exportHint')}
-            trailing={isLoading && <Spinner />}
-            onPress={isLoading ? undefined : requestExport}
-          />
-        )}
-      </RowCard>
-    </Sheet>
+      }
+    />
   );
 }

@@ -5,9 +5,8 @@ import { RowCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useStackNavigation } from '../../components/useStackNavigation';
 import { useLanguage } from '../../i18n/formatters';
-import { useAddresses, useTowns } from '../../store/cachedQueries';
-import { useAppSelector } from '../../store/hooks';
-import { selectTownId } from '../../store/selectors';
+import { useTownName } from '../../shops/useTown';
+import { useAddresses } from '../../store/cachedQueries';
 import { LanguageSheet } from './LanguageSheet';
 import { NotificationsRow } from './NotificationsRow';
 import { SheetRow } from './SheetRow';
@@ -20,15 +19,14 @@ export function SettingsCard({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const language = useLanguage();
-  const townId = useAppSelector(selectTownId);
-  const town = useTowns().data?.data.find(({ id }) => id === townId);
+  const townName = useTownName();
   const addressCount = useAddresses().data?.data.length;
   return (
     <RowCard>
       <ListRow
         icon="location-outline"
         title={t('profile.town')}
-        value={town?.name}
+        value={townName}
         onPress={() => navigation.navigate('TownPicker')}
       />
       {profile && (

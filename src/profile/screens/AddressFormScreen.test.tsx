@@ -21,6 +21,14 @@ beforeEach(async () => {
   await pressButton(/Ratinger/);
 });
 
+it('fills in the selected town for a new address', async () => {
+  await pressButton('Back');
+
+  await pressButton('Add address');
+
+  expect(await screen.findByLabelText('Town')).toHaveDisplayValue('Düsseldorf');
+});
+
 it('saves a postcode typed with spaces around it', async () => {
   await fillField('Postcode', ' 40215 ');
   await pressButton('Save');

@@ -18,18 +18,13 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { FormTextField } from '../../components/form/FormTextField';
 import type { MutationResult } from '../../components/form/types';
 import { validateNote } from '../../components/form/validators';
+import { useTownName } from '../../shops/useTown';
 import { useAddresses } from '../../store/cachedQueries';
 import type { ScreenProps } from '../../types/navigation';
 
 type AddressValues = Required<AddressSnapshot>;
 
-const emptyValues: AddressValues = {
-  street: '',
-  postcode: '',
-  city: '',
-  phone: '',
-  note: '',
-};
+const emptyValues = { street: '', postcode: '', phone: '', note: '' };
 
 export function AddressFormScreen({
   route,
@@ -37,8 +32,9 @@ export function AddressFormScreen({
   const { t } = useTranslation();
   const { addressId } = route.params;
   const address = useAddresses().data?.data.find(({ id }) => id === addressId);
+  const townName = useTownName();
   const form = useForm<AddressValues>({
-    defaultValues: { ...emptyValues, ...address },
+    defaultValues: { ...emptyValues, city: townName ?? '', ...address },
   });
   const [createAddress] = useCreateAddressMutation();
   const [updateAddress] = useUpdateAddressMutation();

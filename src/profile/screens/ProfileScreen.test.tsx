@@ -78,6 +78,21 @@ it('keeps crash reports off until the person turns them on', async () => {
   ]);
 });
 
+it('asks for a missing email before it requests the data export', async () => {
+  fakeApi.setResponse('POST /profile/export');
+  await renderApp({ profile: buildProfile({ email: undefined }) });
+  await pressButton('Profile');
+  await pressButton('Privacy');
+
+  await pressButton(/Request your data/);
+  await fillField('Email', 'lena@example.test');
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText('The copy is on its way by email.'),
+  ).toBeOnTheScreen();
+});
+
 it('says when the phone blocks notifications', async () => {
   services.notifications.getPermission.mockResolvedValue('denied');
 
@@ -88,7 +103,7 @@ it('says when the phone blocks notifications', async () => {
   ).toBeOnTheScreen();
 });
 
-it('shows a wrong invitation code beside its field', async () => {
+it('explains a rejected invitation code', async () => {
   fakeApi.setError('POST /profile/invitation', 422, 'invitation_invalid');
   await openProfile();
   await pressButton('Invitation code');
@@ -129,7 +144,7 @@ it('removes cached pickup codes from the phone at sign-out', async () => {
   );
 });
 
-it('keeps the session and its socket when the deletion is refused', async () => {
+it('keeps the session and its socket when the deletion is rejected', async () => {
   fakeApi.setError('DELETE /profile', 409, 'account_has_open_orders');
   await openProfile();
 
