@@ -8,7 +8,7 @@ import type {
 const displayDurationMs = 5_000;
 const maxTimeoutMs = 2 ** 31 - 1;
 
-/** Shows notifications at the top of the page. Open the preview with `?notifications=denied` to refuse them. */
+/** Shows notifications at the top of the page. Open the preview with `?notifications=denied` to deny the permission. */
 export function createBrowserNotifications(): NotificationService {
   const permission: PermissionStatus =
     new URLSearchParams(location.search).get('notifications') === 'denied'

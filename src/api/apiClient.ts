@@ -22,12 +22,12 @@ export function createApiClient(
   return client;
 }
 
-type ParamValue = string | string[] | undefined;
+type ParamValue = string | number | boolean | string[] | undefined;
 
 /** Joins arrays with commas, as the API expects, and omits empty values. */
 export function serializeParams(params: Record<string, ParamValue>): string {
   return Object.entries(params)
-    .filter(([, value]) => value !== undefined && value.length > 0)
+    .filter(([, value]) => value !== undefined && String(value) !== '')
     .map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`)
     .join('&');
 }

@@ -22,7 +22,7 @@ it("treats an error page without the API's body as unreachable", async () => {
   });
 });
 
-it("keeps the code of the API's refusal", async () => {
+it("keeps the code of the API's error response", async () => {
   fakeApi.setError('GET /towns', 429, 'rate_limited');
 
   expect(await getRequestError('/towns')).toMatchObject({

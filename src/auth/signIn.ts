@@ -4,7 +4,7 @@ import { serializeParams } from '../api/apiClient';
 import type { AppThunk } from '../store/createStore';
 import { startSession } from '../store/sessionThunks';
 
-export type SignInOutcome = 'signed_in' | 'cancelled' | 'failed';
+type SignInOutcome = 'signed_in' | 'cancelled' | 'failed';
 
 /** Signs in through the system browser. Rejects with the error of a failed request. */
 export function signIn(

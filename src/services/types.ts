@@ -19,7 +19,7 @@ export interface Services {
   PaymentWebView: ComponentType<PaymentWebViewProps>;
 }
 
-export type Unsubscribe = () => void;
+type Unsubscribe = () => void;
 
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 
@@ -112,7 +112,7 @@ export interface Coordinates {
 }
 
 export interface LocationService {
-  /** Asks for permission if needed. Resolves to null when it is refused or no position is found. */
+  /** Asks for permission if needed. Resolves to null when it is denied or no position is found. */
   getPosition: () => Promise<Coordinates | null>;
 }
 

@@ -10,7 +10,7 @@ import { endSession } from './sessionThunks';
 
 const isRejectedAction = isRejected();
 
-/** Ends a session that the server refuses, and reports exceptions thrown during a request. */
+/** Ends a session that the server rejects, and reports exceptions thrown during a request. */
 export function createRequestFailureMiddleware({
   crashReports,
 }: Services): Middleware {

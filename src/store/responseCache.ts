@@ -10,7 +10,7 @@ interface CacheEntry {
 }
 
 /** Persisted copies of responses, for reading offline. The most recently changed is first. */
-export interface ResponseCache {
+interface ResponseCache {
   entries: CacheEntry[];
 }
 

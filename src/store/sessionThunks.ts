@@ -1,5 +1,5 @@
 import { api, type Session } from '../api';
-import type { AppThunk } from './createStore';
+import type { AppDispatch, AppThunk } from './createStore';
 import { pushStatusChanged } from './slices/connectivitySlice';
 import {
   selectIsSignedIn,
@@ -53,13 +53,13 @@ export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
 }
 
 function endSessionAfterRequest(
-  sendRequest: () => Promise<unknown>,
+  sendRequest: (dispatch: AppDispatch) => Promise<unknown>,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     // Otherwise the server would close the socket first, which reads as an expired session.
     services.push.register(null);
     try {
-      await sendRequest();
+      await sendRequest(dispatch);
       await dispatch(endSession('signed_out'));
     } finally {
       services.push.register(selectToken(getState()));
@@ -69,20 +69,14 @@ function endSessionAfterRequest(
 
 /** Signs out on the phone even when the server cannot be reached. */
 export function signOut(): AppThunk<Promise<void>> {
-  return dispatch =>
-    dispatch(
-      endSessionAfterRequest(() =>
-        dispatch(api.endpoints.deleteSession.initiate()),
-      ),
-    );
+  return endSessionAfterRequest(dispatch =>
+    dispatch(api.endpoints.deleteSession.initiate()),
+  );
 }
 
-/** Rejects with the request's error when the server refuses the deletion. */
+/** Rejects with the request's error when the deletion fails. */
 export function deleteAccount(): AppThunk<Promise<void>> {
-  return dispatch =>
-    dispatch(
-      endSessionAfterRequest(() =>
-        dispatch(api.endpoints.deleteProfile.initiate()).unwrap(),
-      ),
-    );
+  return endSessionAfterRequest(dispatch =>
+    dispatch(api.endpoints.deleteProfile.initiate()).unwrap(),
+  );
 }

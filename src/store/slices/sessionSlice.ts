@@ -7,7 +7,7 @@ interface SessionState {
   /** Persisted in the keychain, never with the rest of the state. */
   token: string | null;
   profile: Profile | null;
-  /** The server refused the last session. Not persisted. */
+  /** The server rejected the last token. Not persisted. */
   hasExpired: boolean;
 }
 
