@@ -1,17 +1,30 @@
 import type { ReactNode } from 'react';
-import type { Role } from '../api';
+import { LoadingProfileScreen } from '../auth/screens/LoadingProfileScreen';
+import { SignInScreen } from '../auth/screens/SignInScreen';
+import { TownPickerScreen } from '../shops/screens/TownPickerScreen';
 import type { RootState } from '../store/createStore';
 import { useAppSelector } from '../store/hooks';
 import { selectTownId } from '../store/selectors';
-import { CustomerNavigator } from './CustomerNavigator';
-import {
-  OnboardingNavigator,
-  type OnboardingStep,
-} from './OnboardingNavigator';
-import { OperatorNavigator } from './OperatorNavigator';
-import { StaffNavigator } from './StaffNavigator';
+import { customerScreens } from './customerScreens';
+import { operatorScreens } from './operatorScreens';
+import { Stack } from './stack';
+import { staffScreens } from './staffScreens';
 
-function selectDestination(state: RootState): OnboardingStep | Role {
+/** The screens of each onboarding step and role. The stack starts at the first one. */
+const screensByDestination = {
+  Welcome: <Stack.Screen name="Welcome" component={SignInScreen} />,
+  LoadingProfile: (
+    <Stack.Screen name="LoadingProfile" component={LoadingProfileScreen} />
+  ),
+  FirstTown: <Stack.Screen name="FirstTown" component={TownPickerScreen} />,
+  customer: customerScreens,
+  staff: staffScreens,
+  operator: operatorScreens,
+};
+
+type Destination = keyof typeof screensByDestination;
+
+function selectDestination(state: RootState): Destination {
   const { session, settings } = state;
   if (!session.token && !settings.hasSkippedSignIn) {
     return 'Welcome';
@@ -31,14 +44,12 @@ function selectDestination(state: RootState): OnboardingStep | Role {
 
 export function AppNavigator(): ReactNode {
   const destination = useAppSelector(selectDestination);
-  switch (destination) {
-    case 'customer':
-      return <CustomerNavigator />;
-    case 'staff':
-      return <StaffNavigator />;
-    case 'operator':
-      return <OperatorNavigator />;
-    default:
-      return <OnboardingNavigator step={destination} />;
-  }
+  // Without `navigationKey`, a screen that two roles share would stay open with no tabs below it.
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Group navigationKey={destination}>
+        {screensByDestination[destination]}
+      </Stack.Group>
+    </Stack.Navigator>
+  );
 }

@@ -6,10 +6,6 @@ import type { StackParams } from '../types/navigation';
 
 export const Stack = createNativeStackNavigator<StackParams>();
 
-export const stackOptions: NativeStackNavigationOptions = {
-  headerShown: false,
-};
-
 /** Not `presentation: 'modal'`: on iOS that would cover sheets and toasts. */
 export const slideUpOptions: NativeStackNavigationOptions = {
   animation: 'slide_from_bottom',

@@ -118,7 +118,7 @@ type OperatorParams = {
   Settlement: undefined;
 };
 
-/** The screens of all stacks. Each role's navigator registers the ones that the role can reach. */
+/** All screens of the stack. Each role registers the ones that it can reach. */
 export type StackParams = OnboardingParams &
   AccountParams &
   ShoppingParams &

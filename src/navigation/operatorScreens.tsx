@@ -20,7 +20,7 @@ import type { OperatorTabParams } from '../types/navigation';
 import { accountScreens } from './accountScreens';
 import { counterScreens } from './counterScreens';
 import { menuAdminScreens } from './menuAdminScreens';
-import { Stack, stackOptions } from './stack';
+import { Stack } from './stack';
 import { createTabOptions, useTabBarOptions } from './tabOptions';
 
 const Tabs = createBottomTabNavigator<OperatorTabParams>();
@@ -66,27 +66,25 @@ function OperatorTabs(): ReactNode {
   );
 }
 
-export function OperatorNavigator(): ReactNode {
-  return (
-    <Stack.Navigator screenOptions={stackOptions}>
-      <Stack.Screen name="OperatorTabs" component={OperatorTabs} />
-      <Stack.Screen name="TownForm" component={TownFormScreen} />
-      <Stack.Screen name="ShopForm" component={ShopFormScreen} />
-      <Stack.Screen name="BranchForm" component={BranchFormScreen} />
-      <Stack.Screen name="BranchDetail" component={BranchDetailScreen} />
-      <Stack.Screen name="CopyMenu" component={CopyMenuScreen} />
-      <Stack.Screen name="Team" component={TeamScreen} />
-      <Stack.Screen name="RewardForm" component={RewardFormScreen} />
-      <Stack.Screen
-        name="RecommendationForm"
-        component={RecommendationFormScreen}
-      />
-      <Stack.Screen name="Support" component={SupportScreen} />
-      <Stack.Screen name="OrderHistory" component={OrderHistoryScreen} />
-      <Stack.Screen name="Settlement" component={SettlementScreen} />
-      {counterScreens}
-      {menuAdminScreens}
-      {accountScreens}
-    </Stack.Navigator>
-  );
-}
+export const operatorScreens = (
+  <>
+    <Stack.Screen name="OperatorTabs" component={OperatorTabs} />
+    <Stack.Screen name="TownForm" component={TownFormScreen} />
+    <Stack.Screen name="ShopForm" component={ShopFormScreen} />
+    <Stack.Screen name="BranchForm" component={BranchFormScreen} />
+    <Stack.Screen name="BranchDetail" component={BranchDetailScreen} />
+    <Stack.Screen name="CopyMenu" component={CopyMenuScreen} />
+    <Stack.Screen name="Team" component={TeamScreen} />
+    <Stack.Screen name="RewardForm" component={RewardFormScreen} />
+    <Stack.Screen
+      name="RecommendationForm"
+      component={RecommendationFormScreen}
+    />
+    <Stack.Screen name="Support" component={SupportScreen} />
+    <Stack.Screen name="OrderHistory" component={OrderHistoryScreen} />
+    <Stack.Screen name="Settlement" component={SettlementScreen} />
+    {counterScreens}
+    {menuAdminScreens}
+    {accountScreens}
+  </>
+);

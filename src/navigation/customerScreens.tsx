@@ -14,7 +14,7 @@ import { ShopsScreen } from '../shops/screens/ShopsScreen';
 import type { CustomerTabParams } from '../types/navigation';
 import { accountScreens } from './accountScreens';
 import { shoppingScreens } from './shoppingScreens';
-import { slideUpOptions, Stack, stackOptions } from './stack';
+import { slideUpOptions, Stack } from './stack';
 import { createTabOptions, useTabBarOptions } from './tabOptions';
 
 const Tabs = createBottomTabNavigator<CustomerTabParams>();
@@ -51,24 +51,22 @@ function CustomerTabs(): ReactNode {
   );
 }
 
-export function CustomerNavigator(): ReactNode {
-  return (
-    <Stack.Navigator screenOptions={stackOptions}>
-      <Stack.Screen name="CustomerTabs" component={CustomerTabs} />
-      <Stack.Screen
-        name="SignIn"
-        component={SignInScreen}
-        options={slideUpOptions}
-      />
-      {shoppingScreens}
-      <Stack.Screen name="Cart" component={CartScreen} />
-      <Stack.Screen
-        name="Payment"
-        component={PaymentScreen}
-        options={slideUpOptions}
-      />
-      <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
-      {accountScreens}
-    </Stack.Navigator>
-  );
-}
+export const customerScreens = (
+  <>
+    <Stack.Screen name="CustomerTabs" component={CustomerTabs} />
+    <Stack.Screen
+      name="SignIn"
+      component={SignInScreen}
+      options={slideUpOptions}
+    />
+    {shoppingScreens}
+    <Stack.Screen name="Cart" component={CartScreen} />
+    <Stack.Screen
+      name="Payment"
+      component={PaymentScreen}
+      options={slideUpOptions}
+    />
+    <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+    {accountScreens}
+  </>
+);

@@ -13,7 +13,7 @@ import type { StaffTabParams } from '../types/navigation';
 import { accountScreens } from './accountScreens';
 import { counterScreens } from './counterScreens';
 import { menuAdminScreens } from './menuAdminScreens';
-import { Stack, stackOptions } from './stack';
+import { Stack } from './stack';
 import { createTabOptions, useTabBarOptions } from './tabOptions';
 
 const Tabs = createBottomTabNavigator<StaffTabParams>();
@@ -57,13 +57,11 @@ function BranchTabs({ branchId }: { branchId: string }): ReactNode {
   );
 }
 
-export function StaffNavigator(): ReactNode {
-  return (
-    <Stack.Navigator screenOptions={stackOptions}>
-      <Stack.Screen name="StaffTabs" component={StaffTabs} />
-      {counterScreens}
-      {menuAdminScreens}
-      {accountScreens}
-    </Stack.Navigator>
-  );
-}
+export const staffScreens = (
+  <>
+    <Stack.Screen name="StaffTabs" component={StaffTabs} />
+    {counterScreens}
+    {menuAdminScreens}
+    {accountScreens}
+  </>
+);
