@@ -51,3 +51,39 @@ test('loading and error', async ({ api, openApp, captureScreen, t }) => {
   await expect(getText(page, t('common.failure.responseTitle'))).toBeVisible();
   await captureScreen(page, 'bonus-error');
 });
+
+test('limited rewards and an empty ledger', async ({
+  api,
+  openApp,
+  captureScreen,
+  t,
+}) => {
+  const token = await api.createSession({ role: 'operator' });
+  for (const reward of [
+    { name: 'Schwarzwälder Kirschtorte mit Sahne, ein Stück', stock: 3 },
+    { name: 'Baumwolltasche', stock: 0 },
+  ]) {
+    await api.send('POST /rewards', {
+      token,
+      body: { ...reward, pointCost: 15, valueCents: 300 },
+    });
+  }
+  const page = await openApp({ token: await api.createSession() });
+  await openTab(page, t('common.tabs.bonus'));
+  await expect(getButton(page, t('bonus.outOfStock'))).toBeVisible();
+  await captureScreen(page, 'bonus-limited-rewards');
+
+  await getText(page, t('bonus.emptyLedger')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'bonus-ledger-empty');
+});
+
+test.describe('without rewards', () => {
+  test.use({ hasDemoData: false });
+
+  test('empty', async ({ api, openApp, captureScreen, t }) => {
+    const page = await openApp({ token: await api.createSession() });
+    await openTab(page, t('common.tabs.bonus'));
+    await expect(getText(page, t('bonus.emptyTitle'))).toBeVisible();
+    await captureScreen(page, 'bonus-empty');
+  });
+});

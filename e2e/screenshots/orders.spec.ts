@@ -45,13 +45,25 @@ test('order list', async ({ api, token, openApp, captureScreen, t }) => {
   await expect(getText(page, t('orders.list.past'))).toBeVisible();
   await captureScreen(page, 'orders');
 
+  await getButton(page, t('orders.list.details')).first().click();
+  await expect(getText(page, t('orders.subline.collected'))).toBeVisible();
+  await captureScreen(page, 'order-collected');
+  await getButton(page, t('orders.reorder.label')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'order-collected-summary');
+  await getButton(page, t('common.back')).click();
+
   await getButton(page, t('orders.reorder.shortLabel')).first().click();
   await expect(getButton(page, t('cart.pay.submit'))).toBeEnabled();
   await captureScreen(page, 'orders-reorder');
   await getButton(page, t('common.back')).click();
 
-  const restoreOrder = await failRequests(page, new RegExp(rejectedOrder.id));
+  const orderPath = new RegExp(rejectedOrder.id);
+  const restoreOrder = await failRequests(page, orderPath);
+  const releaseOrder = await holdRequests(page, orderPath);
   await getText(page, t('common.orderStatus.refunded')).click();
+  await captureScreen(page, 'order-loading');
+
+  releaseOrder();
   await expect(getButton(page, t('common.retry'))).toBeEnabled();
   await captureScreen(page, 'order-error');
 
@@ -122,6 +134,12 @@ test('pickup order', async ({
   await context.setOffline(true);
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'order-offline');
+
+  await getButton(page, t('common.back')).click();
+  await openTab(page, t('common.tabs.orders'));
+  await expect(getText(page, t('orders.list.incomplete'))).toBeVisible();
+  await captureScreen(page, 'orders-offline');
+  await getText(page, t('common.orderStatus.ready')).click();
   await context.setOffline(false);
 
   await api.send('PUT /dev/clock', {

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { failRequests } from '../support/network';
 import { getButton, getText, openTab, signIn } from '../support/userActions';
 
 test('profile', async ({ openApp, captureScreen, t }) => {
@@ -34,6 +35,62 @@ test('profile', async ({ openApp, captureScreen, t }) => {
     await getButton(page, t('common.cancel')).click();
     await expect(page.getByRole('dialog')).toBeHidden();
   }
+});
+
+test('operator with a long name', async ({
+  api,
+  context,
+  openApp,
+  captureScreen,
+  t,
+}) => {
+  const token = await api.createSession({
+    role: 'operator',
+    displayName: 'Maximiliane Freifrau von Hohenlohe-Schillingsfürst',
+    email: 'maximiliane.hohenlohe-schillingsfuerst@example.test',
+    pointBalance: 12_450,
+  });
+  const page = await openApp({ token, path: '/?notifications=denied' });
+  await getButton(page, t('common.tabs.profile')).click();
+  await expect(getText(page, t('profile.notifications.denied'))).toBeVisible();
+  await captureScreen(page, 'profile-operator');
+
+  await getButton(page, t('profile.view.customer')).click();
+  await openTab(page, t('common.tabs.profile'));
+  await context.setOffline(true);
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'profile-offline');
+});
+
+test('invalid input', async ({ api, openApp, captureScreen, t }) => {
+  const page = await openApp({
+    token: await api.createSession({
+      role: 'customer',
+      displayName: '',
+      email: '',
+    }),
+  });
+  await openTab(page, t('common.tabs.profile'));
+  await captureScreen(page, 'profile-unnamed');
+
+  await getButton(page, t('profile.contact.edit')).click();
+  await expect(getButton(page, t('common.save'))).toBeInViewport();
+  await captureScreen(page, 'profile-contact-empty');
+
+  await getButton(page, t('common.save')).click();
+  await expect(getText(page, t('common.validation.required'))).toHaveCount(2);
+  await captureScreen(page, 'profile-contact-invalid');
+  await getButton(page, t('common.close')).click();
+
+  await getButton(page, t('profile.invitation.title')).click();
+  const submitButton = getButton(page, t('profile.invitation.submit'));
+  await expect(submitButton).toBeInViewport({ ratio: 1 });
+  await page
+    .getByRole('textbox', { name: t('profile.invitation.code') })
+    .fill('ABCD-EFGH-JKMN');
+  await submitButton.click();
+  await expect(getText(page, t('errors.invitation_invalid'))).toBeVisible();
+  await captureScreen(page, 'profile-invitation-invalid');
 });
 
 test('guest', async ({ api, openApp, captureScreen, t }) => {
@@ -74,9 +131,6 @@ test('addresses', async ({ api, openApp, captureScreen, t }) => {
   await captureScreen(page, 'addresses-form-invalid');
 
   await page.getByLabel(t('addresses.postcode')).fill('40213');
-  await page
-    .getByLabel(t('addresses.city'), { exact: true })
-    .fill('Düsseldorf');
   await page.getByLabel(t('addresses.phone')).fill('0211 123456');
   await page
     .getByLabel(t('addresses.note'))
@@ -85,4 +139,14 @@ test('addresses', async ({ api, openApp, captureScreen, t }) => {
   await expect(getButton(page, /Fleischhauer/)).toBeVisible();
   await expect(getText(page, t('common.saved'))).toBeHidden();
   await captureScreen(page, 'addresses');
+
+  await getButton(page, /Fleischhauer/).click();
+  await failRequests(page, /^\/addresses\//);
+  await getButton(page, t('common.save')).click();
+  await expect(getText(page, t('errors.internal_error'))).toBeVisible();
+  await captureScreen(page, 'addresses-form-error');
+
+  await getButton(page, t('addresses.delete')).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'addresses-delete-dialog');
 });

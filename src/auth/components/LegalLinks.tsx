@@ -14,9 +14,9 @@ export function LegalLinks(): ReactNode {
   const { t } = useTranslation();
   const { data: config } = useConfig();
   return (
-    config && (
-      <Row wrap justify="center">
-        {legalPages.map(page => (
+    <Row wrap justify="center" style={styles.row}>
+      {config &&
+        legalPages.map(page => (
           <Touchable
             key={page}
             role="link"
@@ -28,12 +28,12 @@ export function LegalLinks(): ReactNode {
             </Text>
           </Touchable>
         ))}
-      </Row>
-    )
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { minHeight: minTouchSize },
   link: {
     minWidth: minTouchSize,
     minHeight: minTouchSize,

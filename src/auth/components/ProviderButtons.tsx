@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { SignInProvider } from '../../api';
 import { Button, type ButtonProps } from '../../components/Button';
 import { getErrorText } from '../../components/errorText';
@@ -11,7 +12,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectHasSessionExpired } from '../../store/slices/sessionSlice';
 import { useSignIn } from '../useSignIn';
 
-const buttonStyles: Record<
+const buttonPropsByProvider: Record<
   SignInProvider['id'],
   Pick<ButtonProps, 'icon' | 'variant'>
 > = {
@@ -32,15 +33,17 @@ export function ProviderButtons({
 
   if (!config.data) {
     return config.error ? (
-      <Notice
-        tone="danger"
-        message={getErrorText(config.error)}
-        action={{ label: t('common.retry'), onPress: config.refetch }}
-      />
-    ) : (
-      <Column padding="xl">
-        <Spinner size="large" />
+      <Column gap="md">
+        <Notice tone="danger" message={getErrorText(config.error)} />
+        <Button
+          label={t('common.retry')}
+          icon="refresh"
+          isBusy={config.isFetching}
+          onPress={config.refetch}
+        />
       </Column>
+    ) : (
+      <Spinner size="large" style={styles.spinner} />
     );
   }
   return (
@@ -61,7 +64,7 @@ export function ProviderButtons({
       {config.data.signInProviders.map(({ id, name }) => (
         <Button
           key={id}
-          {...buttonStyles[id]}
+          {...buttonPropsByProvider[id]}
           label={t('auth.signInWith', { name })}
           isBusy={attempt?.status === 'pending' && attempt.providerId === id}
           disabled={attempt?.status === 'pending' && attempt.providerId !== id}
@@ -71,3 +74,8 @@ export function ProviderButtons({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // The height of two buttons, so that the layout does not shift when they load.
+  spinner: { height: 116 },
+});

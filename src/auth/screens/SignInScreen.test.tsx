@@ -64,7 +64,7 @@ it('does not exchange a code that arrives with another state', async () => {
 
   await pressButton('Sign in with Google');
 
-  await screen.findByText('Not signed in');
+  await screen.findByText('You are not signed in yet.');
   expect(fakeApi.getRequests('POST /auth/session')).toEqual([]);
 });
 
@@ -76,7 +76,7 @@ it('takes a guest to the town picker', async () => {
   expect(await screen.findByText('Düsseldorf')).toBeOnTheScreen();
 });
 
-it('returns to Sign-in when the server refuses the session', async () => {
+it('returns to Sign-in when the server rejects the token', async () => {
   await services.tokenStorage.writeToken('revoked-token');
   fakeApi.setError('GET /profile', 401, 'unauthorized');
   fakeApi.setError('PUT /auth/session', 401, 'unauthorized');

@@ -23,10 +23,12 @@ export function BonusHeader({ profile, rewards }: BonusHeaderProps): ReactNode {
   const { formatNumber } = useFormatters();
   const navigation = useStackNavigation();
   const pointBalance = profile?.pointBalance ?? 0;
-  const nextReward = profile && findNextReward(rewards, pointBalance);
+  // Without points, the header explains how to earn them.
+  const nextReward =
+    pointBalance > 0 ? findNextReward(rewards, pointBalance) : undefined;
   return (
     <GradientHeader>
-      <Row gap="lg" align="flex-end">
+      <Row gap="lg" align="flex-start">
         <Column fill gap="sm">
           <Column accessible>
             <Text variant="label" role="heading" color="textInverse">

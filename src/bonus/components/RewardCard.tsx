@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Reward } from '../../api';
-import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { cardStyles } from '../../components/Card';
 import { Column } from '../../components/Layout';
@@ -11,7 +10,10 @@ import { Text } from '../../components/Text';
 import { OwnerImage } from '../../components/Thumbnail';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsOffline } from '../../store/slices/connectivitySlice';
-import { minTouchSize, radii, spacing } from '../../theme';
+import { minTouchSize, radii } from '../../theme';
+
+/** In a narrower window, a long German word would break inside a half-width card. */
+const minRegularWindowWidth = 375;
 
 interface RewardCardProps {
   reward: Reward;
@@ -22,6 +24,7 @@ interface RewardCardProps {
 export function RewardCard(props: RewardCardProps): ReactNode {
   const { t } = useTranslation();
   const { reward } = props;
+  const isCompact = useWindowDimensions().width < minRegularWindowWidth;
   const isOutOfStock = reward.stock === 0;
   return (
     <Column fill style={cardStyles.card}>
@@ -31,10 +34,15 @@ export function RewardCard(props: RewardCardProps): ReactNode {
         isDimmed={isOutOfStock}
         style={styles.image}
       />
-      <Column gap="sm" padding="md" justify="space-between" style={styles.body}>
+      <Column
+        gap="sm"
+        padding={isCompact ? 'sm' : 'md'}
+        justify="space-between"
+        style={styles.body}
+      >
         <Column accessible>
           <Text
-            variant="bodyStrong"
+            variant={isCompact ? 'captionStrong' : 'bodyStrong'}
             color={isOutOfStock ? 'textSecondary' : 'text'}
           >
             {reward.name}
@@ -45,17 +53,14 @@ export function RewardCard(props: RewardCardProps): ReactNode {
           >
             {t('common.pointCount', { count: reward.pointCost })}
           </Text>
+          {Boolean(reward.stock) && (
+            <Text variant="caption" color="textSecondary">
+              {t('bonus.stock', { count: reward.stock })}
+            </Text>
+          )}
         </Column>
         <RewardAction {...props} />
       </Column>
-      {Boolean(reward.stock) && (
-        <View style={styles.stock}>
-          <Badge
-            tone="warning"
-            label={t('bonus.stock', { count: reward.stock })}
-          />
-        </View>
-      )}
     </Column>
   );
 }
@@ -105,6 +110,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.card,
   },
   body: { flexGrow: 1 },
-  stock: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   progress: { minHeight: minTouchSize },
 });

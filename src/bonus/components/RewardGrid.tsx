@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { QueryState, Reward, RewardList } from '../../api';
+import { EmptyState } from '../../components/EmptyState';
 import { Row } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
 import { QueryContent } from '../../components/QueryContent';
 import { GridSkeleton } from '../../components/Skeleton';
 import { useIsTextLarge } from '../../components/useIsTextLarge';
+import { useStackNavigation } from '../../components/useStackNavigation';
 import { spacing } from '../../theme';
 import { RewardCard } from './RewardCard';
 
@@ -22,6 +23,7 @@ export function RewardGrid({
   onRedeem,
 }: RewardGridProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const isTextLarge = useIsTextLarge();
   return (
     <QueryContent
@@ -32,7 +34,16 @@ export function RewardGrid({
     >
       {({ data: rewards }) =>
         rewards.length === 0 ? (
-          <Notice tone="primary" icon="gift" message={t('bonus.noRewards')} />
+          <EmptyState
+            illustration="storefront"
+            title={t('bonus.emptyTitle')}
+            message={t('bonus.emptyMessage')}
+            action={{
+              label: t('orders.list.emptyAction'),
+              onPress: () =>
+                navigation.navigate('CustomerTabs', { screen: 'Shops' }),
+            }}
+          />
         ) : (
           <Row wrap align="stretch" style={styles.grid}>
             {rewards.map(reward => (

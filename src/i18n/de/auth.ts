@@ -3,7 +3,7 @@ export const auth = {
   signIn: 'Anmelden',
   signInWith: 'Mit {{name}} anmelden',
   signOut: 'Abmelden',
-  failed: 'Nicht angemeldet',
+  failed: 'Du bist noch nicht angemeldet.',
   browse: 'Erst mal umsehen',
   notNow: 'Jetzt nicht',
   legal: {

@@ -11,7 +11,7 @@ export const profile = {
   notifications: {
     title: 'Mitteilungen',
     denied: 'Dein Telefon blockiert Mitteilungen von Frischweg.',
-    openSettings: 'Einstellungen öffnen',
+    openSettings: 'Einstellungen',
   },
   language: {
     title: 'Sprache',

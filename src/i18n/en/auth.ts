@@ -5,7 +5,7 @@ export const auth: typeof de = {
   signIn: 'Sign in',
   signInWith: 'Sign in with {{name}}',
   signOut: 'Sign out',
-  failed: 'Not signed in',
+  failed: 'You are not signed in yet.',
   browse: 'Look around first',
   notNow: 'Not now',
   legal: {

@@ -13,7 +13,7 @@ export const profile: typeof de = {
   notifications: {
     title: 'Notifications',
     denied: 'Your phone blocks notifications from Frischweg.',
-    openSettings: 'Open settings',
+    openSettings: 'Settings',
   },
   language: {
     title: 'Language',

@@ -6,11 +6,13 @@ import type { Profile } from '../../api';
 import { BackButton } from '../../components/BackButton';
 import { Card } from '../../components/Card';
 import { GradientHeader } from '../../components/GradientHeader';
+import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { useDisclosure } from '../../components/useDisclosure';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
 import { useFormatters } from '../../i18n/formatters';
 import { useFavorites } from '../../store/cachedQueries';
 import { colors, radii, spacing } from '../../theme';
@@ -23,12 +25,15 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
   const contactSheet = useDisclosure();
   const isTab = useRoute().name === 'ProfileTab';
   const favoriteCount = useFavorites().data?.data.length;
-  const name = profile.displayName || t('profile.unnamed');
   return (
     <>
       <GradientHeader style={styles.header}>
         <Row gap="md">
-          {isTab ? <Avatar name={name} /> : <BackButton variant="onHeader" />}
+          {isTab ? (
+            <Avatar name={profile.displayName} />
+          ) : (
+            <BackButton variant="onHeader" />
+          )}
           <Column fill>
             <Text
               variant="title"
@@ -36,7 +41,7 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
               color="textInverse"
               numberOfLines={2}
             >
-              {name}
+              {profile.displayName || t('profile.unnamed')}
             </Text>
             {profile.email !== undefined && (
               <Text color="textInverse" numberOfLines={1}>
@@ -73,11 +78,16 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
 }
 
 function Avatar({ name }: { name: string }): ReactNode {
+  const [initial] = [...name];
   return (
     <Column aria-hidden align="center" justify="center" style={styles.avatar}>
-      <Text variant="title" color="primaryFill">
-        {[...name][0]?.toUpperCase()}
-      </Text>
+      {initial ? (
+        <Text variant="title" color="primaryFill">
+          {initial.toUpperCase()}
+        </Text>
+      ) : (
+        <Icon name="person" size={28} color="primaryFill" />
+      )}
     </Column>
   );
 }
@@ -90,8 +100,13 @@ function Statistic({
   label: string;
 }): ReactNode {
   const { formatNumber } = useFormatters();
+  const isTextLarge = useIsTextLarge();
   return (
-    <Column accessible align="center" style={styles.statistic}>
+    <Column
+      accessible
+      align="center"
+      style={[styles.statistic, !isTextLarge && styles.equalWidth]}
+    >
       <Text variant="title" color="primary">
         {value === undefined ? '–' : formatNumber(value)}
       </Text>
@@ -117,4 +132,5 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.lg,
   },
   statistic: { flexGrow: 1, minWidth: 84 },
+  equalWidth: { flexBasis: 0 },
 });
