@@ -136,7 +136,7 @@ export function FormImageField<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
   widePreview: {
     aspectRatio: 2.2,
     marginBottom: spacing.xs,

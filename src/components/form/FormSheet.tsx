@@ -68,18 +68,20 @@ export function FormSheet<Values extends FieldValues>({
       hasUnsavedChanges={isDirty}
       title={title}
       footer={
-        <Button
-          label={submitLabel ?? t('common.save')}
-          variant={submitVariant}
-          isBusy={isSubmitting}
-          onPress={submitForm}
-        />
+        <>
+          {submitError && (
+            <Notice tone="danger" message={getErrorText(submitError)} />
+          )}
+          <Button
+            label={submitLabel ?? t('common.save')}
+            variant={submitVariant}
+            isBusy={isSubmitting}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       {children(submitForm)}
-      {submitError && (
-        <Notice tone="danger" message={getErrorText(submitError)} />
-      )}
     </Sheet>
   );
 }

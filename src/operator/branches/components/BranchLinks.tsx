@@ -16,16 +16,6 @@ export function BranchLinks({ branch, overview }: BranchLinksProps): ReactNode {
   const { id: branchId, name: branchName } = branch;
   return (
     <RowCard>
-      <ListRow
-        icon="restaurant-outline"
-        title={t('common.tabs.menu')}
-        subtitle={
-          overview && t('common.itemCount', { count: overview.itemCount })
-        }
-        onPress={() =>
-          navigation.navigate('MenuAdmin', { branchId, branchName })
-        }
-      />
       {overview?.itemCount === 0 && (
         <ListRow
           icon="copy-outline"
@@ -36,6 +26,16 @@ export function BranchLinks({ branch, overview }: BranchLinksProps): ReactNode {
           }
         />
       )}
+      <ListRow
+        icon="restaurant-outline"
+        title={t('common.tabs.menu')}
+        subtitle={
+          overview && t('common.itemCount', { count: overview.itemCount })
+        }
+        onPress={() =>
+          navigation.navigate('MenuAdmin', { branchId, branchName })
+        }
+      />
       <ListRow
         icon="people-outline"
         title={t('operator.team.staff.title')}

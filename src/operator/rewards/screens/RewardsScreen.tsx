@@ -7,6 +7,7 @@ import { QueryContent } from '../../../components/QueryContent';
 import { RecordList } from '../../../components/RecordList';
 import { Screen } from '../../../components/Screen';
 import { Thumbnail } from '../../../components/Thumbnail';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
 import { useStackNavigation } from '../../../components/useStackNavigation';
 import { matchesSearch } from '../../../i18n/search';
 import { OperatorHeader } from '../../components/OperatorHeader';
@@ -62,17 +63,20 @@ export function RewardsScreen(): ReactNode {
 function RewardRow({ reward }: { reward: Reward }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const isTextLarge = useIsTextLarge();
   const { name, pointCost, stock, active } = reward;
   return (
     <ListRow
       title={name}
       leading={
-        <Thumbnail
-          owner={reward}
-          fallback="gift-box"
-          isDimmed={!active}
-          size={52}
-        />
+        !isTextLarge && (
+          <Thumbnail
+            owner={reward}
+            fallback="gift-box"
+            isDimmed={!active}
+            size={52}
+          />
+        )
       }
       subtitle={
         <RowDetails

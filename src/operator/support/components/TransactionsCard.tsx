@@ -76,7 +76,7 @@ function TransactionRow({
         label={label}
         cents={amountCents}
         isDeduction={isDeduction}
-        isTotal
+        isTotal={status === 'completed'}
       />
       <RowDetails text={formatDayAndTime(createdAt)}>
         <Badge

@@ -17,15 +17,25 @@ import { useDebouncedValue } from '../../../components/useDebouncedValue';
 import { usePagination } from '../../../components/usePagination';
 import { OrderSummaryRow } from '../components/OrderSummaryRow';
 
+type Segment = 'orders' | 'incidents';
+
 export function SupportScreen(): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const debouncedSearch = useDebouncedValue(search.trim());
   const incidentsQuery = useIncidentsInfiniteQuery();
   const hasIncidents = Boolean(incidentsQuery.data?.pages[0]?.data.length);
-  const [segment, setSegment] = useState<'orders' | 'incidents'>(
+  const [segment, setSegment] = useState<Segment>(
     hasIncidents ? 'incidents' : 'orders',
   );
+
+  function selectSegment(nextSegment: Segment): void {
+    setSegment(nextSegment);
+    // The search does not filter incidents.
+    if (nextSegment === 'incidents') {
+      setSearch('');
+    }
+  }
 
   function searchOrders(text: string): void {
     setSearch(text);
@@ -55,7 +65,7 @@ export function SupportScreen(): ReactNode {
             },
           ]}
           value={segment}
-          onChange={setSegment}
+          onChange={selectSegment}
         />
       </ListToolbar>
       {segment === 'orders' ? (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
-import { Row } from '../../../components/Layout';
+import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { useIsTextLarge } from '../../../components/useIsTextLarge';
 import { spacing } from '../../../theme';
@@ -24,10 +24,14 @@ export function EditableSectionHeader({
   const editLabel = t('menuAdmin.editSection', { name });
   return (
     <Row>
-      <Text fill variant="heading" role="heading" style={styles.title}>
-        {name}
-        {detail !== undefined && <Text color="textSecondary"> · {detail}</Text>}
-      </Text>
+      <Column fill style={styles.title}>
+        <Text variant="heading" role="heading">
+          {name}
+          {detail !== undefined && (
+            <Text color="textSecondary"> · {detail}</Text>
+          )}
+        </Text>
+      </Column>
       {isTextLarge ? (
         <IconButton
           icon="create-outline"

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Menu } from '../../../api';
@@ -16,6 +16,8 @@ export interface MenuListProps {
   menu: Menu;
   search: string;
   editor: AvailabilityEditor;
+  /** Scrolls with the list, above its header. */
+  notice: ReactNode;
   onRefresh: RefreshHandler;
 }
 
@@ -29,7 +31,7 @@ interface ProductListProps extends MenuListProps {
     detail?: string;
     products: Product[];
   }[];
-  header?: ReactElement;
+  header?: ReactNode;
   onAddProduct: (sectionId?: string) => void;
   /** Without `sectionId`, the form creates a section. */
   onOpenSectionForm: (sectionId?: string) => void;
@@ -40,6 +42,7 @@ export function ProductList({
   menu,
   search,
   editor,
+  notice,
   onRefresh,
   productKind,
   sectionKind,
@@ -91,7 +94,12 @@ export function ProductList({
         />
       )}
       onRefresh={onRefresh}
-      ListHeaderComponent={search ? undefined : header}
+      ListHeaderComponent={
+        <>
+          {notice}
+          {!search && header}
+        </>
+      }
       ListFooterComponent={
         <Button
           {...addSectionAction}

@@ -8,6 +8,7 @@ import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Text } from '../../../components/Text';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
 import { useMenu } from '../../../store/cachedQueries';
 import { AffectedOrdersNotice } from '../../branchControls/components/AffectedOrdersNotice';
 import { ComponentList } from '../components/ComponentList';
@@ -32,6 +33,9 @@ export function MenuAdminScreen({
   const [segment, setSegment] = useState<'items' | 'components'>('items');
   const [search, setSearch] = useState('');
   const deferredSearch = useDeferredValue(search.trim());
+  const isTextLarge = useIsTextLarge();
+  // With large text, a pinned notice would leave no room for the list.
+  const notice = <AffectedOrdersNotice branchId={branchId} />;
   const SegmentList = segment === 'items' ? ItemList : ComponentList;
 
   return (
@@ -67,7 +71,7 @@ export function MenuAdminScreen({
           value={segment}
           onChange={setSegment}
         />
-        <AffectedOrdersNotice branchId={branchId} />
+        {!isTextLarge && notice}
       </ListToolbar>
       <QueryContent query={menuQuery}>
         {menu => (
@@ -76,6 +80,7 @@ export function MenuAdminScreen({
               menu={menu}
               search={deferredSearch}
               editor={editor}
+              notice={isTextLarge && notice}
               onRefresh={menuQuery.refetch}
             />
             <SoldOutBar editor={editor} />
