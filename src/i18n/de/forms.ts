@@ -15,7 +15,7 @@ export const forms = {
   image: {
     label: 'Bild',
     chooseIllustration: 'Motiv wählen',
-    uploadPhoto: 'Foto hochladen',
+    uploadPhoto: 'Eigenes Foto',
     remove: 'Bild entfernen',
     uploading: 'Das Foto lädt noch hoch. Speichere gleich noch einmal.',
   },

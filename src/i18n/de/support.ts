@@ -1,7 +1,7 @@
 export const support = {
   title: 'Support',
   summary: 'Bestellungen finden und erstatten',
-  search: 'Nr., Name, E-Mail oder PayPal-ID',
+  search: 'Nr., Name, E-Mail, PayPal-ID',
   incidents: 'Störungen',
   incidentCount_one: '{{count}} offene Störung',
   incidentCount_other: '{{count}} offene Störungen',
