@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { api } from '../../api';
@@ -10,6 +10,8 @@ import { showErrorToast, showToast } from '../../components/Toast';
 import { useServices } from '../../services/ServicesContext';
 import { getPaymentOutcome } from './paymentOutcome';
 import { PaymentStatusCard } from './PaymentStatusCard';
+
+const loadTimeoutMs = 15_000;
 
 type PageStatus = 'loading' | 'loaded' | 'failed' | 'inBrowser';
 
@@ -28,6 +30,14 @@ export function ApprovalPage({
   const { t } = useTranslation();
   const { PaymentWebView } = useServices();
   const [status, setStatus] = useState<PageStatus>('loading');
+
+  useEffect(() => {
+    if (status !== 'loading') {
+      return;
+    }
+    const timer = setTimeout(() => setStatus('failed'), loadTimeoutMs);
+    return () => clearTimeout(timer);
+  }, [status]);
 
   const browserButton = (
     <Button
