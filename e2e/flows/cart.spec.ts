@@ -150,12 +150,13 @@ test('an address added from the cart becomes the delivery address', async ({
   ).toBeVisible();
 });
 
-test('a guest signs in at Pay and keeps the cart', async ({ openCart }) => {
+test('a guest who signs in at Pay continues to the payment', async ({
+  openCart,
+}) => {
   const page = await openCart();
 
   await getButton(page, 'Order and pay').click();
   await signIn(page, /Testkundin/);
-  await getButton(page, 'Order and pay').click();
   await getApprovalButton(page, 'approved').click();
 
   await expect(page.getByLabel('Paid with PayPal €7.79')).toBeVisible();

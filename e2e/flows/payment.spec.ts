@@ -11,18 +11,23 @@ import { getButton, getText } from '../support/userActions';
 const confirmationText =
   'Your payment went through. Your order is under Orders.';
 
-test('a card payment leads to the order, and Back to Orders', async ({
-  token,
-  openCart,
-}) => {
+test('a card payment leads to the order', async ({ token, openCart }) => {
   const page = await openCart({ token });
 
   await page.getByRole('radio', { name: 'Credit card' }).click();
   await getButton(page, 'Order and pay').click();
   await getApprovalButton(page, 'approved').click();
   await expect(page.getByLabel('Paid by card €7.79')).toBeVisible();
+});
+
+test('Back from a paid order leads to Orders', async ({ token, openCart }) => {
+  const page = await openCart({ token });
+  await getButton(page, 'Order and pay').click();
+  await getApprovalButton(page, 'approved').click();
+  await expect(getText(page, 'Your pickup code')).toBeVisible();
 
   await getButton(page, 'Back').click();
+
   await expect(getButton(page, /^Pickup code/)).toBeVisible();
 });
 

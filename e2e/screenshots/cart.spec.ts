@@ -20,7 +20,14 @@ test('cart', async ({ api, token, openCart, captureScreen, t }) => {
   await sheet.getByRole('textbox').click();
   await captureScreen(page, 'cart-line-sheet');
   await sheet.getByRole('textbox').fill('Bitte halbieren');
-  await getButton(sheet, t('common.save')).click();
+  await getButton(sheet, t('common.close')).click();
+  await captureScreen(page, 'cart-line-discard');
+  await getButton(page, t('common.discard.cancel')).click();
+  await getButton(sheet, t('cart.line.editSnack')).click();
+  await expect(getButton(page, t('configurator.next'))).toBeInViewport();
+  await expect(sheet).toHaveCount(0);
+  await captureScreen(page, 'configurator-edit');
+  await getButton(page, t('common.save')).click();
 
   await getText(page, t('cart.time.later')).click();
   await sheet.getByRole('radio').nth(5).click();
@@ -82,6 +89,35 @@ test('cart problems', async ({
   await captureScreen(page, 'cart-empty');
 });
 
+test('cart of a new customer', async ({
+  token,
+  context,
+  openCart,
+  captureScreen,
+  t,
+}) => {
+  await context.route(/\/quote$/, () => {}, { times: 1 });
+  const page = await openCart({ token, lines: [{ name: 'Baguette' }] });
+  await expect(getText(page, t('cart.pay.checkingCart'))).toBeVisible();
+  await captureScreen(page, 'cart-loading');
+
+  await page.getByRole('radio', { name: t('cart.mode.delivery') }).click();
+  await getText(page, t('cart.address.choose')).click();
+  await expect(getButton(page, t('cart.address.add'))).toBeInViewport();
+  await captureScreen(page, 'cart-addresses-empty');
+  await getButton(page, t('common.close')).click();
+
+  await getButton(page, t('common.back')).click();
+  await getButton(page, t('common.back')).click();
+  await page.getByRole('radio', { name: t('shops.category.butcher') }).click();
+  await getText(page, 'Metzgerei Eichenhof').click();
+  await getButton(
+    page,
+    t('menu.addItem', { name: 'Leberkäsebrötchen' }),
+  ).click();
+  await captureScreen(page, 'cart-other-branch');
+});
+
 test.describe('during the lunch break', () => {
   test.use({ now: '2027-03-09T13:30:00+01:00' });
 
@@ -129,7 +165,13 @@ test('payment', async ({ api, token, openCart, captureScreen, t }) => {
   await expect(getText(page, t('payment.loading.title'))).toBeVisible();
   await captureScreen(page, 'payment-loading');
 
+  await page.clock.fastForward('00:15');
+  await expect(getText(page, t('payment.loadFailure.title'))).toBeVisible();
+  await captureScreen(page, 'payment-timeout');
+
   releaseApprovalPage();
+  await getButton(page, t('common.retry')).click();
+  await expect(getApprovalButton(page, 'approved')).toBeVisible();
   await expect(getText(page, t('payment.loading.title'))).toHaveCount(0);
   await captureScreen(page, 'payment-approval');
 

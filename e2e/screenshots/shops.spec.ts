@@ -61,6 +61,10 @@ test('shops without branches', async ({ api, openApp, captureScreen, t }) => {
 
   await getButton(page, t('shops.recommend.title')).click();
   await captureScreen(page, 'shops-recommend');
+  await getButton(page, t('shops.recommend.signIn')).click();
+  await expect(getText(page, t('common.validation.required'))).toBeVisible();
+  await captureScreen(page, 'shops-recommend-invalid');
+  await expect(getText(page, t('common.validation.summary'))).toHaveCount(0);
   await getButton(page, t('common.back')).click();
 
   await failRequests(page, /\/branches$/);

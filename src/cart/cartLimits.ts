@@ -1,7 +1,7 @@
 import { limits } from '../api';
 import { createLineKey, type NewCartLine } from '../store/slices/cartSlice';
 
-export type CartLimit = 'lineCount' | 'quantity';
+type CartLimit = 'lineCount' | 'quantity';
 
 /** Returns the limit that `lines` exceed once equal lines are merged. */
 export function findExceededLimit(lines: NewCartLine[]): CartLimit | undefined {

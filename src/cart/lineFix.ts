@@ -3,7 +3,7 @@ import type { CartLine } from '../store/slices/cartSlice';
 
 export type LineFix = 'removeLine' | 'omitComponent' | 'editSnack';
 
-interface LineFlag {
+interface LineProblemDescription {
   reason: 'unavailable' | 'soldOut' | 'invalidSnack';
   /** The item or component that causes the problem. */
   name: string;
@@ -15,7 +15,7 @@ export function describeLineProblem(
   { item, components }: CartLine,
   problem: Problem,
   menu?: Menu,
-): LineFlag {
+): LineProblemDescription {
   const component = components.find(({ id }) => id === problem.componentId);
   if (component) {
     const group = menu?.componentGroups.find(

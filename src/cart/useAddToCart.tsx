@@ -16,8 +16,8 @@ import {
 import { selectIsOffline } from '../store/slices/connectivitySlice';
 import { findExceededLimit } from './cartLimits';
 
-/** Calls `onAdded` once the lines are in the cart, and never after a refusal. */
-export type AddToCart = (
+/** Calls `onAdded` once the lines are in the cart. */
+type AddToCart = (
   branch: CartBranch,
   lines: NewCartLine[],
   onAdded?: () => void,
@@ -48,7 +48,7 @@ export function useAddToCart(): AddToCartController {
       const cartBranch = selectCartBranch(state) ?? branch;
       const isSameBranch = cartBranch.id === branch.id;
       const keptLines = isSameBranch ? selectCartLines(state) : [];
-      const refusalReason = selectIsOffline(state)
+      const errorKey = selectIsOffline(state)
         ? 'offline'
         : findExceededLimit([...keptLines, ...lines]);
 
@@ -57,8 +57,8 @@ export function useAddToCart(): AddToCartController {
         onAdded?.();
       }
 
-      if (refusalReason) {
-        showToast(i18n.t(`cart.addRefused.${refusalReason}`), 'danger');
+      if (errorKey) {
+        showToast(i18n.t(`cart.errors.${errorKey}`), 'danger');
       } else if (isSameBranch) {
         addLines();
       } else {

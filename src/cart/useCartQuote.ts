@@ -35,6 +35,8 @@ export interface CartQuote {
   quote?: Quote;
   /** May belong to the cart before its last change. For display only. */
   latestQuote?: Quote;
+  /** From `latestQuote`, unless the quote for this cart has failed. */
+  points?: number;
   error?: RequestError;
   /** Reloads the quote and the menu. */
   refreshQuote: () => void;
@@ -109,6 +111,7 @@ export function useCartQuote(branchId: string, addressId?: string): CartQuote {
     },
     quote: hasStalePrices ? undefined : quote,
     latestQuote,
+    points: (error ? quote : latestQuote)?.points,
     error: isFetching ? undefined : blockingError,
     refreshQuote,
   };

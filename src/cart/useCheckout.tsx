@@ -1,11 +1,14 @@
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { getErrorCode, isConnectionError } from '../api';
 import { showErrorToast } from '../components/Toast';
 import { useDisclosure } from '../components/useDisclosure';
 import { useStackNavigation } from '../components/useStackNavigation';
 import { ContactSheet } from '../profile/components/ContactSheet';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectIsSubmittingOrder } from '../store/slices/paymentSlice';
+import {
+  selectIsCheckingPayment,
+  selectIsSubmittingOrder,
+} from '../store/slices/paymentSlice';
 import { selectProfile } from '../store/slices/sessionSlice';
 import { submitOrder } from './payment/submitOrder';
 import type { CartQuote } from './useCartQuote';
@@ -26,7 +29,9 @@ export function useCheckout({
   const navigation = useStackNavigation();
   const profile = useAppSelector(selectProfile);
   const isSubmitting = useAppSelector(selectIsSubmittingOrder);
+  const isCheckingPayment = useAppSelector(selectIsCheckingPayment);
   const contactPrompt = useDisclosure<() => void>();
+  const totalCentsBeforeSignInRef = useRef<number>(undefined);
 
   async function openPayment(totalCents: number): Promise<void> {
     try {
@@ -50,6 +55,7 @@ export function useCheckout({
 
   function startCheckout(totalCents: number): void {
     if (!profile) {
+      totalCentsBeforeSignInRef.current = totalCents;
       navigation.navigate('SignIn');
     } else if (!profile.displayName || !profile.email) {
       contactPrompt.open(() => openPayment(totalCents));
@@ -57,6 +63,18 @@ export function useCheckout({
       void openPayment(totalCents);
     }
   }
+
+  const resumeAfterSignIn = useEffectEvent(() => {
+    const totalCents = totalCentsBeforeSignInRef.current;
+    totalCentsBeforeSignInRef.current = undefined;
+    if (totalCents !== undefined && profile && !isCheckingPayment) {
+      startCheckout(totalCents);
+    }
+  });
+  useEffect(
+    () => navigation.addListener('focus', () => resumeAfterSignIn()),
+    [navigation],
+  );
 
   const contactSheet = (
     <ContactSheet

@@ -3,7 +3,7 @@ import { matchesSearch } from '../i18n/search';
 import type { Settings } from '../store/slices/settingsSlice';
 import { findFilteredAllergens, matchesDiet } from './foodInformation';
 
-export type FoodFilter = Pick<Settings, 'dietFilter' | 'allergenFilter'>;
+type FoodFilter = Pick<Settings, 'dietFilter' | 'allergenFilter'>;
 
 export type MenuEntry =
   | { type: 'category'; key: string; category: Category }

@@ -11,7 +11,7 @@ import {
   type MenuEntry,
 } from './menuEntries';
 
-export interface FilteredMenu {
+interface FilteredMenu {
   categories: Category[];
   entries: MenuEntry[];
   itemCount: number;

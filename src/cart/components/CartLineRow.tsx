@@ -48,10 +48,15 @@ export function CartLineRow({
   const { width, fontScale } = useWindowDimensions();
   const isWide = width / fontScale >= minWidthForInlineStepper;
   const price = formatPrice(qty * calculateUnitCents(line));
+  const isDimmed = line.problem !== undefined;
   const editableTitle = (
     <>
       {item.name}
-      {isWide && <Text>{`\u2002${price}`}</Text>}
+      {isWide && (
+        <Text
+          color={isDimmed ? 'textSecondary' : 'text'}
+        >{`\u2002${price}`}</Text>
+      )}
     </>
   );
   const stepper = !isReadOnly && (
@@ -76,9 +81,9 @@ export function CartLineRow({
             price={isReadOnly ? price : undefined}
             components={components}
             note={note}
-            isDimmed={line.problem !== undefined}
+            isDimmed={isDimmed}
           >
-            <LineFacts line={line} />
+            <LineDetails line={line} />
           </LineSummary>
         </Touchable>
         {isWide && stepper}
@@ -123,11 +128,11 @@ function LineThumbnail({
 }
 
 /** The unit price and the allergens. The line's sheet names the additives. */
-function LineFacts({ line }: { line: CartLine }): ReactNode {
+function LineDetails({ line }: { line: CartLine }): ReactNode {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const { allergens } = combineFoodInformation(line.item, line.components);
-  const facts = [
+  const details = [
     line.qty > 1 &&
       t('cart.line.unitPrice', {
         price: formatPrice(calculateUnitCents(line)),
@@ -136,9 +141,9 @@ function LineFacts({ line }: { line: CartLine }): ReactNode {
       t('menu.food.contains', { allergens: formatAllergens(allergens) }),
   ].filter(Boolean);
   return (
-    facts.length > 0 && (
+    details.length > 0 && (
       <Text variant="caption" color="textSecondary">
-        {facts.join('\n')}
+        {details.join('\n')}
       </Text>
     )
   );

@@ -17,11 +17,13 @@ export function CartLines({
   const navigation = useStackNavigation();
   const lines = useAppSelector(selectCartLines);
   const lineSheet = useDisclosure<CartLine>();
-  const sheetLine = lineSheet.value ?? lines[0];
+  // Saving a note changes the line's key, so the closing sheet falls back to the line that it opened with.
+  const sheetLine =
+    lines.find(({ key }) => key === lineSheet.value?.key) ?? lineSheet.value;
 
-  function editSnack({ key }: CartLine): void {
+  function editSnack(lineKey: string): void {
     lineSheet.close();
-    navigation.navigate('Configurator', { branchId, lineKey: key });
+    navigation.navigate('Configurator', { branchId, lineKey });
   }
 
   return (
@@ -34,7 +36,7 @@ export function CartLines({
             line={line}
             isReadOnly={isReadOnly}
             onOpen={() => lineSheet.open(line)}
-            onEditSnack={() => editSnack(line)}
+            onEditSnack={() => editSnack(line.key)}
           />
         ))}
       </Card>
@@ -43,7 +45,7 @@ export function CartLines({
           line={sheetLine}
           isOpen={lineSheet.isOpen}
           isReadOnly={isReadOnly}
-          onEditSnack={() => editSnack(sheetLine)}
+          onEditSnack={editSnack}
           onClose={lineSheet.close}
         />
       )}

@@ -1,26 +1,24 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 // On Android, the sheet's pan gesture would block React Native's own ScrollView.
 import { ScrollView } from 'react-native-gesture-handler';
 import type { SlotDay } from '../../api';
 import { OptionTile } from '../../components/OptionTile';
 import { Text } from '../../components/Text';
 import { capitalizeFirstLetter, useFormatters } from '../../i18n/formatters';
+import { useSelectionScroll } from '../../menu/useSelectionScroll';
 import { colors, spacing } from '../../theme';
 
 const minTileWidth = 74;
+/** Keeps the two dates before the selected one in view. */
+const selectedTileInset = spacing.lg + 2 * (minTileWidth + spacing.sm);
 
 interface DayPickerProps {
   /** Starts with the server's current date. */
   days: SlotDay[];
   selectedDate?: string;
   onSelect: (date: string) => void;
-}
-
-/** Keeps the two dates before the selected one in view. */
-function calculateScrollOffset(tileOffset: number): number {
-  return Math.max(tileOffset - spacing.lg - 2 * (minTileWidth + spacing.sm), 0);
 }
 
 export function DayPicker({
@@ -30,29 +28,11 @@ export function DayPicker({
 }: DayPickerProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatPattern } = useFormatters();
-  const scrollRef = useRef<ScrollView>(null);
-  const tileOffsetsRef = useRef(new Map<string | undefined, number>());
+  const { scrollRef, measureOption } = useSelectionScroll(
+    selectedDate,
+    selectedTileInset,
+  );
   const relativeNames = [t('common.today'), t('common.tomorrow')];
-
-  useEffect(() => {
-    const tileOffset = tileOffsetsRef.current.get(selectedDate);
-    if (tileOffset !== undefined) {
-      scrollRef.current?.scrollTo({ x: calculateScrollOffset(tileOffset) });
-    }
-  }, [selectedDate]);
-
-  function handleTileLayout(
-    date: string,
-    { nativeEvent }: LayoutChangeEvent,
-  ): void {
-    tileOffsetsRef.current.set(date, nativeEvent.layout.x);
-    if (date === selectedDate) {
-      scrollRef.current?.scrollTo({
-        x: calculateScrollOffset(nativeEvent.layout.x),
-        animated: false,
-      });
-    }
-  }
 
   return (
     <ScrollView
@@ -63,7 +43,7 @@ export function DayPicker({
       contentContainerStyle={styles.content}
     >
       {days.map(({ date, isOpen }, dayIndex) => (
-        <View key={date} onLayout={event => handleTileLayout(date, event)}>
+        <View key={date} onLayout={event => measureOption(date, event)}>
           <OptionTile
             isSelected={date === selectedDate}
             onPress={() => onSelect(date)}

@@ -17,7 +17,7 @@ import {
   fulfillmentChanged,
   selectFulfillment,
 } from '../../store/slices/cartSlice';
-import { spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 
 interface FulfillmentCardProps {
   offersDelivery: boolean;
@@ -73,17 +73,28 @@ function PickupOptions({
   const { formatTime, formatDayAndTime } = useFormatters();
   const dispatch = useAppDispatch();
   const { dueAt } = useAppSelector(selectFulfillment);
+  const isAsapUnavailable = quote !== undefined && quote.asapAt === undefined;
   const asapText = quote?.asapAt
     ? t('cart.time.asapAt', { time: formatTime(quote.asapAt) })
     : t('cart.time.asapUnavailable');
+
+  function chooseAsap(): void {
+    dispatch(fulfillmentChanged({ dueAt: undefined }));
+  }
+
   return (
     <Row wrap role="radiogroup" gap="sm" align="stretch">
       <OptionTile
-        isSelected={dueAt === undefined}
-        onPress={() => dispatch(fulfillmentChanged({ dueAt: undefined }))}
-        style={styles.tile}
+        isSelected={dueAt === undefined && !isAsapUnavailable}
+        onPress={isAsapUnavailable ? onChooseTime : chooseAsap}
+        style={[styles.tile, isAsapUnavailable && styles.unavailable]}
       >
-        <Text variant="bodyStrong">{t('cart.time.asap')}</Text>
+        <Text
+          variant="bodyStrong"
+          color={isAsapUnavailable ? 'textSecondary' : 'text'}
+        >
+          {t('cart.time.asap')}
+        </Text>
         <Text variant="caption" color="textSecondary">
           {quote ? asapText : '…'}
         </Text>
@@ -167,5 +178,6 @@ function NextFreeSlot({ quote }: { quote: Quote }): ReactNode {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, minWidth: '45%' },
+  unavailable: { backgroundColor: colors.surfaceMuted },
   rows: { marginHorizontal: -spacing.md, marginVertical: -spacing.xs },
 });

@@ -12,12 +12,12 @@ import { useMenu } from '../../store/cachedQueries';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   calculateUnitCents,
-  lineReplaced,
   quantityChanged,
   type CartLine,
 } from '../../store/slices/cartSlice';
 import { selectSettings } from '../../store/slices/settingsSlice';
 import { describeLineProblem, type LineFix } from '../lineFix';
+import { replaceCartLine } from '../replaceCartLine';
 
 interface LineNoticesProps {
   branchId: string;
@@ -83,7 +83,7 @@ function ProblemNotice({
       const components = line.components.filter(
         ({ id }) => id !== problem.componentId,
       );
-      dispatch(lineReplaced({ key: line.key, line: { ...line, components } }));
+      dispatch(replaceCartLine(line.key, { ...line, components }));
     },
     editSnack: onEditSnack,
   };

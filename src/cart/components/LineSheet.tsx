@@ -5,21 +5,18 @@ import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/form/FormTextField';
 import { validateNote } from '../../components/form/validators';
 import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
 import { FoodInformation } from '../../menu/components/FoodInformation';
 import { combineFoodInformation } from '../../menu/foodInformation';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import {
-  lineReplaced,
-  selectCartLines,
-  type CartLine,
-} from '../../store/slices/cartSlice';
-import { findExceededLimit } from '../cartLimits';
+import { useAppDispatch } from '../../store/hooks';
+import { createLineKey, type CartLine } from '../../store/slices/cartSlice';
+import { replaceCartLine } from '../replaceCartLine';
 
 interface LineSheetProps {
   line: CartLine;
   isOpen: boolean;
   isReadOnly: boolean;
-  onEditSnack: () => void;
+  onEditSnack: (lineKey: string) => void;
   onClose: () => void;
 }
 
@@ -33,40 +30,46 @@ export function LineSheet({
 }: LineSheetProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const lines = useAppSelector(selectCartLines);
   const form = useForm({ defaultValues: { note: line.note } });
 
-  useEffect(() => form.reset({ note: line.note }), [form, line.key, line.note]);
-
-  const saveNote = form.handleSubmit(({ note }) => {
-    const editedLine = { ...line, note: note.trim() };
-    // With its new note the line can merge into an equal one.
-    const otherLines = lines.filter(({ key }) => key !== line.key);
-    const exceededLimit = findExceededLimit([...otherLines, editedLine]);
-    if (exceededLimit) {
-      form.setError('note', { message: t(`cart.addRefused.${exceededLimit}`) });
-      return;
+  useEffect(() => {
+    if (isOpen) {
+      form.reset({ note: line.note });
     }
-    dispatch(lineReplaced({ key: line.key, line: editedLine }));
-    onClose();
-  });
+  }, [form, isOpen, line.note]);
+
+  /** Passes the line's new key to `onSaved`, because the note is part of it. */
+  function saveNote(onSaved: (lineKey: string) => void): Promise<void> {
+    return form.handleSubmit(({ note }) => {
+      const editedLine = { ...line, note: note.trim() };
+      if (dispatch(replaceCartLine(line.key, editedLine))) {
+        onSaved(createLineKey(editedLine));
+      }
+    })();
+  }
 
   return (
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
+      hasUnsavedChanges={form.formState.isDirty}
       title={line.item.name}
       footer={
-        !isReadOnly && <Button label={t('common.save')} onPress={saveNote} />
+        !isReadOnly && (
+          <Button label={t('common.save')} onPress={() => saveNote(onClose)} />
+        )
       }
     >
+      {line.components.length > 0 && (
+        <Text>{line.components.map(({ name }) => name).join(', ')}</Text>
+      )}
       {line.item.isConfigurable && !isReadOnly && (
         <Button
           label={t('cart.line.editSnack')}
           icon="layers-outline"
           variant="tint"
           size="medium"
-          onPress={onEditSnack}
+          onPress={() => saveNote(onEditSnack)}
         />
       )}
       <FoodInformation
@@ -82,7 +85,7 @@ export function LineSheet({
           placeholder={t('menu.item.notePlaceholder')}
           icon="create-outline"
           enterKeyHint="done"
-          onSubmitEditing={() => saveNote()}
+          onSubmitEditing={() => saveNote(onClose)}
         />
       )}
     </Sheet>

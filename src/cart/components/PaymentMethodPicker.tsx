@@ -42,5 +42,5 @@ export function PaymentMethodPicker(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: '45%' },
+  tile: { flexGrow: 1, minWidth: '48%' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { QuoteRequest, SlotList } from '../../api';
 import { Button } from '../../components/Button';
 import { getErrorText } from '../../components/errorText';
+import type { IconName } from '../../components/Icon';
 import { IconCircle } from '../../components/IconCircle';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
@@ -81,11 +82,18 @@ export function SlotSheet({
       )}
       <Column gap="md" style={styles.slots}>
         {hasFailed && (
-          <Notice
-            tone="danger"
+          <SlotMessage
+            icon="alert-circle-outline"
             message={getErrorText(query.error)}
-            action={{ label: t('common.retry'), onPress: query.refetch }}
-          />
+          >
+            <Button
+              label={t('common.retry')}
+              icon="refresh"
+              variant="tint"
+              size="medium"
+              onPress={query.refetch}
+            />
+          </SlotMessage>
         )}
         {!hasFailed && !query.data && (
           <GridSkeleton columnCount={4} rowCount={5} tileHeight={44} gap="sm" />
@@ -110,14 +118,7 @@ function DaySummary({ slotList }: { slotList: SlotList }): ReactNode {
   const { t } = useTranslation();
   const { formatPattern } = useFormatters();
   if (slotList.data.length === 0) {
-    return (
-      <Column gap="md" align="center" padding="xl">
-        <IconCircle icon="moon-outline" size={72} />
-        <Text color="textSecondary" align="center">
-          {t('cart.slots.empty')}
-        </Text>
-      </Column>
-    );
+    return <SlotMessage icon="moon-outline" message={t('cart.slots.empty')} />;
   }
   const ranges = slotList.openingRanges.map(([open, close]) =>
     t('cart.slots.range', { open, close }),
@@ -132,6 +133,25 @@ function DaySummary({ slotList }: { slotList: SlotList }): ReactNode {
         })}
       </Text>
     )
+  );
+}
+
+interface SlotMessageProps {
+  icon: IconName;
+  message: string;
+  children?: ReactNode;
+}
+
+/** Replaces the grid when there are no slots to show. */
+function SlotMessage({ icon, message, children }: SlotMessageProps): ReactNode {
+  return (
+    <Column gap="md" align="center" padding="lg">
+      <IconCircle icon={icon} size={72} />
+      <Text role="alert" color="textSecondary" align="center">
+        {message}
+      </Text>
+      {children}
+    </Column>
   );
 }
 

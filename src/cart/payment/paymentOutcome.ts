@@ -1,7 +1,7 @@
 import { isApiError, type ErrorCode, type Order } from '../../api';
 
 /** The order was not paid and never will be. */
-export type UnpaidOutcome =
+type UnpaidOutcome =
   /** The payment failed, and no money moved. */
   | 'failed'
   /** The draft ended before an approval, or has no payment to approve. */

@@ -61,19 +61,45 @@ it('sends no due time for ASAP', async () => {
   expect(await submitOrder()).not.toHaveProperty('dueAt');
 });
 
-it('names the next opening when ASAP lies after closing time', async () => {
-  rejectAsap({
-    problems: [{ code: 'outside_opening_hours' }],
-    nextOpeningAt: '2027-01-13T05:00:00Z',
-    nextFreeSlotAt: '2027-01-13T05:00:00Z',
+describe('when ASAP lies after closing time', () => {
+  const openingAt = '2027-01-13T05:00:00Z';
+
+  beforeEach(async () => {
+    rejectAsap({
+      problems: [{ code: 'outside_opening_hours' }],
+      nextOpeningAt: openingAt,
+      nextFreeSlotAt: openingAt,
+    });
+    await openCart();
+    await screen.findByText('Not right now');
   });
 
-  await openCart();
+  it('names the next opening', () => {
+    expect(
+      screen.getByText(/^The shop opens again .*06:00\.$/),
+    ).toBeOnTheScreen();
+  });
 
-  expect(
-    await screen.findByText(/^The shop opens again .*06:00\.$/),
-  ).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Order and pay' })).toBeDisabled();
+  it('disables Pay', () => {
+    expect(
+      screen.getByRole('button', { name: 'Order and pay' }),
+    ).toBeDisabled();
+  });
+
+  it('does not show ASAP as selected', () => {
+    expect(screen.getByRole('radio', { name: /ASAP/ })).not.toBeChecked();
+  });
+
+  it('offers the slots on a tap on ASAP', async () => {
+    fakeApi.setResponse(
+      'GET /branches/:id/slots',
+      buildSlotList('2027-01-13', [{ dueAt: openingAt }]),
+    );
+
+    await pressControl('radio', /ASAP/);
+
+    expect(await screen.findByLabelText('06:00')).toBeOnTheScreen();
+  });
 });
 
 it('takes the first slot after the lunch break with one tap', async () => {

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { buildProfile } from '../../../dev/fakeApi/fixtures/account';
-import { components, items, menu } from '../../../dev/fakeApi/fixtures/catalog';
+import {
+  branch,
+  components,
+  items,
+  menu,
+} from '../../../dev/fakeApi/fixtures/catalog';
 import {
   buildCartLine,
   buildQuote,
@@ -12,6 +17,7 @@ import {
   setCheckoutResponses,
 } from '../../../dev/testing/checkoutActions';
 import { fakeApi, restartApp, services } from '../../../dev/testing/renderApp';
+import { renderShops } from '../../../dev/testing/shoppingActions';
 import { fillField, pressButton } from '../../../dev/testing/userActions';
 
 const { wheatRoll, ham, gouda } = components;
@@ -117,38 +123,41 @@ it('reloads the menu when a quote has other prices than the cart', async () => {
   ).toBeOnTheScreen();
 });
 
-it('flags the line and disables Pay when a component was deleted', async () => {
-  fakeApi.setResponse('POST /orders/quote', deletedHamQuote);
+describe('when a component was deleted', () => {
+  beforeEach(async () => {
+    fakeApi.setResponse('POST /orders/quote', deletedHamQuote);
+    await openCart({ lines: [snack] });
+  });
 
-  await openCart({ lines: [snack] });
+  it('flags the line', async () => {
+    expect(
+      await screen.findByText('Kochschinken is no longer available.'),
+    ).toBeOnTheScreen();
+  });
 
-  expect(
-    await screen.findByText('Kochschinken is no longer available.'),
-  ).toBeOnTheScreen();
-  expect(await findPayButton(true)).toBeOnTheScreen();
-});
+  it('disables Pay', async () => {
+    await screen.findByText('Leave out');
 
-it('omits an unavailable component with one tap', async () => {
-  fakeApi.setResponse('POST /orders/quote', deletedHamQuote);
-  await openCart({ lines: [snack] });
+    expect(await findPayButton(true)).toBeOnTheScreen();
+  });
 
-  await pressButton('Leave out');
+  it('omits the component with one tap', async () => {
+    await pressButton('Leave out');
 
-  expect(await screen.findByText('Weizenbrötchen, Gouda')).toBeOnTheScreen();
-});
+    expect(await screen.findByText('Weizenbrötchen, Gouda')).toBeOnTheScreen();
+  });
 
-it('keeps a line flagged after a restart without the API', async () => {
-  fakeApi.setResponse('POST /orders/quote', deletedHamQuote);
-  await openCart({ lines: [snack] });
-  await screen.findByText('Leave out');
+  it('keeps the line flagged after a restart without the API', async () => {
+    await screen.findByText('Leave out');
 
-  fakeApi.setReachable(false);
-  await restartApp();
-  await navigateToCart();
+    fakeApi.setReachable(false);
+    await restartApp();
+    await navigateToCart();
 
-  expect(
-    await screen.findByText('Kochschinken is no longer available.'),
-  ).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Kochschinken is no longer available.'),
+    ).toBeOnTheScreen();
+  });
 });
 
 it('lists the allergens of all components on the line', async () => {
@@ -186,6 +195,27 @@ it('sends a trimmed note with its line', async () => {
   expect(listSentOrders()[0].lines).toMatchObject([{ note: 'well done' }]);
 });
 
+it('asks before it discards a typed note', async () => {
+  await openCart();
+  await pressButton(/Laugenbrezel €/);
+  await fillField('Note for the shop', 'well done');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
+it('hides the previous points when the quote for a changed cart fails', async () => {
+  await openCart();
+  await screen.findByText('You earn 2 bonus points');
+  fakeApi.setError('POST /orders/quote', 500, 'internal_error');
+
+  await pressButton('Laugenbrezel: one more');
+
+  await screen.findByText('Reload');
+  expect(screen.queryByText(/^You earn/)).toBeNull();
+});
+
 it('offers no stepper while offline', async () => {
   await openCart();
 
@@ -214,4 +244,42 @@ it('asks for a missing email address, then continues to the payment', async () =
   await pressButton('Save');
 
   expect(await screen.findByTestId('payment-web-view')).toBeOnTheScreen();
+});
+
+describe('when a guest presses Pay', () => {
+  async function pressPayAsGuest(payment = {}) {
+    await renderShops({ cart: { branch, lines: [buildCartLine()] }, payment });
+    await navigateToCart();
+    await pressButton('Order and pay');
+  }
+
+  it('continues to the payment after the sign-in', async () => {
+    await pressPayAsGuest();
+
+    await pressButton('Sign in with Google');
+
+    expect(await screen.findByTestId('payment-web-view')).toBeOnTheScreen();
+  });
+
+  it('returns to the cart when the sign-in is skipped', async () => {
+    await pressPayAsGuest();
+
+    await pressButton('Not now');
+
+    expect(await findPayButton(false)).toBeOnTheScreen();
+  });
+
+  it('sends no order after the sign-in while an earlier payment is undecided', async () => {
+    await pressPayAsGuest({
+      attempts: [
+        { orderId: 'order-1', quantitiesByLineKey: {}, isChecking: true },
+      ],
+    });
+
+    await pressButton('Sign in with Google');
+
+    await screen.findByText('We are still checking your last payment.');
+    expect(await findPayButton(true)).not.toBeBusy();
+    expect(listSentOrders()).toEqual([]);
+  });
 });

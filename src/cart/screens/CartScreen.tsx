@@ -136,7 +136,7 @@ function FilledCart({ cartBranch, missingNames }: FilledCartProps): ReactNode {
         )}
         <CartSummary
           totals={cartQuote.totals}
-          points={isReadOnly ? undefined : cartQuote.latestQuote?.points}
+          points={isReadOnly ? undefined : cartQuote.points}
         />
         {!isReadOnly && (
           <>

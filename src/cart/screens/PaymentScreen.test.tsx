@@ -17,7 +17,7 @@ import { pressButton } from '../../../dev/testing/userActions';
 
 const captureRoute = 'POST /payments/:id/capture';
 
-async function loseCaptureResponse() {
+async function dropCaptureResponse() {
   await openPaymentPage();
   fakeApi.dropResponses(captureRoute);
   await emitWebViewEvent('navigate', approval.returnUrl);
@@ -117,7 +117,7 @@ it('starts no second payment when the first was approved in the meantime', async
 });
 
 it('keeps Pay disabled after a restart while the result is unknown', async () => {
-  await loseCaptureResponse();
+  await dropCaptureResponse();
 
   await restartApp();
   await navigateToCart();
@@ -129,7 +129,7 @@ it('keeps Pay disabled after a restart while the result is unknown', async () =>
 });
 
 it('empties the cart when a restart finds the order paid', async () => {
-  await loseCaptureResponse();
+  await dropCaptureResponse();
   fakeApi.setReachable(false);
   await restartApp();
 
@@ -157,7 +157,7 @@ it('finds the order paid after the session expired during the capture', async ()
 });
 
 it('reports a failure that it learns of on another screen', async () => {
-  await loseCaptureResponse();
+  await dropCaptureResponse();
   await pressButton('Close');
 
   setServerOrder(buildDraft({ paymentStatus: 'failed' }));

@@ -14,7 +14,7 @@ export const cart = {
     message: 'Alle Artikel und Wünsche werden entfernt.',
     confirm: 'Alles entfernen',
   },
-  addRefused: {
+  errors: {
     offline: 'Offline kannst du deinen Warenkorb nicht ändern.',
     lineCount:
       'Dein Warenkorb ist voll: Er fasst höchstens 30 verschiedene Artikel.',

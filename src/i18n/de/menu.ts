@@ -1,16 +1,24 @@
 export const menu = {
   search: 'Im Sortiment suchen',
-  showAll: 'Alle Artikel zeigen',
   addItem: '{{name}} hinzufügen',
   priceNote:
     'Alle Preise inkl. MwSt., zzgl. {{fee}} Servicegebühr je Bestellung.',
   leadTime: '{{count}} Std. Vorlauf',
-  emptyTitle: 'Die Theke wird noch eingeräumt',
-  emptyMessage: 'Dieser Laden hat noch keine Artikel eingestellt.',
-  otherShops: 'Andere Läden ansehen',
-  noMatchTitle: 'Nichts gefunden',
-  noSearchMatch: 'Kein Artikel passt zu deiner Suche.',
-  noFilterMatch: 'Kein Artikel passt zu deinem Filter.',
+  noItems: {
+    title: 'Die Theke wird noch eingeräumt',
+    message: 'Dieser Laden hat noch keine Artikel eingestellt.',
+    action: 'Andere Läden ansehen',
+  },
+  noFilterMatch: {
+    title: 'Alles ausgeblendet',
+    message: 'Kein Artikel passt zu deinem Filter für Ernährung und Allergene.',
+    action: 'Filter ändern',
+  },
+  noSearchMatch: {
+    title: 'Nichts gefunden',
+    message: 'Kein Artikel passt zu deiner Suche.',
+    action: 'Alle Artikel zeigen',
+  },
   snackBanner: {
     title: 'Bau dir deinen Snack',
     price: 'Wie du ihn magst, ab\u00a0{{price}}',
@@ -31,7 +39,7 @@ export const menu = {
     },
     origin: 'Herkunft: {{country}}',
     soldOut: 'Heute ausverkauft. Für einen anderen Tag kannst du bestellen.',
-    otherDays: 'für andere Tage bestellbar',
+    otherDays: 'Für andere Tage bestellbar',
     unavailable: 'Zurzeit nicht verfügbar',
     leadTime_one: 'Bitte mindestens {{count}} Stunde vorher bestellen.',
     leadTime_other: 'Bitte mindestens {{count}} Stunden vorher bestellen.',
@@ -60,7 +68,6 @@ export const menu = {
       other: 'Weitere Allergene',
     },
     reset: 'Zurücksetzen',
-    edit: 'Filter ändern',
     show_zero: 'Kein Artikel passt',
     show_one: '{{count}} Artikel anzeigen',
     show_other: '{{count}} Artikel anzeigen',

@@ -3,6 +3,7 @@ export const shops = {
   chooseTown: 'Ort wählen',
   changeTown: 'Abholen in {{town}}, Ort ändern',
   search: 'Bäckerei oder Metzgerei suchen',
+  searchShort: 'Laden suchen',
   category: {
     all: 'Alle',
     bakery: 'Bäckerei',

@@ -15,7 +15,7 @@ export const cart: typeof de = {
     message: 'All items and notes will be removed.',
     confirm: 'Remove everything',
   },
-  addRefused: {
+  errors: {
     offline: 'You can’t change your cart while offline.',
     lineCount: 'Your cart is full: it holds at most 30 different items.',
     quantity: 'You can order at most 99 of one item.',

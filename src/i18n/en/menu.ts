@@ -2,16 +2,24 @@ import type { menu as de } from '../de/menu';
 
 export const menu: typeof de = {
   search: 'Search the menu',
-  showAll: 'Show all items',
   addItem: 'Add {{name}}',
   priceNote: 'All prices include VAT. Each order has a {{fee}} service fee.',
   leadTime: '{{count}} h notice',
-  emptyTitle: 'The counter is still being stocked',
-  emptyMessage: 'This shop has not listed any items yet.',
-  otherShops: 'See other shops',
-  noMatchTitle: 'Nothing found',
-  noSearchMatch: 'No item matches your search.',
-  noFilterMatch: 'No item matches your filter.',
+  noItems: {
+    title: 'The counter is still being stocked',
+    message: 'This shop has not listed any items yet.',
+    action: 'See other shops',
+  },
+  noFilterMatch: {
+    title: 'Everything is hidden',
+    message: 'No item matches your diet and allergen filter.',
+    action: 'Change filter',
+  },
+  noSearchMatch: {
+    title: 'Nothing found',
+    message: 'No item matches your search.',
+    action: 'Show all items',
+  },
   snackBanner: {
     title: 'Build your snack',
     price: 'Just as you like it, from\u00a0{{price}}',
@@ -32,7 +40,7 @@ export const menu: typeof de = {
     },
     origin: 'Origin: {{country}}',
     soldOut: 'Sold out today. You can order it for another day.',
-    otherDays: 'order for another day',
+    otherDays: 'Available on other days',
     unavailable: 'Currently unavailable',
     leadTime_one: 'Please order at least {{count}} hour ahead.',
     leadTime_other: 'Please order at least {{count}} hours ahead.',
@@ -61,7 +69,6 @@ export const menu: typeof de = {
       other: 'Other allergens',
     },
     reset: 'Reset',
-    edit: 'Change filter',
     show_zero: 'No item matches',
     show_one: 'Show {{count}} item',
     show_other: 'Show {{count}} items',

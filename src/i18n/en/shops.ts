@@ -5,6 +5,7 @@ export const shops: typeof de = {
   chooseTown: 'Choose a town',
   changeTown: 'Pick up in {{town}}, change town',
   search: 'Search bakeries and butchers',
+  searchShort: 'Search shops',
   category: {
     all: 'All',
     bakery: 'Bakery',

@@ -1,7 +1,6 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ScrollView } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
 import type { Category } from '../../api';
 import { Chip, ChipBar } from '../../components/Chip';
 import { CountBadge, countBadgeStyles } from '../../components/CountBadge';
@@ -10,6 +9,7 @@ import { Column, Row } from '../../components/Layout';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/slices/settingsSlice';
 import { colors, spacing } from '../../theme';
+import { useSelectionScroll } from '../useSelectionScroll';
 
 /** Keeps the end of the previous chip in view. */
 const activeChipInset = 56;
@@ -23,22 +23,14 @@ interface CategoryChipsProps {
 
 export function CategoryChips({
   categories,
-  activeCategoryId = '',
+  activeCategoryId,
   onSelect,
   onOpenFilter,
 }: CategoryChipsProps): ReactNode {
-  const scrollRef = useRef<ScrollView>(null);
-  const isMotionReduced = useReducedMotion();
-  const [chipOffsets, setChipOffsets] = useState<Record<string, number>>({});
-  const activeOffset = chipOffsets[activeCategoryId] ?? 0;
-
-  useEffect(() => {
-    scrollRef.current?.scrollTo({
-      x: Math.max(activeOffset - activeChipInset, 0),
-      animated: !isMotionReduced,
-    });
-  }, [activeOffset, isMotionReduced]);
-
+  const { scrollRef, measureOption } = useSelectionScroll(
+    activeCategoryId,
+    activeChipInset,
+  );
   return (
     <Row style={styles.bar}>
       <Column fill>
@@ -50,9 +42,7 @@ export function CategoryChips({
               label={name}
               isSelected={id === activeCategoryId}
               onPress={() => onSelect(id)}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setChipOffsets(offsets => ({ ...offsets, [id]: layout.x }))
-              }
+              onLayout={event => measureOption(id, event)}
             />
           ))}
         </ChipBar>

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { enumValues, type Allergen } from '../../api';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
+import { Chip, ChipGroup } from '../../components/Chip';
+import { toggleValue } from '../../components/form/toggleValue';
 import { Column, Row } from '../../components/Layout';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
@@ -13,15 +14,14 @@ import {
   selectSettings,
   settingsChanged,
 } from '../../store/slices/settingsSlice';
-import { spacing } from '../../theme';
 
 const cereals: Allergen[] = [
   'wheat',
-  'spelt',
-  'khorasan',
   'rye',
   'barley',
   'oats',
+  'spelt',
+  'khorasan',
 ];
 const nuts: Allergen[] = [
   'almonds',
@@ -116,10 +116,11 @@ function AllergenChips({
   const { allergenFilter } = useAppSelector(selectSettings);
 
   function toggleAllergen(allergen: Allergen): void {
-    const nextFilter = allergenFilter.includes(allergen)
-      ? allergenFilter.filter(other => other !== allergen)
-      : [...allergenFilter, allergen];
-    dispatch(settingsChanged({ allergenFilter: nextFilter }));
+    dispatch(
+      settingsChanged({
+        allergenFilter: toggleValue(allergenFilter, allergen),
+      }),
+    );
   }
 
   return (
@@ -127,7 +128,7 @@ function AllergenChips({
       <Text variant="bodyStrong" color="textSecondary">
         {title}
       </Text>
-      <Row wrap style={styles.chips}>
+      <ChipGroup>
         {allergens.map(allergen => (
           <Chip
             key={allergen}
@@ -136,13 +137,12 @@ function AllergenChips({
             onPress={() => toggleAllergen(allergen)}
           />
         ))}
-      </Row>
+      </ChipGroup>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { columnGap: spacing.sm },
   resetButton: { maxWidth: '45%' },
   showButton: { flex: 1 },
 });

@@ -117,7 +117,7 @@ function ItemDetails({
           <Text variant="captionStrong" color="warning">
             {t('food.soldOutToday')}
           </Text>
-          {` · ${t('menu.item.otherDays')}`}
+          {`\n${t('menu.item.otherDays')}`}
         </Text>
       )}
       {item.leadTimeHours > 0 && (

@@ -28,7 +28,6 @@ interface ItemSheetProps {
   onClose: () => void;
 }
 
-/** Keeps its quantity and note after a dismissal, so an accidental swipe loses nothing. */
 export function ItemSheet({
   item,
   isSoldOut,
@@ -84,7 +83,8 @@ export function ItemSheet({
   return (
     <Sheet
       isOpen={isOpen}
-      onClose={onClose}
+      onClose={resetAndClose}
+      hasUnsavedChanges={note.trim() !== ''}
       title={item.name}
       hero={<ItemImage item={item} />}
       footer={item.available && footer}

@@ -15,7 +15,14 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { OwnerImage } from '../../components/Thumbnail';
 import { BranchStatusText } from '../../shops/components/BranchStatusText';
-import { colors, gradients, radii, spacing } from '../../theme';
+import {
+  colors,
+  gradients,
+  minTouchSize,
+  radii,
+  spacing,
+  typography,
+} from '../../theme';
 import type { LayoutHandler } from '../useMeasuredHeight';
 
 interface MenuCoverProps {
@@ -54,8 +61,8 @@ export function MenuCover({
         </Animated.View>
       </View>
       <Column style={styles.summary}>
-        <Row>
-          <Text fill variant="title" role="heading">
+        <Row align="flex-start">
+          <Text fill variant="title" role="heading" style={styles.name}>
             {branch.name}
           </Text>
           <IconButton
@@ -92,6 +99,8 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  // Centres the first line on the info button.
+  name: { paddingVertical: (minTouchSize - typography.title.lineHeight) / 2 },
   infoButton: { marginRight: -spacing.sm },
   status: { marginTop: -spacing.xxs },
 });

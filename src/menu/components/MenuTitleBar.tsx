@@ -52,10 +52,12 @@ export function MenuTitleBar({
       Extrapolation.CLAMP,
     ),
   }));
+  // The title appears once the cover's own heading has scrolled under the bar.
+  const titleOffset = collapseOffset + fadeDistance;
   const titleStyle = useAnimatedStyle(() => ({
     opacity: interpolate(
       scrollOffset.get(),
-      [collapseOffset, collapseOffset + fadeDistance],
+      [titleOffset, titleOffset + fadeDistance],
       [0, 1],
       Extrapolation.CLAMP,
     ),

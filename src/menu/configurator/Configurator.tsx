@@ -12,6 +12,7 @@ import { spacing } from '../../theme';
 import { ComponentGrid } from './ComponentGrid';
 import { ConfiguratorFooter } from './ConfiguratorFooter';
 import { ConfiguratorHeader } from './ConfiguratorHeader';
+import type { StepButton } from './PriceBar';
 import {
   getStepGroups,
   isGroupValid,
@@ -46,7 +47,9 @@ export function Configurator({
     candidate => !isGroupValid(candidate, components),
   );
   const isEditing = initialComponents !== undefined;
-  const isSubmitStep = isEditing || stepIndex >= groups.length - 1;
+  const isLastStep = stepIndex >= groups.length - 1;
+  const isSubmitStep = isEditing || isLastStep;
+  const showNextStep = (): void => setStepIndex(stepIndex + 1);
   const showPreviousStep =
     stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined;
 
@@ -59,8 +62,26 @@ export function Configurator({
     label: t('configurator.next'),
     trailingIcon: 'arrow-forward',
     disabled: group && !isGroupValid(group, components),
-    onPress: () => setStepIndex(stepIndex + 1),
+    onPress: showNextStep,
   };
+
+  function getStepButton(): StepButton | undefined {
+    // While editing, Save is the main button of every step.
+    if (isEditing && !isLastStep) {
+      return {
+        label: t('configurator.next'),
+        icon: 'arrow-forward',
+        onPress: showNextStep,
+      };
+    }
+    return (
+      showPreviousStep && {
+        label: t('common.back'),
+        icon: 'arrow-back',
+        onPress: showPreviousStep,
+      }
+    );
+  }
 
   function toggleComponent(
     componentGroup: ComponentGroup,
@@ -111,6 +132,7 @@ export function Configurator({
       <ConfiguratorFooter
         snack={{ item, components }}
         mainButton={isSubmitStep ? submitButton : nextButton}
+        stepButton={getStepButton()}
         onBack={showPreviousStep}
       />
     </>

@@ -35,15 +35,18 @@ const animationConfig = { duration: durationsMs.long };
 
 interface ConfiguratorFooterProps extends Pick<
   PriceBarProps,
-  'mainButton' | 'onBack'
+  'mainButton' | 'stepButton'
 > {
   snack: Snack;
+  /** Shows the previous step. Absent on the first one. */
+  onBack?: () => void;
 }
 
 /** A bottom sheet that rests at the running price, and expands to its breakdown. */
 export function ConfiguratorFooter({
   snack,
   mainButton,
+  stepButton,
   onBack,
 }: ConfiguratorFooterProps): ReactNode {
   const sheetRef = useRef<BottomSheet>(null);
@@ -115,9 +118,9 @@ export function ConfiguratorFooter({
             <PriceBar
               priceCents={calculateUnitCents(snack)}
               mainButton={mainButton}
+              stepButton={stepButton}
               isExpanded={isExpanded}
               onPressPrice={toggleExpanded}
-              onBack={onBack}
             />
           </View>
           <Animated.View

@@ -2,34 +2,41 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, type ButtonProps } from '../../components/Button';
-import { Icon } from '../../components/Icon';
+import { Icon, type IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../i18n/formatters';
 
-const minWidthForBackLabel = 375;
+const minWidthForStepLabel = 375;
+
+/** Moves to another step. A narrow bar shows only its icon. */
+export interface StepButton {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+}
 
 export interface PriceBarProps {
   priceCents: number;
   mainButton: ButtonProps;
+  stepButton?: StepButton;
   isExpanded: boolean;
   onPressPrice: () => void;
-  onBack?: () => void;
 }
 
 export function PriceBar({
   priceCents,
   mainButton,
+  stepButton,
   isExpanded,
   onPressPrice,
-  onBack,
 }: PriceBarProps): ReactNode {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const price = useFormatters().formatPrice(priceCents);
-  const hasBackLabel = width / fontScale >= minWidthForBackLabel;
+  const hasStepLabel = width / fontScale >= minWidthForStepLabel;
   return (
     <Row wrap gap="sm" justify="flex-end">
       <Touchable
@@ -53,20 +60,15 @@ export function PriceBar({
         </Text>
       </Touchable>
       <Row gap="sm">
-        {onBack && hasBackLabel && (
+        {stepButton && hasStepLabel && (
           <Button
-            label={t('common.back')}
+            label={stepButton.label}
             variant="secondary"
-            onPress={onBack}
+            onPress={stepButton.onPress}
           />
         )}
-        {onBack && !hasBackLabel && (
-          <IconButton
-            icon="arrow-back"
-            label={t('common.back')}
-            variant="muted"
-            onPress={onBack}
-          />
+        {stepButton && !hasStepLabel && (
+          <IconButton {...stepButton} variant="muted" />
         )}
         <Button {...mainButton} style={styles.mainButton} />
       </Row>

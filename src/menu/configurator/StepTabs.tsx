@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -10,6 +10,7 @@ import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors, minTouchSize, radii, spacing } from '../../theme';
+import { useSelectionScroll } from '../useSelectionScroll';
 import { countSelections, isGroupValid } from './selections';
 
 const tabGap = 6;
@@ -28,20 +29,16 @@ export function StepTabs({
   stepIndex,
   onChange,
 }: StepTabsProps): ReactNode {
-  const scrollRef = useRef<ScrollView>(null);
   const { width, fontScale } = useWindowDimensions();
   const tabWidth = Math.max(
     (width - 2 * spacing.lg + tabGap) / groups.length - tabGap,
     minTabWidth * fontScale,
   );
-
-  useEffect(() => {
-    const previousIndex = stepIndex - 1;
-    scrollRef.current?.scrollTo({
-      x: previousIndex > 0 ? previousIndex * (tabWidth + tabGap) : 0,
-      animated: false,
-    });
-  }, [stepIndex, tabWidth]);
+  // The inset keeps the previous step in view.
+  const { scrollRef, measureOption } = useSelectionScroll(
+    groups[stepIndex]?.id,
+    spacing.lg + tabWidth + tabGap,
+  );
 
   function isStepComplete(group: ComponentGroup, index: number): boolean {
     return (
@@ -67,6 +64,7 @@ export function StepTabs({
               role="tab"
               aria-selected={isCurrent}
               onPress={() => onChange(index)}
+              onLayout={event => measureOption(group.id, event)}
               style={[styles.tab, { width: tabWidth }]}
             >
               <View

@@ -6,7 +6,7 @@ export interface Snack {
   components: Component[];
 }
 
-export type ToggleResult =
+type ToggleResult =
   { selections: Component[] } | { error: 'unavailable' | 'maximum' };
 
 /** Leaves out the optional groups that offer no choice. */

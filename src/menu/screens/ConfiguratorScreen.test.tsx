@@ -1,17 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
-import {
-  branch,
-  components,
-  items,
-} from '../../../dev/fakeApi/fixtures/catalog';
+import { components, items } from '../../../dev/fakeApi/fixtures/catalog';
+import { buildCartLine } from '../../../dev/fakeApi/fixtures/checkout';
+import { openCart } from '../../../dev/testing/checkoutActions';
 import { fakeApi, services } from '../../../dev/testing/renderApp';
 import {
   expectCartLines,
   openMenu,
-  renderShops,
 } from '../../../dev/testing/shoppingActions';
-import { pressButton, pressControl } from '../../../dev/testing/userActions';
-import { createLineKey } from '../../store/slices/cartSlice';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../../dev/testing/userActions';
 
 async function openConfigurator(persistedState) {
   await openMenu(persistedState);
@@ -81,7 +81,7 @@ it('disables Add while offline', async () => {
   expect(screen.getByRole('button', { name: 'Add' })).toBeDisabled();
 });
 
-it('changes only the components of an edited cart line', async () => {
+describe('for a cart line', () => {
   const { wheatRoll, ham, gouda } = components;
   const line = {
     item: items.snack,
@@ -89,17 +89,44 @@ it('changes only the components of an edited cart line', async () => {
     note: 'halved',
     qty: 2,
   };
-  fakeApi.setResponse('POST /orders/quote', () => new Promise(() => {}));
-  await renderShops({
-    cart: { branch, lines: [{ ...line, key: createLineKey(line) }] },
+  const lineWithGouda = { ...line, components: [wheatRoll, ham, gouda] };
+
+  async function openLineSheet(...otherLines) {
+    fakeApi.setResponse('POST /orders/quote', () => new Promise(() => {}));
+    await openCart({ lines: [line, ...otherLines].map(buildCartLine) });
+    await pressButton(/Dein Snack €6\.00/);
+  }
+
+  async function addGouda() {
+    await pressButton('Change ingredients');
+    await pressButton('Next');
+    await pressControl('checkbox', 'Gouda');
+    await pressButton('Save');
+  }
+
+  it('changes only the components', async () => {
+    await openLineSheet();
+
+    await addGouda();
+
+    await expectCartLines([lineWithGouda]);
   });
-  await pressButton('Cart, 2 items');
-  await pressButton(/Dein Snack €/);
-  await pressButton('Change ingredients');
 
-  await pressControl('tab', 'Belag');
-  await pressControl('checkbox', 'Gouda');
-  await pressButton('Save');
+  it('keeps a note that was typed in the line’s sheet', async () => {
+    await openLineSheet();
+    await fillField('Note for the shop', 'toasted');
 
-  await expectCartLines([{ ...line, components: [wheatRoll, ham, gouda] }]);
+    await addGouda();
+
+    await expectCartLines([{ ...lineWithGouda, note: 'toasted' }]);
+  });
+
+  it('rejects a change that merges two lines into 100 units', async () => {
+    await openLineSheet({ ...lineWithGouda, qty: 98 });
+
+    await addGouda();
+
+    await screen.findByText('You can order at most 99 of one item.');
+    await expectCartLines([{ qty: 2 }, { qty: 98 }]);
+  });
 });

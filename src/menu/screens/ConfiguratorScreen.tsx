@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { replaceCartLine } from '../../cart/replaceCartLine';
 import { useAddToCart } from '../../cart/useAddToCart';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
@@ -8,11 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useStackNavigation } from '../../components/useStackNavigation';
 import { useMenu } from '../../store/cachedQueries';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import {
-  lineReplaced,
-  selectCartLines,
-  type CartBranch,
-} from '../../store/slices/cartSlice';
+import { selectCartLines, type CartBranch } from '../../store/slices/cartSlice';
 import type { ScreenProps } from '../../types/navigation';
 import { Configurator } from '../configurator/Configurator';
 import type { Snack } from '../configurator/selections';
@@ -44,13 +41,10 @@ export function ConfiguratorScreen({
       return;
     }
     if (editedLine) {
-      dispatch(
-        lineReplaced({
-          key: editedLine.key,
-          line: { ...editedLine, ...snack },
-        }),
-      );
-      navigation.goBack();
+      const line = { ...editedLine, ...snack };
+      if (dispatch(replaceCartLine(editedLine.key, line))) {
+        navigation.goBack();
+      }
     } else {
       addToCart(
         cartBranch,

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import {
   branch,
   items,
@@ -53,17 +53,28 @@ it('adds an item with its trimmed note', async () => {
   await expectCartLines([{ item: items.loaf, note: 'sliced', qty: 1 }]);
 });
 
-it('keeps the note when the item sheet is closed without adding', async () => {
-  await openMenu();
-  await pressButton(/^Roggenmischbrot/);
-  await fillField('Note for the shop', 'sliced');
-  await pressButton('Close');
+describe('when the item sheet is closed with a note', () => {
+  beforeEach(async () => {
+    await openMenu();
+    await pressButton(/^Roggenmischbrot/);
+    await fillField('Note for the shop', 'sliced');
+    await pressButton('Close');
+  });
 
-  await pressButton(/^Roggenmischbrot/);
+  it('keeps the note on request', async () => {
+    await pressButton('Keep editing');
+    await pressButton('Add · €4.20');
 
-  expect(await screen.findByLabelText('Note for the shop')).toHaveDisplayValue(
-    'sliced',
-  );
+    await expectCartLines([{ note: 'sliced' }]);
+  });
+
+  it('opens without the note after it was discarded', async () => {
+    await pressButton('Discard');
+    await pressButton(/^Roggenmischbrot/);
+    await pressButton('Add · €4.20');
+
+    await expectCartLines([{ note: '' }]);
+  });
 });
 
 it('removes a unit without a note first', async () => {
@@ -105,7 +116,7 @@ it('offers an item that is sold out today for another day', async () => {
 
   await openMenu();
 
-  await screen.findByText('Sold out today · order for another day');
+  await screen.findByText('Sold out today Available on other days');
   expect(screen.getByLabelText('Add Kaiserbrötchen')).toBeEnabled();
 });
 
@@ -143,6 +154,15 @@ it('offers to change a filter that hides every item', async () => {
   await pressButton('Reset');
 
   expect(await screen.findByText('Show 3 items')).toBeOnTheScreen();
+});
+
+it('names the filter when it hides every search result', async () => {
+  await openMenu({ settings: { allergenFilter: ['rye'] } });
+  await pressButton('Search the menu');
+
+  await userEvent.paste(await screen.findByRole('searchbox'), 'Roggen');
+
+  expect(await screen.findByText('Change filter')).toBeOnTheScreen();
 });
 
 it('explains an empty menu', async () => {

@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ListSkeleton } from '../../components/Skeleton';
 import { useDisclosure } from '../../components/useDisclosure';
+import { useStackNavigation } from '../../components/useStackNavigation';
 import { useMenu } from '../../store/cachedQueries';
 import { colors, spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
@@ -52,6 +53,7 @@ function BranchMenu({ branch, menuQuery }: BranchMenuProps): ReactNode {
   const { categories, entries, itemCount, hiddenItemCount } = useFilteredMenu(
     menuQuery.data,
   );
+  const navigation = useStackNavigation();
   const layout = useMenuHeaderLayout();
   const {
     listRef,
@@ -97,6 +99,17 @@ function BranchMenu({ branch, menuQuery }: BranchMenuProps): ReactNode {
       )}
     </>
   );
+  const emptyMenu =
+    hiddenItemCount > 0 ? (
+      <EmptyMenu cause="noFilterMatch" onPressAction={filterSheet.open} />
+    ) : (
+      <EmptyMenu
+        cause="noItems"
+        onPressAction={() =>
+          navigation.popTo('CustomerTabs', { screen: 'Shops' })
+        }
+      />
+    );
 
   return (
     <Screen>
@@ -116,14 +129,7 @@ function BranchMenu({ branch, menuQuery }: BranchMenuProps): ReactNode {
         data={entries}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={
-          <QueryContent query={menuQuery}>
-            {() => (
-              <EmptyMenu
-                hasHiddenItems={hiddenItemCount > 0}
-                onOpenFilter={filterSheet.open}
-              />
-            )}
-          </QueryContent>
+          <QueryContent query={menuQuery}>{() => emptyMenu}</QueryContent>
         }
         ListFooterComponent={hasItems ? PriceNotice : null}
         onScroll={handleScroll}

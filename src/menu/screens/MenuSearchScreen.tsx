@@ -2,7 +2,6 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackButton } from '../../components/BackButton';
-import { EmptyState } from '../../components/EmptyState';
 import { GradientHeader } from '../../components/GradientHeader';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
@@ -10,6 +9,7 @@ import { SearchField } from '../../components/SearchField';
 import { useDisclosure } from '../../components/useDisclosure';
 import { useMenu } from '../../store/cachedQueries';
 import type { ScreenProps } from '../../types/navigation';
+import { EmptyMenu } from '../components/EmptyMenu';
 import { FoodFilterSheet } from '../components/FoodFilterSheet';
 import { MenuList } from '../components/MenuList';
 import { HiddenItemsNotice } from '../components/MenuNotices';
@@ -55,21 +55,25 @@ export function MenuSearchScreen({
             branch={branch}
             data={entries}
             ListHeaderComponent={
-              <HiddenItemsNotice
-                count={hiddenItemCount}
-                onOpenFilter={filterSheet.open}
-              />
+              itemCount > 0 ? (
+                <HiddenItemsNotice
+                  count={hiddenItemCount}
+                  onOpenFilter={filterSheet.open}
+                />
+              ) : null
             }
             ListEmptyComponent={
-              <EmptyState
-                illustration="paper-bag-empty"
-                title={t('menu.noMatchTitle')}
-                message={t('menu.noSearchMatch')}
-                action={{
-                  label: t('menu.showAll'),
-                  onPress: () => changeSearch(''),
-                }}
-              />
+              hiddenItemCount > 0 ? (
+                <EmptyMenu
+                  cause="noFilterMatch"
+                  onPressAction={filterSheet.open}
+                />
+              ) : (
+                <EmptyMenu
+                  cause="noSearchMatch"
+                  onPressAction={() => changeSearch('')}
+                />
+              )
             }
           />
         )}

@@ -130,7 +130,7 @@ const styles = StyleSheet.create({
   },
   skeletonCover: { backgroundColor: colors.border },
   body: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  titleRow: { columnGap: spacing.sm, rowGap: spacing.xxs },
+  titleRow: { columnGap: spacing.sm, rowGap: spacing.xs },
   shrinking: { flexShrink: 1 },
   statusContainer: {
     position: 'absolute',

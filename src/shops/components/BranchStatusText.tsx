@@ -10,7 +10,7 @@ export function BranchStatusText({ branch }: { branch: Branch }): ReactNode {
       <Text variant="bodyStrong" color={tone}>
         {label}
       </Text>
-      {` · ${pickupHint}`}
+      {tone === 'success' && ` · ${pickupHint}`}
     </Text>
   );
 }

@@ -8,7 +8,7 @@ beforeEach(() => fakeApi.setResponse('POST /recommendations', {}));
 
 it('takes the shop name from a search without results', async () => {
   await renderShops();
-  await fillField('Search bakeries and butchers', 'Goldkruste');
+  await fillField(/^Search/, 'Goldkruste');
   await screen.findByText('No shop found');
 
   await pressButton('Recommend a shop');

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
 import {
   LiveOrderCard,
   liveOrderCardClearance,
@@ -22,6 +23,7 @@ import { useTownBranches } from '../useTown';
 export function ShopsScreen(): ReactNode {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const branchesQuery = useTownBranches();
   const favorites = useFavoriteBranches();
   const [filter, setFilter] = useState(emptyBranchFilter);
@@ -47,7 +49,7 @@ export function ShopsScreen(): ReactNode {
       <ShopsHeader hasBranches={Boolean(branchCount)}>
         {!isEmpty && (
           <SearchField
-            placeholder={t('shops.search')}
+            placeholder={t(isTextLarge ? 'shops.searchShort' : 'shops.search')}
             value={filter.search}
             onChangeText={search => changeFilter({ search })}
           />

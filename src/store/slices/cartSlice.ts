@@ -2,7 +2,6 @@ import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import {
   api,
-  limits,
   type Component,
   type Item,
   type Menu,
@@ -33,7 +32,7 @@ export interface CartBranch {
   name: string;
 }
 
-export interface Fulfillment {
+interface Fulfillment {
   mode: OrderMode;
   /** Absent for a pickup as soon as possible. */
   dueAt?: string;
@@ -115,10 +114,7 @@ function insertLine(lines: CartLine[], line: NewCartLine, index: number): void {
   const key = createLineKey(line);
   const existingLine = lines.find(candidate => candidate.key === key);
   if (existingLine) {
-    existingLine.qty = Math.min(
-      existingLine.qty + line.qty,
-      limits.Quantity.maximum,
-    );
+    existingLine.qty += line.qty;
   } else {
     lines.splice(index, 0, { ...line, key });
   }
