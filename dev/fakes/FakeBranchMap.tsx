@@ -33,7 +33,12 @@ export function FakeBranchMap({
           <View style={[styles.verticalLine, { left: `${percent}%` }]} />
         </View>
       ))}
-      <Text variant="caption" align="center" style={styles.caption}>
+      <Text
+        variant="caption"
+        align="center"
+        allowFontScaling={false}
+        style={styles.caption}
+      >
         Preview: the phone shows a street map here.
       </Text>
       {markers.map(({ id, title, lat, lng }) => (

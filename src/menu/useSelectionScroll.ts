@@ -15,9 +15,12 @@ export function useSelectionScroll(
 ): SelectionScroll {
   const scrollRef = useRef<ScrollView>(null);
   const offsetsRef = useRef(new Map<string | undefined, number>());
+  // A layout event can reach a handler from before the selection changed.
+  const selectedKeyRef = useRef(selectedKey);
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
+    selectedKeyRef.current = selectedKey;
     const offset = offsetsRef.current.get(selectedKey);
     if (offset !== undefined) {
       scrollRef.current?.scrollTo({ x: offset, animated: !isMotionReduced });
@@ -27,7 +30,7 @@ export function useSelectionScroll(
   function measureOption(key: string, event: LayoutChangeEvent): void {
     const offset = Math.max(event.nativeEvent.layout.x - inset, 0);
     offsetsRef.current.set(key, offset);
-    if (key === selectedKey) {
+    if (key === selectedKeyRef.current) {
       scrollRef.current?.scrollTo({ x: offset, animated: false });
     }
   }

@@ -49,14 +49,11 @@ export function CartLineRow({
   const isWide = width / fontScale >= minWidthForInlineStepper;
   const price = formatPrice(qty * calculateUnitCents(line));
   const isDimmed = line.problem !== undefined;
+  const priceColor = isDimmed ? 'textSecondary' : 'text';
   const editableTitle = (
     <>
       {item.name}
-      {isWide && (
-        <Text
-          color={isDimmed ? 'textSecondary' : 'text'}
-        >{`\u2002${price}`}</Text>
-      )}
+      {isWide && <Text color={priceColor}>{`\u2002${price}`}</Text>}
     </>
   );
   const stepper = !isReadOnly && (
@@ -90,7 +87,9 @@ export function CartLineRow({
       </Row>
       {!isWide && stepper && (
         <Row wrap justify="space-between" style={styles.stepperRow}>
-          <Text variant="label">{price}</Text>
+          <Text variant="label" color={priceColor}>
+            {price}
+          </Text>
           {stepper}
         </Row>
       )}

@@ -6,14 +6,21 @@ import { DockedBar } from '../../components/DockedBar';
 import { Row } from '../../components/Layout';
 import { openLink } from '../../components/openLink';
 import { LiveText } from '../../components/LiveText';
-import { Text } from '../../components/Text';
+import { Text, type TextProps } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../i18n/formatters';
+import { maxBarFontScale } from '../../menu/maxBarFontScale';
 import { useConfig } from '../../store/cachedQueries';
 import { minTouchSize, spacing } from '../../theme';
 import type { PayBlocker, PayBlockerFix } from '../payBlocker';
 import type { CartQuote } from '../useCartQuote';
 import { useCheckout } from '../useCheckout';
+
+const captionProps = {
+  variant: 'caption',
+  color: 'textSecondary',
+  maxFontSizeMultiplier: maxBarFontScale,
+} satisfies TextProps;
 
 type Fixes = Record<PayBlockerFix, () => void>;
 
@@ -34,7 +41,7 @@ export function PayBar({ cartQuote, blocker, fixes }: PayBarProps): ReactNode {
         {blocker && <BlockerText blocker={blocker} fixes={fixes} />}
         {!blocker && quote && <TermsLink />}
         {!blocker && !quote && (
-          <Text fill variant="caption" color="textSecondary">
+          <Text fill {...captionProps}>
             {t('cart.pay.checkingCart')}
           </Text>
         )}
@@ -65,8 +72,7 @@ function BlockerText({
     <>
       <LiveText
         fill
-        variant="caption"
-        color="textSecondary"
+        {...captionProps}
         align={fix ? undefined : 'center'}
         style={styles.message}
       >
@@ -74,7 +80,11 @@ function BlockerText({
       </LiveText>
       {fix && (
         <Touchable onPress={() => fixes[fix]()} style={styles.link}>
-          <Text variant="bodyStrong" color="primaryText">
+          <Text
+            variant="bodyStrong"
+            color="primaryText"
+            maxFontSizeMultiplier={maxBarFontScale}
+          >
             {t(`cart.pay.fix.${fix}`)}
           </Text>
         </Touchable>
@@ -93,9 +103,9 @@ function TermsLink(): ReactNode {
       onPress={() => config && openLink(config.termsUrl)}
       style={styles.link}
     >
-      <Text variant="caption" color="textSecondary">
+      <Text {...captionProps}>
         {t('cart.pay.termsPrefix')}
-        <Text variant="caption" color="textSecondary" style={styles.underlined}>
+        <Text {...captionProps} style={styles.underlined}>
           {t('cart.pay.terms')}
         </Text>
         .

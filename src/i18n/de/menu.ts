@@ -1,5 +1,5 @@
 export const menu = {
-  search: 'Im Sortiment suchen',
+  search: 'Artikel suchen',
   addItem: '{{name}} hinzufügen',
   priceNote:
     'Alle Preise inkl. MwSt., zzgl. {{fee}} Servicegebühr je Bestellung.',
@@ -44,7 +44,7 @@ export const menu = {
     leadTime_one: 'Bitte mindestens {{count}} Stunde vorher bestellen.',
     leadTime_other: 'Bitte mindestens {{count}} Stunden vorher bestellen.',
     note: 'Wunsch an den Laden',
-    notePlaceholder: 'z. B. „bitte geschnitten“',
+    notePlaceholder: 'z. B. geschnitten',
     add: 'Hinzufügen · {{price}}',
     offline: 'Zum Hinzufügen brauchst du eine Verbindung.',
   },

@@ -1,6 +1,6 @@
 export const payment = {
   title: 'Bezahlen',
-  subtitle: '{{total}} · sicher über PayPal',
+  subtitle: '{{total}} über PayPal',
   methodLabel: 'Zahlungsart',
   method: {
     paypal: 'PayPal',

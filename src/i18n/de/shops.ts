@@ -59,8 +59,7 @@ export const shops = {
     shopName: 'Name des Ladens',
     townName: 'Ort',
     note: 'Notiz',
-    notePlaceholder:
-      'Straße, Ansprechpartner oder was du dort am liebsten kaufst',
+    notePlaceholder: 'z. B. Straße oder Ansprechpartner',
     submit: 'Empfehlung senden',
     signIn: 'Zum Senden anmelden',
     success: 'Danke! Wir fragen dort nach.',

@@ -45,7 +45,7 @@ export const menu: typeof de = {
     leadTime_one: 'Please order at least {{count}} hour ahead.',
     leadTime_other: 'Please order at least {{count}} hours ahead.',
     note: 'Note for the shop',
-    notePlaceholder: 'e.g. “sliced, please”',
+    notePlaceholder: 'e.g. sliced, please',
     add: 'Add · {{price}}',
     offline: 'You need a connection to add items.',
   },

@@ -2,7 +2,7 @@ import type { payment as de } from '../de/payment';
 
 export const payment: typeof de = {
   title: 'Payment',
-  subtitle: '{{total}} · secured by PayPal',
+  subtitle: '{{total}} via PayPal',
   methodLabel: 'Payment method',
   method: {
     paypal: 'PayPal',

@@ -60,7 +60,7 @@ export const shops: typeof de = {
     shopName: 'Shop name',
     townName: 'Town',
     note: 'Note',
-    notePlaceholder: 'Street, contact, or what you like to buy there',
+    notePlaceholder: 'e.g. street or contact person',
     submit: 'Send recommendation',
     signIn: 'Sign in to send',
     success: 'Thank you! We’ll ask them.',

@@ -20,6 +20,7 @@ import {
   selectCartUnitCount,
 } from '../../store/slices/cartSlice';
 import { colors, durationsMs, minTouchSize, radii, spacing } from '../../theme';
+import { maxBarFontScale } from '../maxBarFontScale';
 
 /** The `bottomClearance` of a list that lies under the bar, at the default text size. */
 export const cartBarClearance = 68;
@@ -47,14 +48,14 @@ export function CartBar({ branchId }: { branchId: string }): ReactNode {
         <DockedBar>
           <Row gap="md">
             <Column fill>
-              <Text variant="heading" maxFontSizeMultiplier={1.4}>
+              <Text variant="heading" maxFontSizeMultiplier={maxBarFontScale}>
                 {formatPrice(itemsCents)}
               </Text>
               <Text
                 variant="caption"
                 color="textSecondary"
                 numberOfLines={2}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={maxBarFontScale}
               >
                 {cartBranch.id === branchId
                   ? feeText
@@ -82,7 +83,7 @@ function CartButton(): ReactNode {
       <Text
         variant="bodyStrong"
         color="textInverse"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={maxBarFontScale}
       >
         {t('menu.cartBar.cart')}
       </Text>

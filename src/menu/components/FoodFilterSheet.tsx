@@ -6,9 +6,9 @@ import { Button } from '../../components/Button';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { toggleValue } from '../../components/form/toggleValue';
 import { Column, Row } from '../../components/Layout';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   selectSettings,
@@ -51,8 +51,9 @@ export function FoodFilterSheet({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { dietFilter, allergenFilter } = useAppSelector(selectSettings);
+  const isTextLarge = useIsTextLarge();
   const footer = (
-    <Row gap="xs">
+    <Row wrap gap="xs" justify="center">
       <Button
         label={t('menu.filter.reset')}
         variant="link"
@@ -61,12 +62,11 @@ export function FoodFilterSheet({
         onPress={() =>
           dispatch(settingsChanged({ dietFilter: 'none', allergenFilter: [] }))
         }
-        style={styles.resetButton}
       />
       <Button
         label={t('menu.filter.show', { count: itemCount })}
         onPress={onClose}
-        style={styles.showButton}
+        style={isTextLarge ? styles.fullWidth : styles.fill}
       />
     </Row>
   );
@@ -77,14 +77,17 @@ export function FoodFilterSheet({
       title={t('menu.filter.title')}
       footer={footer}
     >
-      <SegmentedControl
-        options={enumValues.Diet.map(value => ({
-          value,
-          label: t(`menu.filter.diet.${value}`),
-        }))}
-        value={dietFilter}
-        onChange={diet => dispatch(settingsChanged({ dietFilter: diet }))}
-      />
+      <ChipGroup>
+        {enumValues.Diet.map(diet => (
+          <Chip
+            key={diet}
+            role="radio"
+            label={t(`menu.filter.diet.${diet}`)}
+            isSelected={diet === dietFilter}
+            onPress={() => dispatch(settingsChanged({ dietFilter: diet }))}
+          />
+        ))}
+      </ChipGroup>
       <Column gap="xxs">
         <Text variant="label">{t('menu.filter.allergens')}</Text>
         <Text variant="caption" color="textSecondary">
@@ -143,6 +146,6 @@ function AllergenChips({
 }
 
 const styles = StyleSheet.create({
-  resetButton: { maxWidth: '45%' },
-  showButton: { flex: 1 },
+  fill: { flex: 1 },
+  fullWidth: { width: '100%' },
 });

@@ -42,6 +42,7 @@ export function MenuCover({
   onLayout,
 }: MenuCoverProps): ReactNode {
   const { t } = useTranslation();
+  const isScheduledOnly = !branch.isOpen || Boolean(branch.pausedUntil);
   const parallaxFactor = useReducedMotion() ? 0 : 0.5;
   const parallaxStyle = useAnimatedStyle(() => ({
     transform: [
@@ -74,8 +75,8 @@ export function MenuCover({
           />
         </Row>
         <Column gap="sm" style={styles.status}>
-          <BranchStatusText branch={branch} />
-          {(!branch.isOpen || branch.pausedUntil) && (
+          <BranchStatusText branch={branch} hasPickupHint={!isScheduledOnly} />
+          {isScheduledOnly && (
             <Notice
               tone="warning"
               icon="time"

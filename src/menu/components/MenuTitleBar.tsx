@@ -19,6 +19,7 @@ import { useStackNavigation } from '../../components/useStackNavigation';
 import { FavoriteButton } from '../../shops/components/FavoriteButton';
 import { useFavoriteBranches } from '../../shops/useFavoriteBranches';
 import { colors, spacing } from '../../theme';
+import { maxBarFontScale } from '../maxBarFontScale';
 
 const fadeDistance = 32;
 
@@ -80,7 +81,7 @@ export function MenuTitleBar({
             <Text
               variant="heading"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={maxBarFontScale}
             >
               {branch.name}
             </Text>

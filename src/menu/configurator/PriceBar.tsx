@@ -8,6 +8,7 @@ import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../i18n/formatters';
+import { maxBarFontScale } from '../maxBarFontScale';
 
 const minWidthForStepLabel = 375;
 
@@ -46,7 +47,11 @@ export function PriceBar({
         style={styles.price}
       >
         <Row gap="xs">
-          <Text variant="caption" color="textSecondary">
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={maxBarFontScale}
+          >
             {t('configurator.price')}
           </Text>
           <Icon
@@ -55,7 +60,7 @@ export function PriceBar({
             color="textSecondary"
           />
         </Row>
-        <Text variant="title" maxFontSizeMultiplier={1.4}>
+        <Text variant="title" maxFontSizeMultiplier={maxBarFontScale}>
           {price}
         </Text>
       </Touchable>

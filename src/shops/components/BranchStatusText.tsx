@@ -1,16 +1,26 @@
 import type { ReactNode } from 'react';
 import type { Branch } from '../../api';
 import { Text } from '../../components/Text';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
 import { useBranchStatus } from '../useBranchStatus';
 
-export function BranchStatusText({ branch }: { branch: Branch }): ReactNode {
+interface BranchStatusTextProps {
+  branch: Branch;
+  hasPickupHint?: boolean;
+}
+
+export function BranchStatusText({
+  branch,
+  hasPickupHint,
+}: BranchStatusTextProps): ReactNode {
   const { label, tone, pickupHint } = useBranchStatus(branch);
+  const separator = useIsTextLarge() ? '\n' : ' · ';
   return (
     <Text color="textSecondary">
       <Text variant="bodyStrong" color={tone}>
         {label}
       </Text>
-      {tone === 'success' && ` · ${pickupHint}`}
+      {hasPickupHint && separator + pickupHint}
     </Text>
   );
 }

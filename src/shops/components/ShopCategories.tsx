@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
+  Extrapolation,
+  interpolate,
   useAnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
@@ -19,6 +21,7 @@ import {
 import { shopCategories, type ShopCategory } from '../branchFilter';
 
 export const shopCategoriesHeight = 116;
+const fadeDistance = 56;
 
 const illustrations = {
   all: stateIllustrations['paper-bag'],
@@ -33,7 +36,7 @@ interface ShopCategoriesProps {
   scrollOffset: SharedValue<number>;
 }
 
-/** Continues the header's gradient, and scrolls away under it. */
+/** Continues the header's gradient, and fades as it scrolls under it. */
 export function ShopCategories({
   value,
   onChange,
@@ -44,45 +47,55 @@ export function ShopCategories({
   const overscrollStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: Math.min(scrollOffset.get(), 0) }],
   }));
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(
+      scrollOffset.get(),
+      [0, fadeDistance],
+      [1, 0],
+      Extrapolation.CLAMP,
+    ),
+  }));
   return (
     <Animated.View style={overscrollStyle}>
-      <BrandGradient role="radiogroup" style={styles.row}>
-        {shopCategories.map(category => (
-          <Touchable
-            key={category}
-            role="radio"
-            aria-checked={category === value}
-            onPress={() => onChange(category)}
-            style={styles.category}
-          >
-            <View
-              style={[
-                styles.circle,
-                category === value && styles.selectedCircle,
-              ]}
+      <BrandGradient style={styles.background}>
+        <Animated.View role="radiogroup" style={[styles.row, fadeStyle]}>
+          {shopCategories.map(category => (
+            <Touchable
+              key={category}
+              role="radio"
+              aria-checked={category === value}
+              onPress={() => onChange(category)}
+              style={styles.category}
             >
-              <Artwork
-                source={illustrations[category]}
-                style={styles.artwork}
-              />
-            </View>
-            <Text
-              variant="captionStrong"
-              color="textInverse"
-              maxFontSizeMultiplier={1.25}
-            >
-              {t(`shops.category.${category}`)}
-            </Text>
-          </Touchable>
-        ))}
+              <View
+                style={[
+                  styles.circle,
+                  category === value && styles.selectedCircle,
+                ]}
+              >
+                <Artwork
+                  source={illustrations[category]}
+                  style={styles.artwork}
+                />
+              </View>
+              <Text
+                variant="captionStrong"
+                color="textInverse"
+                maxFontSizeMultiplier={1.25}
+              >
+                {t(`shops.category.${category}`)}
+              </Text>
+            </Touchable>
+          ))}
+        </Animated.View>
       </BrandGradient>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
+  row: { flexDirection: 'row' },
+  background: {
     height: shopCategoriesHeight,
     paddingTop: radii.sheet,
     paddingHorizontal: spacing.sm,

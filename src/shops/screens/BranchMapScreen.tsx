@@ -91,7 +91,7 @@ function SelectedBranch({ branch }: { branch?: Branch }): ReactNode {
 
 const styles = StyleSheet.create({
   selection: {
-    minHeight: 84,
+    minHeight: 88,
     justifyContent: 'center',
     marginHorizontal: -spacing.md,
   },

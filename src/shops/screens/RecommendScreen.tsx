@@ -14,6 +14,7 @@ import {
 } from '../../components/form/validators';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
 import { useStackNavigation } from '../../components/useStackNavigation';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsSignedIn } from '../../store/slices/sessionSlice';
@@ -105,13 +106,19 @@ export function RecommendScreen({
 
 function Introduction(): ReactNode {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   return (
     <BrandGradient variant="artwork" style={styles.introduction}>
       <Column fill gap="xs">
         <Text variant="heading">{t('shops.recommend.prompt')}</Text>
         <Text color="textSecondary">{t('shops.recommend.introduction')}</Text>
       </Column>
-      <Artwork source={stateIllustrations.storefront} style={styles.artwork} />
+      {!isTextLarge && (
+        <Artwork
+          source={stateIllustrations.storefront}
+          style={styles.artwork}
+        />
+      )}
     </BrandGradient>
   );
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
-import { useIsTextLarge } from '../../components/useIsTextLarge';
 import {
   LiveOrderCard,
   liveOrderCardClearance,
@@ -20,10 +19,13 @@ import { ShopsHeader } from '../components/ShopsHeader';
 import { useFavoriteBranches } from '../useFavoriteBranches';
 import { useTownBranches } from '../useTown';
 
+/** A window width, divided by the font scale. */
+const minWidthForLongPlaceholder = 340;
+
 export function ShopsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
-  const isTextLarge = useIsTextLarge();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < minWidthForLongPlaceholder;
   const branchesQuery = useTownBranches();
   const favorites = useFavoriteBranches();
   const [filter, setFilter] = useState(emptyBranchFilter);
@@ -49,7 +51,7 @@ export function ShopsScreen(): ReactNode {
       <ShopsHeader hasBranches={Boolean(branchCount)}>
         {!isEmpty && (
           <SearchField
-            placeholder={t(isTextLarge ? 'shops.searchShort' : 'shops.search')}
+            placeholder={t(isNarrow ? 'shops.searchShort' : 'shops.search')}
             value={filter.search}
             onChangeText={search => changeFilter({ search })}
           />
