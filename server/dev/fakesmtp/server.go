@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"fmt"
 	"io"
+	"log"
 	"log/slog"
 	"net"
 	"net/http"
@@ -37,6 +38,7 @@ func Start() (*Server, error) {
 	s := &Server{listener: listener}
 	s.smtpServer = smtp.NewServer(smtp.BackendFunc(s.openSession))
 	s.smtpServer.Domain = "localhost"
+	s.smtpServer.ErrorLog = log.Default()
 	go func() {
 		// Serve returns when Close closes the listener.
 		_ = s.smtpServer.Serve(listener)
