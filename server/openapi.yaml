@@ -1253,7 +1253,7 @@ paths:
     get:
       operationId: searchBranchOrders
       tags: [counter]
-      summary: Find a branch's orders by number or customer name, newest first
+      summary: Find a branch's recent orders by number or name, latest due time first
       x-minimum-role: staff
       parameters:
         - $ref: '#/components/parameters/Search'
