@@ -22,11 +22,11 @@ export const branchControls = {
     slotCapacityValue: 'Höchstens {{count}}',
     unlimited: 'Unbegrenzt',
     maxAdvanceDays: 'Vorbestellen',
-    maxAdvanceDaysHint: 'Bei 0 geht es nur für denselben Tag.',
+    maxAdvanceDaysHint: 'So weit im Voraus. Bei 0 nur für denselben Tag.',
     maxAdvanceDaysValue_zero: 'Nur für denselben Tag',
     maxAdvanceDaysValue_one: 'Bis zu {{count}} Tag im Voraus',
     maxAdvanceDaysValue_other: 'Bis zu {{count}} Tage im Voraus',
-    daysAhead: 'Tage im Voraus',
+    daysAhead: 'Tage',
   },
   hours: {
     title: 'Öffnungszeiten',

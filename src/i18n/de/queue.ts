@@ -72,7 +72,7 @@ export const queue = {
     done: 'Nr. {{number}} abgelehnt und erstattet',
   },
   missingItem: {
-    title: 'Was fehlt bei Nr. {{number}}?',
+    title: 'Was fehlt bei Nr.\u00a0{{number}}?',
     quantity: 'Fehlende Menge',
     hint: 'Fehlt alles, lehn stattdessen die Bestellung ab.',
     item: 'Artikel',

@@ -74,7 +74,7 @@ export const queue: typeof de = {
     done: 'No. {{number}} rejected and refunded',
   },
   missingItem: {
-    title: 'What is missing from No. {{number}}?',
+    title: 'What is missing from No.\u00a0{{number}}?',
     quantity: 'Missing quantity',
     hint: 'If everything is missing, reject the order.',
     item: 'Item',

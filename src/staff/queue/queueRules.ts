@@ -45,8 +45,3 @@ export function groupOrders(
     later: filterByDueTime(getDayStartMs(2), Infinity),
   };
 }
-
-/** Turns an order number as the cards print it, such as "Nr. 14", into "14". */
-export function normalizeOrderSearch(text: string): string {
-  return text.trim().replace(/^(nr|no)\.?\s*(?=\d+$)/i, '');
-}

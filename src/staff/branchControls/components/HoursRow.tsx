@@ -6,6 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
 import { spacing } from '../../../theme';
 import { formatOpeningRange } from '../openingRanges';
 
@@ -21,6 +22,7 @@ export function HoursRow({
   onPress,
 }: HoursRowProps): ReactNode {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const isClosed = ranges.length === 0;
   const rangeTexts = isClosed
     ? [t('branchControls.hours.closed')]
@@ -32,7 +34,10 @@ export function HoursRow({
     >
       <Row gap="sm" style={styles.row}>
         <Row fill wrap justify="space-between" style={styles.texts}>
-          <Text variant="label" style={styles.title}>
+          <Text
+            variant="label"
+            style={[styles.title, isTextLarge && styles.fullWidth]}
+          >
             {title}
           </Text>
           <Column>
@@ -62,5 +67,6 @@ const styles = StyleSheet.create({
   },
   texts: { columnGap: spacing.sm },
   title: { flexShrink: 1 },
+  fullWidth: { width: '100%' },
   range: { fontVariant: ['tabular-nums'] },
 });

@@ -9,6 +9,9 @@ import { useAppSelector } from '../../../store/hooks';
 import { colors, radii } from '../../../theme';
 import { selectConnectionStatus } from '../../alerts/selectConnectionStatus';
 
+/** The header does not scroll, so larger text would leave little room for the orders. */
+export const maxHeaderFontScale = 1.3;
+
 export function BranchStatusLine({ branch }: { branch?: Branch }): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
@@ -34,7 +37,12 @@ export function BranchStatusLine({ branch }: { branch?: Branch }): ReactNode {
           isConnected && isTakingOrders && styles.activeIndicator,
         ]}
       />
-      <Text fill variant="caption" color="textInverse">
+      <Text
+        fill
+        variant="caption"
+        color="textInverse"
+        maxFontSizeMultiplier={maxHeaderFontScale}
+      >
         {t(`queue.connection.${connectionStatus}`)}
         {isConnected && branch && ` · ${formatBranchState(branch)}`}
       </Text>

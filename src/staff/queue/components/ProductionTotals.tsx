@@ -10,6 +10,7 @@ import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { Thumbnail } from '../../../components/Thumbnail';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
 import type { RefreshHandler } from '../../../components/useRefreshControl';
 import { useFormatters } from '../../../i18n/formatters';
 import { spacing } from '../../../theme';
@@ -108,9 +109,10 @@ function Statistic({
 function EntryRow({ entry }: { entry: ProductionEntry }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const isTextLarge = useIsTextLarge();
   return (
     <ListRow
-      leading={<Thumbnail owner={entry} />}
+      leading={!isTextLarge && <Thumbnail owner={entry} />}
       title={entry.name}
       subtitle={
         entry.openQty > 0 ? (

@@ -15,7 +15,7 @@ import { ProfileButton } from '../../../profile/components/ProfileButton';
 import { useBranch } from '../../../store/cachedQueries';
 import { colors, minTouchSize, radii } from '../../../theme';
 import { buttonRowStyles } from '../../buttonRowStyles';
-import { BranchStatusLine } from './BranchStatusLine';
+import { BranchStatusLine, maxHeaderFontScale } from './BranchStatusLine';
 
 const compactMaxWidth = 374;
 
@@ -38,6 +38,7 @@ export function QueueHeader({ branchId }: { branchId: string }): ReactNode {
             role="heading"
             color="textInverse"
             numberOfLines={2}
+            maxFontSizeMultiplier={maxHeaderFontScale}
           >
             {branch?.name ?? t('common.tabs.queue')}
           </Text>

@@ -12,8 +12,8 @@ beforeEach(async () => {
   await pressButton('Find an order');
 });
 
-it('finds a finished order by its printed number', async () => {
-  await fillField('Number or name', 'No. 14');
+it('finds a finished order by its number', async () => {
+  await fillField('Number or name', ' 14 ');
 
   expect(await screen.findByText('Collected')).toBeOnTheScreen();
 });

@@ -14,14 +14,13 @@ import { spacing } from '../../../theme';
 import type { ScreenProps } from '../../../types/navigation';
 import { OrderCardList } from '../components/OrderCardList';
 import { OrderCardSkeleton } from '../components/OrderCardSkeleton';
-import { normalizeOrderSearch } from '../queueRules';
 
 export function QueueSearchScreen({
   route,
 }: ScreenProps<'QueueSearch'>): ReactNode {
   const { t } = useTranslation();
   const [typedSearch, setTypedSearch] = useState('');
-  const search = useDebouncedValue(normalizeOrderSearch(typedSearch));
+  const search = useDebouncedValue(typedSearch.trim());
   const query = useBranchOrdersInfiniteQuery({
     id: route.params.branchId,
     search,
