@@ -2,7 +2,6 @@ package api
 
 import (
 	"context"
-	"fmt"
 	"net/http"
 	"strconv"
 	"strings"
@@ -35,13 +34,12 @@ type menuResponse struct {
 }
 
 func (r menuResponse) VisitGetMenuResponse(w http.ResponseWriter) error {
-	entityTag := fmt.Sprintf(`"%d"`, r.menu.Version)
 	header := w.Header()
 	// The tag is weak because both encodings share it.
-	header.Set("ETag", "W/"+entityTag)
+	header.Set("ETag", "W/"+r.menu.EntityTag)
 	header.Set("Cache-Control", "no-cache")
 	header.Add("Vary", "Accept-Encoding")
-	if strings.Contains(r.ifNoneMatch, entityTag) {
+	if strings.Contains(r.ifNoneMatch, r.menu.EntityTag) {
 		w.WriteHeader(http.StatusNotModified)
 		return nil
 	}

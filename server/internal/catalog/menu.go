@@ -6,6 +6,7 @@ import (
 	"database/sql"
 	"encoding/json"
 	"fmt"
+	"hash/crc32"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -17,7 +18,8 @@ import (
 
 // Menu is one version of a branch's menu. Requests share it, so it must not be modified.
 type Menu struct {
-	Version    int
+	// EntityTag is the quoted version with a checksum, because a restored backup repeats versions.
+	EntityTag  string
 	Items      map[uuid.UUID]*model.Item
 	Components map[uuid.UUID]*model.Component
 	// ComponentGroups and their Components are in menu order.
@@ -70,7 +72,7 @@ func buildMenu(snapshot menuSnapshot) (*Menu, error) {
 	}
 
 	menu := &Menu{
-		Version:         snapshot.branch.MenuVersion,
+		EntityTag:       fmt.Sprintf(`"%d-%08x"`, snapshot.branch.MenuVersion, crc32.ChecksumIEEE(encoded)),
 		Items:           map[uuid.UUID]*model.Item{},
 		Components:      map[uuid.UUID]*model.Component{},
 		ComponentGroups: snapshot.componentGroups,

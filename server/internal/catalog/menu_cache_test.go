@@ -55,6 +55,16 @@ func TestCurrentETagGetsNotModified(t *testing.T) {
 	f.requestMenu("If-None-Match", f.getMenuETag()).RequireStatus(http.StatusNotModified)
 }
 
+func TestETagDiffersForAnotherMenuOfSameVersion(t *testing.T) {
+	f := newFixture(t)
+	f.CreateItem(f.branch.ID)
+	staleETag := f.getMenuETag()
+	require.NoError(t, f.DB.Exec("UPDATE items SET price_cents = 280").Error)
+	restarted := apitest.NewServer(t, apitest.WithSetting("DATABASE_URL", f.Settings["DATABASE_URL"]))
+
+	restarted.Guest.WithHeader("If-None-Match", staleETag).Get(f.branchPath + "/menu").RequireStatus(http.StatusOK)
+}
+
 func TestStaleETagGetsMenu(t *testing.T) {
 	f := newFixture(t)
 	staleETag := f.getMenuETag()
