@@ -18,6 +18,9 @@ import { getDisplayStatus } from '../orderState';
 /** The `bottomClearance` of a list that lies under the card. */
 export const liveOrderCardClearance = 72;
 
+/** Larger text would be truncated, and would exceed `liveOrderCardClearance`. */
+const maxTextScale = 1.3;
+
 /** Shows the next open order, if any, over the bottom edge of its parent. */
 export function LiveOrderCard(): ReactNode {
   const { t } = useTranslation();
@@ -39,7 +42,11 @@ export function LiveOrderCard(): ReactNode {
         <Row gap="md" style={styles.content}>
           <Thumbnail owner={{}} size={44} />
           <Column fill>
-            <Text variant="label" numberOfLines={1}>
+            <Text
+              variant="label"
+              numberOfLines={1}
+              maxFontSizeMultiplier={maxTextScale}
+            >
               {t(`orders.headline.${getDisplayStatus(order)}`)}
             </Text>
             <Row gap="xs">
@@ -47,6 +54,7 @@ export function LiveOrderCard(): ReactNode {
                 variant="caption"
                 color="textSecondary"
                 numberOfLines={1}
+                maxFontSizeMultiplier={maxTextScale}
                 style={styles.branchName}
               >
                 {order.branch.name}
@@ -54,6 +62,7 @@ export function LiveOrderCard(): ReactNode {
               <Text
                 variant="caption"
                 color="textSecondary"
+                maxFontSizeMultiplier={maxTextScale}
                 style={styles.orderNumber}
               >
                 · {t('common.orderNumber', { number: order.orderNumber })}
@@ -73,12 +82,20 @@ function DueTime({ order }: { order: Order }): ReactNode {
   const isDueToday = countDaysFromNow(order.dueAt, useNow()) === 0;
   return (
     <Column align="center" style={styles.dueTime}>
-      <Text variant="caption" color="textInverse" maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="caption"
+        color="textInverse"
+        maxFontSizeMultiplier={maxTextScale}
+      >
         {isDueToday
           ? t(`common.orderMode.${order.mode}`)
           : formatDate(order.dueAt)}
       </Text>
-      <Text variant="label" color="textInverse" maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="label"
+        color="textInverse"
+        maxFontSizeMultiplier={maxTextScale}
+      >
         {formatTime(order.dueAt)}
       </Text>
     </Column>

@@ -19,6 +19,8 @@ import { colors, radii, spacing } from '../../theme';
 import { ContactSheet } from './ContactSheet';
 
 const statsOverlap = 36;
+/** Keeps the three statistics in one row. */
+const maxLabelScale = 1.4;
 
 export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
@@ -110,7 +112,11 @@ function Statistic({
       <Text variant="title" color="primary">
         {value === undefined ? '–' : formatNumber(value)}
       </Text>
-      <Text variant="caption" color="textSecondary">
+      <Text
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={maxLabelScale}
+      >
         {label}
       </Text>
     </Column>
