@@ -50,7 +50,7 @@ export function CardSegment({
       ]}
     >
       {children}
-      {!isLast && <Divider />}
+      {!isLast && <Divider style={cardStyles.segmentDivider} />}
     </View>
   );
 }
@@ -63,6 +63,8 @@ export const cardStyles = StyleSheet.create({
   },
   flat: { marginHorizontal: -spacing.md },
   segment: { backgroundColor: colors.surface, boxShadow: shadows.cardSegment },
+  // FlashList ignores a height change of 1, so the divider must not add to the row's height.
+  segmentDivider: { position: 'absolute', right: 0, bottom: 0, left: 0 },
   firstSegment: {
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors } from '../theme';
 
-export function Divider(): ReactNode {
-  return <View style={styles.line} />;
+export function Divider({ style }: Pick<ViewProps, 'style'>): ReactNode {
+  return <View style={[styles.line, style]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   colors,
   minTouchSize,
@@ -22,6 +22,9 @@ export const toneIcons: Record<Tone, IconName> = {
   danger: 'alert-circle',
 };
 
+/** Below this width, the action moves to its own line. */
+const minMessageWidth = 180;
+
 interface NoticeProps {
   message: string;
   tone: Tone;
@@ -37,13 +40,14 @@ export function Notice({
   action,
 }: NoticeProps): ReactNode {
   const { text, fill } = tones[tone];
+  const flexBasis = minMessageWidth * useWindowDimensions().fontScale;
   return (
     <Row
       wrap
       justify="flex-end"
       style={[styles.notice, { backgroundColor: colors[fill] }]}
     >
-      <Row gap="sm" style={styles.message}>
+      <Row gap="sm" style={[styles.message, { flexBasis }]}>
         <Icon name={icon} size={18} color={text} />
         <Text
           fill
@@ -71,7 +75,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.input,
   },
-  message: { flexGrow: 1, flexBasis: 180, paddingVertical: spacing.sm },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
   action: {
     minHeight: minTouchSize,
     minWidth: minTouchSize,

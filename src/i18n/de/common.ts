@@ -52,7 +52,7 @@ export const common = {
     email: 'Gib eine E-Mail-Adresse wie name@beispiel.de ein.',
     phone: 'Gib eine Telefonnummer wie 0211 123456 ein.',
     postcode: 'Eine Postleitzahl hat 5 Ziffern.',
-    integer: 'Gib eine ganze Zahl von {{minimum}} bis {{maximum}} ein.',
+    integer: 'Gib eine ganze Zahl von {{minimum}} bis {{maximum, number}} ein.',
     price: 'Gib einen Preis wie 2,40 ein.',
     priceDecimals: 'Ein Preis hat höchstens zwei Nachkommastellen.',
     priceMaximum: 'Höchstens {{maximum}}.',

@@ -29,7 +29,7 @@ export const errors: Record<ErrorCode, string> = {
     'Die Höchstzahl muss mindestens 1 sein und darf nicht unter der Mindestzahl liegen.',
   configurable_item_exists: 'Es gibt schon einen Grundartikel für den Snack.',
   menu_not_empty:
-    'Ein Sortiment lässt sich nur in eine leere Filiale kopieren.',
+    'Lösch zuerst alle Kategorien und Zutatengruppen dieser Filiale.',
   branch_has_sales:
     'Diese Filiale hat schon Umsätze. Leg für den anderen Betrieb eine neue Filiale an.',
   image_invalid: 'Die Datei ist kein Foto. Nimm JPEG, PNG oder WebP.',

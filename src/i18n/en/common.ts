@@ -53,7 +53,7 @@ export const common: typeof de = {
     email: 'Enter an email address such as name@example.com.',
     phone: 'Enter a phone number such as 0211 123456.',
     postcode: 'A postcode has 5 digits.',
-    integer: 'Enter a whole number from {{minimum}} to {{maximum}}.',
+    integer: 'Enter a whole number from {{minimum}} to {{maximum, number}}.',
     price: 'Enter a price such as 2.40.',
     priceDecimals: 'A price has at most two decimal places.',
     priceMaximum: 'At most {{maximum}}.',

@@ -23,7 +23,7 @@ export const errors: typeof de = {
   invalid_pick_limits:
     'The maximum must be at least 1 and not below the minimum.',
   configurable_item_exists: 'There is already a base item for the snack.',
-  menu_not_empty: 'A menu can only be copied into an empty branch.',
+  menu_not_empty: 'First delete this branch’s categories and component groups.',
   branch_has_sales:
     'This branch already has sales. Create a new branch for the other shop.',
   image_invalid: 'This file is not a photo. Use JPEG, PNG or WebP.',
