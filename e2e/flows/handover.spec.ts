@@ -1,10 +1,6 @@
-import {
-  dropNextResponse,
-  getOrderCard,
-  test,
-  typeCode,
-} from '../support/counter';
+import { getOrderCard, test, typeCode } from '../support/counter';
 import { expect } from '../support/fixtures';
+import { dropNextResponse } from '../support/network';
 import { getButton, getText, openTab } from '../support/userActions';
 
 test('the right code collects the order, notifies the customer and adds points to the ledger', async ({

@@ -114,18 +114,3 @@ export async function openCustomerOrder(page: Page): Promise<void> {
   await openTab(page, 'Orders');
   await getButton(page, /^Pickup code/).click();
 }
-
-/** Lets the next matching request reach the server, and drops its response. */
-export async function dropNextResponse(
-  page: Page,
-  urlPattern: RegExp,
-): Promise<void> {
-  await page.route(
-    urlPattern,
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
-}

@@ -53,17 +53,20 @@ async function waitForImages(page: Page): Promise<void> {
 /** Toasts and sheets are animated in JavaScript, which the screenshot's `animations` option ignores. */
 async function waitForOverlayAnimations(page: Page): Promise<void> {
   await page.evaluate(async () => {
-    const readPositions = () =>
+    const readAnimatedValues = () =>
       [...document.querySelectorAll('[role=alert], [role=dialog]')]
-        .map(element => element.getBoundingClientRect().y)
+        .map(element => [
+          element.getBoundingClientRect().y,
+          element.closest<HTMLElement>('[style*=opacity]')?.style.opacity,
+        ])
         .join();
     const minStableFrameCount = 3;
     let stableFrameCount = 0;
     while (stableFrameCount < minStableFrameCount) {
-      const positions = readPositions();
+      const values = readAnimatedValues();
       await new Promise(requestAnimationFrame);
       stableFrameCount =
-        readPositions() === positions ? stableFrameCount + 1 : 0;
+        readAnimatedValues() === values ? stableFrameCount + 1 : 0;
     }
   });
 }

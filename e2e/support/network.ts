@@ -39,3 +39,18 @@ export function failRequests(
     }),
   );
 }
+
+/** Lets the next matching request reach the server, and drops its response. */
+export async function dropNextResponse(
+  page: Page,
+  urlPattern: RegExp,
+): Promise<void> {
+  await page.route(
+    urlPattern,
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+}
