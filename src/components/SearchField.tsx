@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
-import { colors, maxFontScale, radii } from '../theme';
+import { colors, maxBarFontScale, radii } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -34,7 +34,7 @@ export function SearchField({
         autoCapitalize="none"
         enterKeyHint="search"
         maxLength={maxSearchLength}
-        maxFontSizeMultiplier={maxFontScale}
+        maxFontSizeMultiplier={maxBarFontScale}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
         style={inputStyles.input}

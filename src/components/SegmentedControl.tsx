@@ -1,6 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, minTouchSize, radii, shadows, spacing } from '../theme';
+import {
+  colors,
+  maxBarFontScale,
+  minTouchSize,
+  radii,
+  shadows,
+  spacing,
+} from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -42,6 +49,7 @@ export function SegmentedControl<Value extends string | number>({
                 variant="bodyStrong"
                 color={color}
                 align="center"
+                maxFontSizeMultiplier={maxBarFontScale}
                 style={styles.label}
               >
                 {option.label}

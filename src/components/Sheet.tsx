@@ -35,6 +35,7 @@ export const IsInSheetContext = createContext(false);
 
 const animationConfig = { duration: durationsMs.long };
 const expandedIndex = 0;
+const maxWidth = 560;
 
 interface SheetProps extends SheetContentProps {
   isOpen: boolean;
@@ -53,7 +54,7 @@ export function Sheet({
   const contentRef = useRef<SheetContentHandle>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const discardDialog = useDisclosure();
-  const { height: windowHeight } = useWindowDimensions();
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
   const topInset = useSafeAreaInsets().top + spacing.xl;
   const confirmClose = hasUnsavedChanges ? discardDialog.open : undefined;
   const requestClose = confirmClose ?? onClose;
@@ -109,6 +110,7 @@ export function Sheet({
         accessibilityRole="none"
         accessibilityLabel={null}
         stackBehavior="push"
+        style={{ marginHorizontal: Math.max(windowWidth - maxWidth, 0) / 2 }}
         topInset={topInset}
         maxDynamicContentSize={windowHeight - topInset}
         animationConfigs={animationConfig}

@@ -47,6 +47,9 @@ export type TextVariant = keyof typeof typography;
 
 export const maxFontScale = 2;
 
+/** Limits the text of a bar that does not scroll, so that the content keeps most of the screen. */
+export const maxBarFontScale = 1.4;
+
 const maxScaledFontSize = 36;
 
 /** Large type grows less than body text, as it does in both systems. */

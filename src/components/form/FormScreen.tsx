@@ -84,6 +84,7 @@ export function FormScreen<Values extends FieldValues>({
   }
 
   function reportInvalidFields(): void {
+    setSubmitError(undefined);
     showToast(t('common.validation.summary'), 'danger');
   }
 

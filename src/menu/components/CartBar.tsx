@@ -19,8 +19,14 @@ import {
   selectCartItemsCents,
   selectCartUnitCount,
 } from '../../store/slices/cartSlice';
-import { colors, durationsMs, minTouchSize, radii, spacing } from '../../theme';
-import { maxBarFontScale } from '../maxBarFontScale';
+import {
+  colors,
+  durationsMs,
+  maxBarFontScale,
+  minTouchSize,
+  radii,
+  spacing,
+} from '../../theme';
 
 /** The `bottomClearance` of a list that lies under the bar, at the default text size. */
 export const cartBarClearance = 68;

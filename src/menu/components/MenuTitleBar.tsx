@@ -18,8 +18,7 @@ import { Text } from '../../components/Text';
 import { useStackNavigation } from '../../components/useStackNavigation';
 import { FavoriteButton } from '../../shops/components/FavoriteButton';
 import { useFavoriteBranches } from '../../shops/useFavoriteBranches';
-import { colors, spacing } from '../../theme';
-import { maxBarFontScale } from '../maxBarFontScale';
+import { colors, maxBarFontScale, spacing } from '../../theme';
 
 const fadeDistance = 32;
 

@@ -8,7 +8,7 @@ import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../i18n/formatters';
-import { maxBarFontScale } from '../maxBarFontScale';
+import { maxBarFontScale } from '../../theme';
 
 const minWidthForStepLabel = 375;
 
