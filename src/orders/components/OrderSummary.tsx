@@ -8,7 +8,6 @@ import { Divider } from '../../components/Divider';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Thumbnail } from '../../components/Thumbnail';
-import { useIsTextLarge } from '../../components/useIsTextLarge';
 import { useFormatters } from '../../i18n/formatters';
 
 export function OrderSummary({ order }: { order: Order }): ReactNode {
@@ -60,20 +59,17 @@ export function OrderSummary({ order }: { order: Order }): ReactNode {
 function OrderLineRow({ line }: { line: OrderLine }): ReactNode {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
-  const isTextLarge = useIsTextLarge();
-  const price = formatPrice(line.qty * line.unitCents);
   const isFullyRefunded = line.refundedQty === line.qty;
   return (
     <Row gap="md">
       <Thumbnail owner={line} size={40} isDimmed={isFullyRefunded} />
       <LineSummary
         title={`${line.qty} × ${line.name}`}
-        price={isTextLarge ? undefined : price}
+        price={formatPrice(line.qty * line.unitCents)}
         components={line.components}
         note={line.note}
         isDimmed={isFullyRefunded}
       >
-        {isTextLarge && <Text>{price}</Text>}
         {line.refundedQty > 0 && (
           <Text variant="captionStrong" color="info">
             {t('orders.detail.refundedUnits', { count: line.refundedQty })}
