@@ -15,6 +15,7 @@ import (
 	"frischweg.de/server/internal/apitypes"
 	"frischweg.de/server/internal/apperror"
 	"frischweg.de/server/internal/codes"
+	"frischweg.de/server/internal/database"
 	"frischweg.de/server/internal/model"
 	"frischweg.de/server/internal/oidc"
 	"frischweg.de/server/internal/patch"
@@ -29,7 +30,8 @@ var cancellationErrors = []string{"access_denied", "user_cancelled_authorize"}
 // return address with either a one-time code or an error.
 func (s *Service) CompleteSignIn(ctx context.Context, callback apitypes.SignInCallbackForm) (string, error) {
 	var attempt model.SignInAttempt
-	result := s.DB.WithContext(ctx).Model(&attempt).Clauses(clause.Returning{}).
+	result := s.DB.WithContext(ctx).Model(&attempt).
+		Clauses(database.ReturnColumns("id", "provider_id", "nonce", "code_verifier", "app_state", "return_url", "expires_at")).
 		Where("state = ?", callback.State).Update("state", nil)
 	if result.Error != nil {
 		return "", fmt.Errorf("consume sign-in attempt: %w", result.Error)
@@ -99,7 +101,7 @@ func (s *Service) upsertProfile(ctx context.Context, issuerURL string, identity 
 			"encrypted_refresh_token": gorm.Expr("COALESCE(excluded.encrypted_refresh_token, profiles.encrypted_refresh_token)"),
 		}),
 	}
-	if err := s.DB.WithContext(ctx).Clauses(fillMissingValues, clause.Returning{}).Create(&profile).Error; err != nil {
+	if err := s.DB.WithContext(ctx).Clauses(fillMissingValues, database.ReturnColumns("id")).Create(&profile).Error; err != nil {
 		return uuid.Nil, fmt.Errorf("upsert profile: %w", err)
 	}
 	return profile.ID, nil

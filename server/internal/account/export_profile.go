@@ -81,7 +81,7 @@ func (s *Service) collectData(ctx context.Context, caller model.Profile) (DataEx
 		selectOwnRows("addresses").Order("created_at").Find(&export.Addresses).Error,
 		selectOwnRows("recommendations").Order("created_at").Find(&export.Recommendations).Error,
 		selectOwnRows("point_entries").Order("created_at").Find(&export.PointEntries).Error,
-		selectOwnRows("redemptions").Order("created_at").Find(&export.Vouchers).Error,
+		selectOwnRows("redemptions").Omit("BranchName").Order("created_at").Find(&export.Vouchers).Error,
 		selectOwnRows("favorites").Joins("JOIN branches ON branches.id = branch_id").Order("name").Pluck("name", &export.FavoriteBranches).Error,
 	)
 	return export, err

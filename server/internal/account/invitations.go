@@ -7,7 +7,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"frischweg.de/server/internal/apitypes"
 	"frischweg.de/server/internal/apperror"
@@ -67,7 +66,7 @@ func (s *Service) AcceptInvitation(ctx context.Context, caller model.Profile, ty
 	var profile model.Profile
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
 		var invitation model.Invitation
-		result := tx.Clauses(clause.Returning{}).
+		result := tx.Clauses(database.ReturnColumns("role", "branch_id")).
 			Where("code_hash = ? AND expires_at > ?", codes.Hash(codes.Normalize(typedCode)), s.Now()).Delete(&invitation)
 		if result.Error != nil {
 			return fmt.Errorf("consume invitation: %w", result.Error)

@@ -54,9 +54,8 @@ func (s *Service) VerifyToken(token string) (uuid.UUID, error) {
 // FindSessionProfile returns the current profile of sessionID, or unauthorized if the session has ended.
 func (s *Service) FindSessionProfile(ctx context.Context, sessionID uuid.UUID) (model.Profile, error) {
 	var profile model.Profile
-	err := s.DB.WithContext(ctx).Raw(`
-		SELECT profiles.* FROM sessions JOIN profiles ON profiles.id = sessions.profile_id
-		WHERE sessions.id = ? AND sessions.expires_at > now()`, sessionID).Take(&profile).Error
+	err := s.DB.WithContext(ctx).Joins("JOIN sessions ON sessions.profile_id = profiles.id").
+		Where("sessions.id = ? AND sessions.expires_at > now()", sessionID).Take(&profile).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return model.Profile{}, errSessionEnded
 	}

@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 	"golang.org/x/oauth2"
-	"gorm.io/gorm/clause"
 
 	"frischweg.de/server/internal/apitypes"
 	"frischweg.de/server/internal/apperror"
@@ -20,7 +19,7 @@ import (
 func (s *Service) CreateSession(ctx context.Context, request apitypes.NewSession) (apitypes.Session, error) {
 	db := s.DB.WithContext(ctx)
 	var attempt model.SignInAttempt
-	result := db.Clauses(clause.Returning{}).
+	result := db.Clauses(database.ReturnColumns("app_code_challenge", "profile_id")).
 		Where("code_hash = ? AND expires_at > now()", codes.Hash(request.Code)).Delete(&attempt)
 	if result.Error != nil {
 		return apitypes.Session{}, fmt.Errorf("consume one-time code: %w", result.Error)

@@ -65,7 +65,7 @@ func (s *Service) DeleteTown(ctx context.Context, id uuid.UUID) (apitypes.Deleti
 }
 
 func (s *Service) selectTowns(ctx context.Context) *gorm.DB {
-	return s.DB.WithContext(ctx).Model(&model.Town{}).Select(`towns.*, (
+	return s.DB.WithContext(ctx).Model(&model.Town{}).Select(`id, name, federal_state, active, (
 		SELECT count(*) FROM branches JOIN shops ON shops.id = branches.shop_id
 		WHERE branches.town_id = towns.id AND branches.active AND shops.active
 	) AS branch_count`)

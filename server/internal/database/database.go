@@ -45,6 +45,8 @@ func Open(ctx context.Context, databaseURL string, maxConnections int) (*gorm.DB
 		// Writes of several statements open their own transaction.
 		SkipDefaultTransaction: true,
 		DisableAutomaticPing:   true,
+		// PostgreSQL rejects a prepared SELECT * after a migration adds a column to its table.
+		QueryFields: true,
 		// GORM's log contains query arguments, which are personal data. Callers log the errors.
 		Logger: logger.Discard,
 	})

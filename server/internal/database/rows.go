@@ -14,6 +14,16 @@ import (
 // RowLock blocks other writers of a row, but not the insertion of rows that reference it.
 var RowLock = clause.Locking{Strength: "NO KEY UPDATE"}
 
+// ReturnColumns builds a RETURNING clause. PostgreSQL rejects a prepared RETURNING * after a
+// migration adds a column to its table.
+func ReturnColumns(columnNames ...string) clause.Returning {
+	var returning clause.Returning
+	for _, name := range columnNames {
+		returning.Columns = append(returning.Columns, clause.Column{Name: name})
+	}
+	return returning
+}
+
 // FindByID returns the row with id, or a not_found error that names resourceName.
 func FindByID[Row any](db *gorm.DB, resourceName string, id uuid.UUID) (Row, error) {
 	var row Row
