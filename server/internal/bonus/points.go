@@ -46,17 +46,16 @@ func (s *Service) ListPointEntries(ctx context.Context, caller model.Profile, cu
 	if err != nil {
 		return apitypes.PointEntryList{}, err
 	}
+	return apitypes.PointEntryList{Data: database.ConvertRows(page.Rows, convertPointEntry), NextCursor: page.NextCursor}, nil
+}
 
-	entries := make([]apitypes.PointEntry, len(page.Rows))
-	for index, entry := range page.Rows {
-		entries[index] = apitypes.PointEntry{
-			ID:        entry.ID,
-			Delta:     entry.Delta,
-			Reason:    entry.Reason,
-			RefID:     entry.RefID,
-			Label:     entry.Label,
-			CreatedAt: entry.CreatedAt,
-		}
+func convertPointEntry(entry model.PointEntry) apitypes.PointEntry {
+	return apitypes.PointEntry{
+		ID:        entry.ID,
+		Delta:     entry.Delta,
+		Reason:    entry.Reason,
+		RefID:     entry.RefID,
+		Label:     entry.Label,
+		CreatedAt: entry.CreatedAt,
 	}
-	return apitypes.PointEntryList{Data: entries, NextCursor: page.NextCursor}, nil
 }

@@ -84,11 +84,7 @@ func findRewards(query *gorm.DB) (apitypes.RewardList, error) {
 	if err := query.Order("point_cost, name, id").Find(&rewards).Error; err != nil {
 		return apitypes.RewardList{}, fmt.Errorf("list rewards: %w", err)
 	}
-	responses := make([]apitypes.Reward, len(rewards))
-	for index, reward := range rewards {
-		responses[index] = convertReward(reward)
-	}
-	return apitypes.RewardList{Data: responses}, nil
+	return apitypes.RewardList{Data: database.ConvertRows(rewards, convertReward)}, nil
 }
 
 func trimReward(reward *model.Reward) {

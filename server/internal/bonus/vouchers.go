@@ -24,11 +24,7 @@ func (s *Service) ListVouchers(ctx context.Context, caller model.Profile) (apity
 	if err != nil {
 		return apitypes.RedemptionList{}, fmt.Errorf("list vouchers of profile %s: %w", caller.ID, err)
 	}
-	vouchers := make([]apitypes.Redemption, len(redemptions))
-	for index, redemption := range redemptions {
-		vouchers[index] = convertRedemption(redemption)
-	}
-	return apitypes.RedemptionList{Data: vouchers}, nil
+	return apitypes.RedemptionList{Data: database.ConvertRows(redemptions, convertRedemption)}, nil
 }
 
 // CheckVoucher returns the voucher with typedCode, used or not, and changes nothing.

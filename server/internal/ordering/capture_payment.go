@@ -55,8 +55,8 @@ func findOwnOrderByPayment(db *gorm.DB, caller model.Profile, paymentID uuid.UUI
 	return order, err
 }
 
-// getCaptureError returns the reason why a reconciled payment moved no money. It reads the stored state, so the
-// response is the same if the webhook handled the payment first.
+// getCaptureError returns the reason why a reconciled payment moved no money. It reads the stored
+// state, so the response is the same if the webhook handled the payment first.
 func (s *Service) getCaptureError(ctx context.Context, order *model.Order, payment *model.Payment) error {
 	switch {
 	case order.PaidAt != nil:

@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"frischweg.de/server/internal/apitypes"
+	"frischweg.de/server/internal/database"
 	"frischweg.de/server/internal/model"
 )
 
@@ -22,7 +23,7 @@ func convertOrder(order *model.Order, now time.Time) apitypes.Order {
 		OrderNumber:      order.OrderNumber,
 		PickupCode:       order.PickupCode,
 		AddressSnapshot:  order.AddressSnapshot,
-		Lines:            convertOrderLines(order.Lines),
+		Lines:            database.ConvertRows(order.Lines, convertOrderLine),
 		ItemsCents:       order.ItemsCents,
 		FeeCents:         order.FeeCents,
 		TotalCents:       order.TotalCents,
@@ -31,7 +32,7 @@ func convertOrder(order *model.Order, now time.Time) apitypes.Order {
 		PaymentRef:       order.PaymentRef,
 		IsRefundPending:  findPendingRefund(order) != nil,
 		IsAcceptanceLate: isAcceptanceLate(order, now),
-		Events:           convertOrderEvents(order.Events),
+		Events:           database.ConvertRows(order.Events, convertOrderEvent),
 		AllowedActions:   listAllowedActions(order, apitypes.ActorCustomer, now),
 	}
 	if order.Status == draft || isOpen(order) {
@@ -67,7 +68,7 @@ func convertStaffOrder(order *model.Order, caller model.Profile, now time.Time) 
 		Status:          order.Status,
 		DueAt:           order.DueAt,
 		AddressSnapshot: order.AddressSnapshot,
-		Lines:           convertOrderLines(order.Lines),
+		Lines:           database.ConvertRows(order.Lines, convertOrderLine),
 		ItemsCents:      order.ItemsCents,
 		FeeCents:        order.FeeCents,
 		TotalCents:      order.TotalCents,
@@ -96,39 +97,31 @@ func convertOrderBranch(branch *model.Branch) apitypes.OrderBranch {
 	}
 }
 
-func convertOrderLines(lines []model.OrderLine) []apitypes.OrderLine {
-	responses := make([]apitypes.OrderLine, len(lines))
-	for index, line := range lines {
-		responses[index] = apitypes.OrderLine{
-			ID:              line.ID,
-			ItemID:          new(line.ItemID),
-			Name:            line.Name,
-			Qty:             line.Qty,
-			RefundedQty:     line.RefundedQty,
-			UnitCents:       line.UnitCents,
-			Components:      line.Components,
-			Note:            line.Note,
-			VatPercent:      line.VatPercent,
-			Allergens:       line.Allergens,
-			Additives:       line.Additives,
-			Diet:            line.Diet,
-			ImageURL:        line.ImageURL,
-			IllustrationKey: line.IllustrationKey,
-		}
+func convertOrderLine(line model.OrderLine) apitypes.OrderLine {
+	return apitypes.OrderLine{
+		ID:              line.ID,
+		ItemID:          new(line.ItemID),
+		Name:            line.Name,
+		Qty:             line.Qty,
+		RefundedQty:     line.RefundedQty,
+		UnitCents:       line.UnitCents,
+		Components:      line.Components,
+		Note:            line.Note,
+		VatPercent:      line.VatPercent,
+		Allergens:       line.Allergens,
+		Additives:       line.Additives,
+		Diet:            line.Diet,
+		ImageURL:        line.ImageURL,
+		IllustrationKey: line.IllustrationKey,
 	}
-	return responses
 }
 
-func convertOrderEvents(orderEvents []model.OrderEvent) []apitypes.OrderEvent {
-	responses := make([]apitypes.OrderEvent, len(orderEvents))
-	for index, event := range orderEvents {
-		responses[index] = apitypes.OrderEvent{
-			Status:    event.Status,
-			Actor:     event.Actor,
-			Cause:     event.Cause,
-			Reason:    event.Reason,
-			CreatedAt: event.CreatedAt,
-		}
+func convertOrderEvent(event model.OrderEvent) apitypes.OrderEvent {
+	return apitypes.OrderEvent{
+		Status:    event.Status,
+		Actor:     event.Actor,
+		Cause:     event.Cause,
+		Reason:    event.Reason,
+		CreatedAt: event.CreatedAt,
 	}
-	return responses
 }

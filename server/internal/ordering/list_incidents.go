@@ -72,10 +72,9 @@ func (s *Service) ListIncidents(ctx context.Context, params apitypes.ListInciden
 	if err != nil {
 		return apitypes.IncidentList{}, err
 	}
+	return apitypes.IncidentList{Data: database.ConvertRows(page.Rows, convertIncident), NextCursor: page.NextCursor}, nil
+}
 
-	incidents := make([]apitypes.Incident, len(page.Rows))
-	for index, row := range page.Rows {
-		incidents[index] = apitypes.Incident{Kind: row.Kind, Since: row.Since, Order: convertOrderSummary(row.Order)}
-	}
-	return apitypes.IncidentList{Data: incidents, NextCursor: page.NextCursor}, nil
+func convertIncident(row incidentRow) apitypes.Incident {
+	return apitypes.Incident{Kind: row.Kind, Since: row.Since, Order: convertOrderSummary(row.Order)}
 }

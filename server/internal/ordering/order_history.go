@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"frischweg.de/server/internal/apitypes"
+	"frischweg.de/server/internal/database"
 	"frischweg.de/server/internal/model"
 )
 
@@ -24,41 +25,33 @@ func (s *Service) GetOrderHistory(ctx context.Context, operator model.Profile, o
 		Order:         convertStaffOrder(&order, operator, s.Now()),
 		Branch:        convertOrderBranch(order.Branch),
 		CustomerEmail: customer.Email,
-		Events:        convertOrderEvents(order.Events),
-		Payments:      convertPaymentRecords(order.Payments),
-		Refunds:       convertRefundRecords(order.Refunds),
+		Events:        database.ConvertRows(order.Events, convertOrderEvent),
+		Payments:      database.ConvertRows(order.Payments, convertPaymentRecord),
+		Refunds:       database.ConvertRows(order.Refunds, convertRefundRecord),
 	}, nil
 }
 
-func convertPaymentRecords(payments []model.Payment) []apitypes.PaymentRecord {
-	records := make([]apitypes.PaymentRecord, len(payments))
-	for index, payment := range payments {
-		amountCents, reference := payment.AmountCents, &payment.PayPalOrderID
-		if payment.Status == apitypes.PaymentStatusCompleted {
-			amountCents, reference = payment.CapturedCents, payment.PayPalCaptureID
-		}
-		records[index] = apitypes.PaymentRecord{
-			ID:            payment.ID,
-			Status:        payment.Status,
-			PaymentMethod: payment.PaymentMethod,
-			AmountCents:   amountCents,
-			Reference:     reference,
-			CreatedAt:     payment.CreatedAt,
-		}
+func convertPaymentRecord(payment model.Payment) apitypes.PaymentRecord {
+	amountCents, reference := payment.AmountCents, &payment.PayPalOrderID
+	if payment.Status == apitypes.PaymentStatusCompleted {
+		amountCents, reference = payment.CapturedCents, payment.PayPalCaptureID
 	}
-	return records
+	return apitypes.PaymentRecord{
+		ID:            payment.ID,
+		Status:        payment.Status,
+		PaymentMethod: payment.PaymentMethod,
+		AmountCents:   amountCents,
+		Reference:     reference,
+		CreatedAt:     payment.CreatedAt,
+	}
 }
 
-func convertRefundRecords(refunds []model.Refund) []apitypes.RefundRecord {
-	records := make([]apitypes.RefundRecord, len(refunds))
-	for index, refund := range refunds {
-		records[index] = apitypes.RefundRecord{
-			ID:          refund.ID,
-			Status:      refund.Status,
-			AmountCents: refund.AmountCents,
-			Reference:   refund.PayPalRefundID,
-			CreatedAt:   refund.CreatedAt,
-		}
+func convertRefundRecord(refund model.Refund) apitypes.RefundRecord {
+	return apitypes.RefundRecord{
+		ID:          refund.ID,
+		Status:      refund.Status,
+		AmountCents: refund.AmountCents,
+		Reference:   refund.PayPalRefundID,
+		CreatedAt:   refund.CreatedAt,
 	}
-	return records
 }

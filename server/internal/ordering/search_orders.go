@@ -41,12 +41,7 @@ func (s *Service) SearchOrders(ctx context.Context, params apitypes.SearchOrders
 	if err != nil {
 		return apitypes.OrderSummaryList{}, err
 	}
-
-	summaries := make([]apitypes.OrderSummary, len(page.Rows))
-	for index, order := range page.Rows {
-		summaries[index] = convertOrderSummary(order)
-	}
-	return apitypes.OrderSummaryList{Data: summaries, NextCursor: page.NextCursor}, nil
+	return apitypes.OrderSummaryList{Data: database.ConvertRows(page.Rows, convertOrderSummary), NextCursor: page.NextCursor}, nil
 }
 
 func buildSearchQuery(db *gorm.DB, search string) (*gorm.DB, error) {

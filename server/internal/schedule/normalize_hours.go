@@ -46,6 +46,5 @@ func normalizeRanges(field string, ranges apitypes.OpeningRanges) error {
 }
 
 func newHoursError(field, format string, args ...any) error {
-	return apperror.New(apitypes.ErrorCodeInvalidOpeningHours, format, args...).
-		WithDetails(apitypes.ErrorDetails{Field: &field})
+	return apperror.New(apitypes.ErrorCodeInvalidOpeningHours, format, args...).WithField(field)
 }
