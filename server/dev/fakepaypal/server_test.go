@@ -14,6 +14,7 @@ import (
 	"golang.org/x/oauth2/clientcredentials"
 
 	"frischweg.de/server/dev/fakepaypal"
+	"frischweg.de/server/dev/testlog"
 	"frischweg.de/server/internal/paypal"
 )
 
@@ -26,6 +27,7 @@ type fixture struct {
 }
 
 func newFixture(t *testing.T, journalPath string) *fixture {
+	testlog.Capture(t)
 	server := httptest.NewUnstartedServer(nil)
 	origin := "http://" + server.Listener.Addr().String()
 	fake, err := fakepaypal.NewServer(fakepaypal.Config{Origin: origin, JournalPath: journalPath})

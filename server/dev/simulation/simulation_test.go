@@ -2,9 +2,7 @@ package simulation_test
 
 import (
 	"flag"
-	"log"
 	"math/rand/v2"
-	"os"
 	"slices"
 	"strings"
 	"sync"
@@ -55,7 +53,6 @@ type simulation struct {
 
 func TestRecordsMatchPayPalLedgerAfterRandomFaults(t *testing.T) {
 	t.Logf("seed %d, %d orders", *seed, *orderCount)
-	log.SetOutput(logFilter{})
 	s := newSimulation(t)
 
 	s.runOrders()
@@ -121,16 +118,6 @@ func (s *simulation) runJobsDespiteFaults() error {
 
 func isInjectedFault(message string) bool {
 	return strings.Contains(message, string(apitypes.ErrorCodePaymentProviderUnavailable))
-}
-
-// logFilter drops the server's log entries about injected faults.
-type logFilter struct{}
-
-func (logFilter) Write(entry []byte) (int, error) {
-	if isInjectedFault(string(entry)) {
-		return len(entry), nil
-	}
-	return os.Stderr.Write(entry)
 }
 
 // finishPendingWork ends the faults, lets every timeout pass and closes the orders left at the counter.

@@ -14,6 +14,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"frischweg.de/server/dev/testlog"
 	"frischweg.de/server/internal/paypal"
 )
 
@@ -40,6 +41,7 @@ func newStubServer(t *testing.T, status int, body string) *stubServer {
 }
 
 func newStubServerWithHandler(t *testing.T, handle http.HandlerFunc) *stubServer {
+	testlog.Capture(t)
 	stub := &stubServer{}
 	stub.tokenLifetimeSeconds.Store(32400)
 	mux := http.NewServeMux()
