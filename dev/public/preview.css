@@ -85,6 +85,11 @@ body {
   visibility: hidden;
 }
 
+/* A browser scrolls a sheet's container when a control gets the focus while the sheet slides in. */
+#root [style*='overflow: hidden']:has([role='dialog']) {
+  overflow: clip !important;
+}
+
 #root:empty::before {
   margin: auto;
   color: #5e6770;

@@ -45,8 +45,11 @@ export function ListRow({
         ) : (
           subtitle
         )}
+        {value !== undefined && isTextLarge && (
+          <Text color="textSecondary">{value}</Text>
+        )}
       </Column>
-      {value !== undefined && (
+      {value !== undefined && !isTextLarge && (
         <Text color="textSecondary" numberOfLines={1} style={styles.value}>
           {value}
         </Text>
