@@ -63,7 +63,7 @@ export function EmptyState({
           {message}
         </Text>
       </Column>
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.action} />}
     </ScrollView>
   );
 }
@@ -79,4 +79,5 @@ const styles = StyleSheet.create({
   circle: { borderRadius: radii.round, backgroundColor: colors.primaryTint },
   artwork: { flex: 1 },
   text: { maxWidth: 340 },
+  action: { minWidth: 180 },
 });

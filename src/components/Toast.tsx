@@ -14,10 +14,12 @@ import { toneIcons } from './Notice';
 import { Text } from './Text';
 
 const toastTones = {
-  success: { fill: colors.success, durationMs: 2_500 },
-  info: { fill: colors.text, durationMs: 4_000 },
-  danger: { fill: colors.danger, durationMs: 5_000 },
+  success: { fill: colors.success, minDurationMs: 2_500 },
+  info: { fill: colors.text, minDurationMs: 4_000 },
+  danger: { fill: colors.danger, minDurationMs: 5_000 },
 };
+
+const readingMsPerCharacter = 70;
 
 /** Leaves a header's back button and its last action free. */
 const sideInset = minTouchSize + spacing.md;
@@ -25,7 +27,11 @@ const sideInset = minTouchSize + spacing.md;
 type ToastTone = keyof typeof toastTones;
 
 export function showToast(message: string, tone: ToastTone = 'success'): void {
-  showMessage({ message, type: tone, duration: toastTones[tone].durationMs });
+  const duration = Math.max(
+    toastTones[tone].minDurationMs,
+    message.length * readingMsPerCharacter,
+  );
+  showMessage({ message, type: tone, duration });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
