@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
+import { insertSoftHyphens } from '../i18n/hyphenation';
 import {
   colors,
   getMaxFontScale,
@@ -25,6 +26,7 @@ export function Text({
   align,
   fill,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   return (
@@ -38,6 +40,10 @@ export function Text({
         fill && { flex: 1 },
         style,
       ]}
-    />
+    >
+      {Children.map(children, child =>
+        typeof child === 'string' ? insertSoftHyphens(child) : child,
+      )}
+    </NativeText>
   );
 }
