@@ -12,6 +12,10 @@ it('formats prices in the language', () => {
   ]);
 });
 
+it('writes a negative price with a minus sign, not a hyphen', () => {
+  expect(en.formatPrice(-779)).toBe('\u2212€7.79');
+});
+
 it.each([
   ['2027-07-06T05:30:00Z', '07:30'],
   ['2027-03-28T05:00:00Z', '07:00'],

@@ -24,6 +24,7 @@ export interface Formatters {
   formatPattern: (input: MomentInput, pattern: string) => string;
 }
 
+const minusSign = '\u2212';
 const datePatterns = { de: 'D. MMM', en: 'D MMM' };
 
 function createFormatters(language: Language): Formatters {
@@ -67,7 +68,8 @@ function createFormatters(language: Language): Formatters {
   }
 
   return {
-    formatPrice: cents => priceFormat.format(cents / 100),
+    formatPrice: cents =>
+      priceFormat.format(cents / 100).replace('-', minusSign),
     formatNumber: value => numberFormat.format(value),
     formatTime,
     formatDate,
