@@ -9,6 +9,12 @@ Object.assign(TextInput.State, {
   currentlyFocusedInput: () => document.activeElement,
 });
 
+// `Dimensions` reads this width, and a wide window shows the app in a body of phone width.
+Object.defineProperty(window.visualViewport, 'width', {
+  get: () => document.body.clientWidth,
+});
+window.visualViewport?.dispatchEvent(new Event('resize'));
+
 const rootTag = document.getElementById('root');
 const apiUrl = rootTag?.dataset.apiUrl;
 if (!apiUrl) {

@@ -72,3 +72,16 @@ test('the backdrop asks before it discards typed text', async ({
     'Magdalena',
   );
 });
+
+test.describe('in a desktop window', () => {
+  test.use({ viewport: { width: 1440, height: 900 }, hasTouch: false });
+
+  test('a sheet fills the width of the preview', async ({ api, openApp }) => {
+    const page = await openApp({ token: await api.createSession() });
+    await openTab(page, 'Profile');
+
+    await getButton(page, 'Privacy').click();
+
+    await expect(page.getByRole('dialog')).toHaveCSS('width', '390px');
+  });
+});
