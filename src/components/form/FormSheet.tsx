@@ -10,6 +10,7 @@ import { Button, type ButtonVariant } from '../Button';
 import { getErrorText } from '../errorText';
 import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
+import { showErrorToast } from '../Toast';
 import type { MutationResult } from './types';
 
 interface FormSheetProps<Values extends FieldValues> {
@@ -39,15 +40,26 @@ export function FormSheet<Values extends FieldValues>({
   const { t } = useTranslation();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const [submitError, setSubmitError] = useState<RequestError>();
+  const [lastSubmission, setLastSubmission] = useState<AbortController>();
 
   function closeSheet(): void {
+    lastSubmission?.abort();
     form.reset();
     setSubmitError(undefined);
     onClose();
   }
 
   async function submitValues(values: Values): Promise<void> {
+    const submission = new AbortController();
+    setLastSubmission(submission);
     const { error } = await onSubmit(values);
+    // A sheet that was closed during the request is hidden, or shows another record by now.
+    if (submission.signal.aborted) {
+      if (error) {
+        showErrorToast(error);
+      }
+      return;
+    }
     if (error) {
       setSubmitError(error);
     } else {

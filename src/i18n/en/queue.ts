@@ -55,7 +55,7 @@ export const queue: typeof de = {
   },
   actionHint: {
     reject: 'Refund the whole order',
-    refund_line: 'Refund single pieces',
+    refund_line: 'Refund part of the order',
     not_collected: 'Close without a refund',
   },
   orderClosed: 'No. {{number}} is closed',
@@ -85,13 +85,15 @@ export const queue: typeof de = {
   },
   confirmation: {
     ready: {
-      title: 'Is No. {{number}} ready already?',
-      message: 'It is not due until {{time}}. {{name}} is told right away.',
+      title: 'Is No. {{number}} already packed?',
+      message:
+        'It is not due until {{time}}. {{name}} will be notified right away.',
       confirm: 'Yes, it is ready',
     },
     dispatch: {
-      title: 'Is No. {{number}} on its way already?',
-      message: 'It is not due until {{time}}. {{name}} is told right away.',
+      title: 'Is No. {{number}} already on its way?',
+      message:
+        'It is not due until {{time}}. {{name}} will be notified right away.',
       confirm: 'Yes, it is on its way',
     },
     deliver: {

@@ -54,6 +54,22 @@ describe('reject', () => {
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
 
+  it('reports a failure that arrives after the sheet was closed', async () => {
+    let failRequest;
+    fakeApi.setResponse(
+      route,
+      () => new Promise((_resolve, reject) => (failRequest = reject)),
+    );
+    await pressControl('radio', 'Too busy today');
+    await pressButton('Reject and refund €2.49');
+    await waitFor(() => expect(fakeApi.getRequests(route)).toHaveLength(1));
+    await pressButton('Close');
+
+    failRequest(new Error('Response without an API error body'));
+
+    expect(await screen.findByText(/can’t be reached/)).toBeOnTheScreen();
+  });
+
   it('does not report a pending refund as completed', async () => {
     setOrderResponse(route, {
       ...paidOrder,
@@ -187,7 +203,7 @@ describe('a step that is costly when tapped by mistake', () => {
     await pressButton('Ready');
 
     expect(
-      await screen.findByText('Is No. 14 ready already?'),
+      await screen.findByText('Is No. 14 already packed?'),
     ).toBeOnTheScreen();
   });
 });
