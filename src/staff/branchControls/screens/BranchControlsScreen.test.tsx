@@ -51,11 +51,17 @@ it('saves an empty slot capacity as unlimited', async () => {
 
   await pressButton('Save');
 
-  expect(await findPatch()).toEqual({
-    prepMinutes: 15,
-    slotCapacity: null,
-    maxAdvanceDays: 14,
-  });
+  expect(await findPatch()).toHaveProperty('slotCapacity', null);
+});
+
+it('sends only the order limits that were edited', async () => {
+  await openControls();
+  await pressButton(/Preparation time/);
+
+  await fillField('Preparation time', '20');
+  await pressButton('Save');
+
+  expect(await findPatch()).toEqual({ prepMinutes: 20 });
 });
 
 it('rejects more than 60 days of advance booking', async () => {

@@ -8,6 +8,7 @@ import {
   type BranchPatch,
 } from '../../../api';
 import { Card } from '../../../components/Card';
+import { getChangedFields } from '../../../components/form/changedFields';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { parseInteger } from '../../../components/form/parseInput';
@@ -61,8 +62,11 @@ function OrderLimitsForm({ branch }: { branch: Branch }): ReactNode {
       title={t('branchControls.limits.title')}
       subtitle={branch.name}
       form={form}
-      onSubmit={values =>
-        updateBranch({ id: branch.id, branchPatch: toBranchPatch(values) })
+      onSubmit={() =>
+        updateBranch({
+          id: branch.id,
+          branchPatch: getChangedFields(form, toBranchPatch),
+        })
       }
     >
       <Card gap="lg">
