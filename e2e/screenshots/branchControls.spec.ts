@@ -83,6 +83,16 @@ test('special days', async ({ counter, openApp, captureScreen, t }) => {
   await captureScreen(page, 'controls-special-day-delete');
 });
 
+test('a calendar day is at least 44 wide', async ({ counter, openApp, t }) => {
+  const page = await openApp({ token: counter.staffToken });
+  await getButton(page, t('branchControls.title')).click();
+  await getRow(page, t('branchControls.overrides.add')).click();
+
+  const dayBox = await page.getByRole('checkbox').last().boundingBox();
+
+  expect(dayBox?.width).toBeGreaterThanOrEqual(44);
+});
+
 test('weekly hours', async ({ counter, openApp, captureScreen, t }) => {
   const page = await openApp({ token: counter.staffToken });
   await getButton(page, t('branchControls.title')).click();
@@ -119,5 +129,6 @@ test('order limits', async ({ counter, openApp, captureScreen, t }) => {
   await failRequests(page, /branches\/[^/]+$/);
   await getButton(page, t('common.save')).click();
   await expect(getText(page, t('errors.internal_error'))).toBeVisible();
+  await expect(getText(page, t('common.validation.summary'))).toBeHidden();
   await captureScreen(page, 'controls-limits-error');
 });

@@ -1,7 +1,7 @@
 import type { LocalDate } from '../../api';
 import { toBerlinDate, toBerlinTime } from '../../i18n/berlinTime';
 
-const daysPerWeek = 7;
+export const daysPerWeek = 7;
 
 /** Returns the weeks that touch the month of `date`, each from Monday to Sunday. */
 export function listCalendarWeeks(date: LocalDate): LocalDate[][] {

@@ -11,7 +11,9 @@ import { Touchable } from '../../../components/Touchable';
 import { toBerlinDate, toBerlinTime } from '../../../i18n/berlinTime';
 import { useFormatters } from '../../../i18n/formatters';
 import { colors, minTouchSize, radii, spacing } from '../../../theme';
-import { listCalendarWeeks } from '../calendarWeeks';
+import { daysPerWeek, listCalendarWeeks } from '../calendarWeeks';
+
+export const minCalendarWidth = daysPerWeek * minTouchSize;
 
 const maxCellFontScale = 1.3;
 
@@ -136,7 +138,7 @@ function DateButton({
 
 const styles = StyleSheet.create({
   // Uses the card's padding, which widens the targets on a narrow phone.
-  calendar: { marginHorizontal: -spacing.md },
+  calendar: { marginHorizontal: -spacing.lg },
   cell: { flex: 1 },
   target: {
     height: minTouchSize,

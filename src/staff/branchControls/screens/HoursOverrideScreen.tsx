@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   useUpdateBranchMutation,
   type Branch,
@@ -12,10 +13,11 @@ import { Field } from '../../../components/Field';
 import type { Deletion } from '../../../components/form/DeleteButton';
 import { FocusTarget } from '../../../components/form/FormContent';
 import { FormScreen } from '../../../components/form/FormScreen';
+import { Column } from '../../../components/Layout';
 import { useToday } from '../../../menu/useToday';
 import type { ScreenProps } from '../../../types/navigation';
 import { BranchLoader } from '../components/BranchLoader';
-import { DateCalendar } from '../components/DateCalendar';
+import { DateCalendar, minCalendarWidth } from '../components/DateCalendar';
 import { OpeningRangesField } from '../components/OpeningRangesField';
 import {
   applyOverrideChange,
@@ -125,33 +127,44 @@ function HoursOverrideForm({
       onSubmit={saveOverrides}
       deletion={editedPeriod && deletion}
     >
-      <Card>
-        <Field label={t('hours')}>
-          <OpeningRangesField form={form} name="ranges" />
-        </Field>
-      </Card>
-      <Card>
-        <Controller
-          control={form.control}
-          name="dates"
-          rules={{ validate: validateDates }}
-          render={({ field: { ref, value, onChange }, fieldState }) => (
-            <FocusTarget ref={ref}>
-              <Field
-                label={t('dates')}
-                hint={
-                  value.length > 0
-                    ? t('dateCount', { count: value.length })
-                    : t('datesHint')
-                }
-                error={fieldState.error?.message}
-              >
-                <DateCalendar today={today} value={value} onChange={onChange} />
-              </Field>
-            </FocusTarget>
-          )}
-        />
-      </Card>
+      <Column gap="md" style={styles.cards}>
+        <Card>
+          <Field label={t('hours')}>
+            <OpeningRangesField form={form} name="ranges" />
+          </Field>
+        </Card>
+        <Card>
+          <Controller
+            control={form.control}
+            name="dates"
+            rules={{ validate: validateDates }}
+            render={({ field: { ref, value, onChange }, fieldState }) => (
+              <FocusTarget ref={ref}>
+                <Field
+                  label={t('dates')}
+                  hint={
+                    value.length > 0
+                      ? t('dateCount', { count: value.length })
+                      : t('datesHint')
+                  }
+                  error={fieldState.error?.message}
+                >
+                  <DateCalendar
+                    today={today}
+                    value={value}
+                    onChange={onChange}
+                  />
+                </Field>
+              </FocusTarget>
+            )}
+          />
+        </Card>
+      </Column>
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // On a narrow phone, the cards extend into the gutter.
+  cards: { width: '100%', minWidth: minCalendarWidth, alignSelf: 'center' },
+});
