@@ -40,6 +40,12 @@ test('menu admin lists', async ({
   await expect(getText(page, t('menuAdmin.sort.hint'))).toBeVisible();
   await captureScreen(page, 'menu-admin-sort');
 
+  await getButtonByPrefix(page, '3').click();
+  await expect(getRadio(page, t('menuAdmin.sort.toTop'))).toBeInViewport();
+  await captureScreen(page, 'menu-admin-sort-position');
+  await getRadio(page, t('menuAdmin.sort.toTop')).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
   await getButton(page, t('common.back')).click();
   await page.getByRole('searchbox').fill('Kaviar');
   await expect(getText(page, t('forms.noResultsTitle'))).toBeVisible();

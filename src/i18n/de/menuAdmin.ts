@@ -139,6 +139,11 @@ export const menuAdmin = {
     component_groups: 'Zutatengruppen sortieren',
     components: 'Zutaten sortieren',
     hint: 'Gilt sofort',
+    instructions:
+      'Tipp auf einen Namen, um ihn an eine beliebige Stelle zu verschieben.',
+    move: '„{{name}}“ verschieben',
+    toTop: 'Ganz nach oben',
+    after: 'Hinter „{{name}}“',
     moveUp: '{{name}} nach oben',
     moveDown: '{{name}} nach unten',
   },

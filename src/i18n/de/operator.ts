@@ -26,7 +26,7 @@ export const operator = {
     editTitle: 'Betrieb bearbeiten',
     delete: 'Betrieb löschen',
     deleteMessage:
-      'Hat der Betrieb noch Filialen, wird er nur deaktiviert. Sie verkaufen dann nicht mehr.',
+      'Hat der Betrieb noch Filialen, wird er nur deaktiviert. Seine Filialen verkaufen dann nicht mehr.',
     emptyTitle: 'Noch keine Betriebe',
     emptyMessage:
       'Ein Betrieb ist die Firma hinter einer oder mehreren Filialen.',
@@ -67,6 +67,7 @@ export const operator = {
     coordinatesOutsideGermany:
       'Das liegt nicht in Deutschland. Der Breitengrad (47 bis 55) steht zuerst.',
     hoursTitle: 'Öffnungszeiten',
+    copyHours: 'Zeiten einer Filiale kopieren',
     deliveryHint: 'Die Filiale liefert selbst nach Hause.',
     postcodes: 'Liefergebiet',
     postcodesHint_zero:
@@ -204,7 +205,7 @@ export const operator = {
     editTitle: 'Vorschlag bearbeiten',
     delete: 'Vorschlag löschen',
     deleteMessage:
-      'Willst du ihn aufheben, setz ihn stattdessen auf „Erledigt“.',
+      'Willst du ihn behalten, setz ihn stattdessen auf „Erledigt“.',
     emptyTitle: 'Keine Vorschläge',
     emptyMessage: 'Hier landen die Läden, die sich deine Kundschaft wünscht.',
     emptyStatusMessage: 'Gerade hat kein Vorschlag diesen Status.',

@@ -36,7 +36,7 @@ export const operator: typeof de = {
       butcher: 'Butchers',
     },
     email: 'Email address',
-    emailHint: 'We write here when nobody accepts an order.',
+    emailHint: 'We email this address when nobody accepts an order.',
     sellerTitle: 'Seller',
     sellerHint: 'These details appear on every receipt.',
     legalName: 'Legal name',
@@ -67,6 +67,7 @@ export const operator: typeof de = {
     coordinatesOutsideGermany:
       'That is not in Germany. The latitude (47 to 55) comes first.',
     hoursTitle: 'Opening hours',
+    copyHours: 'Copy a branch’s hours',
     deliveryHint: 'The branch runs its own home delivery.',
     postcodes: 'Delivery postcodes',
     postcodesHint_zero: 'Postcodes or ranges, such as 40210, 40211–40215.',
@@ -158,7 +159,7 @@ export const operator: typeof de = {
     removeSelfMessage:
       'You lose access at once and will need a new invitation.',
     removed: '{{name}} was removed.',
-    openInvitation: 'Open invitation',
+    openInvitation: 'Pending invitation',
     validUntil: 'Valid until {{time}}',
     revokeInvitation: 'Revoke invitation',
     revoke: 'Revoke',

@@ -25,12 +25,12 @@ export function listSiblings(
   }
 }
 
-export function moveEntry<Entry>(
-  entries: Entry[],
-  entry: Entry,
+export function moveEntry(
+  entries: SortEntry[],
+  entry: SortEntry,
   targetIndex: number,
-): Entry[] {
-  const otherEntries = entries.filter(other => other !== entry);
+): SortEntry[] {
+  const otherEntries = entries.filter(({ id }) => id !== entry.id);
   return [
     ...otherEntries.slice(0, targetIndex),
     entry,

@@ -29,6 +29,7 @@ import { spacing } from '../../../theme';
 import type { BranchValues } from '../branchValues';
 import { validateCoordinates } from '../parseCoordinates';
 import { parsePostcodes, validatePostcodes } from '../parsePostcodes';
+import { CopyHoursButton } from './CopyHoursButton';
 
 interface SectionProps {
   form: UseFormReturn<BranchValues>;
@@ -114,17 +115,22 @@ export function LocationSection({ form }: SectionProps): ReactNode {
   );
 }
 
-export function HoursSection({ form }: SectionProps): ReactNode {
+export function HoursSection({
+  form,
+  isNewBranch,
+}: SectionProps & { isNewBranch: boolean }): ReactNode {
   const { t } = useTranslation();
   const {
     field: { value, onChange },
   } = useController({ control: form.control, name: 'openingHours' });
+  const shopId = useWatch({ control: form.control, name: 'shopId' });
   return (
     <>
       <SectionHeader
         title={t('operator.branch.hoursTitle')}
         style={styles.hoursHeader}
       />
+      {isNewBranch && <CopyHoursButton shopId={shopId} onCopy={onChange} />}
       <OpeningHoursEditor value={value} onChange={onChange} />
     </>
   );

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { towns } from '../../../../dev/fakeApi/fixtures/catalog';
+import { shop, towns } from '../../../../dev/fakeApi/fixtures/catalog';
 import { fakeApi } from '../../../../dev/testing/renderApp';
 import { renderOperatorApp } from '../../../../dev/testing/renderOperatorApp';
 import {
@@ -29,6 +29,17 @@ it('selects a town that was created from the town field', async () => {
   expect(
     await screen.findByRole('button', { name: 'Town: Bamberg' }),
   ).toBeOnTheScreen();
+});
+
+it('copies the opening hours of another branch of the shop', async () => {
+  await pressButton('New branch');
+  await pressButton(/^Shop: /);
+  await pressControl('radio', shop.name);
+
+  await pressButton('Copy a branch’s hours');
+  await pressButton(/Marktgasse 12, Düsseldorf/);
+
+  expect(await screen.findByLabelText('Monday: 06:00–18:00')).toBeOnTheScreen();
 });
 
 it.each([

@@ -86,7 +86,7 @@ function BranchForm({ branch }: { branch?: Branch }): ReactNode {
     >
       <IdentitySection form={form} />
       <LocationSection form={form} />
-      <HoursSection form={form} />
+      <HoursSection form={form} isNewBranch={!branch} />
       <DeliverySection form={form} />
       <Card>
         <FormToggleField

@@ -1,25 +1,38 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { CardSegment } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Layout';
 import { List } from '../../../components/List';
 import { ListRow } from '../../../components/ListRow';
 import { NumberCircle } from '../../../components/NumberCircle';
+import { Text } from '../../../components/Text';
+import { spacing } from '../../../theme';
 import { moveEntry, type SortEntry } from '../sorting';
 
 interface SortListProps {
   entries: SortEntry[];
   onChange: (entries: SortEntry[]) => void;
+  onPressEntry: (entry: SortEntry) => void;
 }
 
-export function SortList({ entries, onChange }: SortListProps): ReactNode {
+export function SortList({
+  entries,
+  onChange,
+  onPressEntry,
+}: SortListProps): ReactNode {
   const { t } = useTranslation();
   const lastIndex = entries.length - 1;
   return (
     <List
       data={entries}
       keyExtractor={entry => entry.id}
+      ListHeaderComponent={
+        <Text color="textSecondary" style={styles.instructions}>
+          {t('menuAdmin.sort.instructions')}
+        </Text>
+      }
       renderItem={({ item: entry, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === lastIndex}>
           <ListRow
@@ -43,9 +56,14 @@ export function SortList({ entries, onChange }: SortListProps): ReactNode {
                 />
               </Row>
             }
+            onPress={() => onPressEntry(entry)}
           />
         </CardSegment>
       )}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  instructions: { paddingBottom: spacing.md },
+});

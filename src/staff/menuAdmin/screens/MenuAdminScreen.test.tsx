@@ -97,6 +97,23 @@ it('saves the sort order after a move', async () => {
   );
 });
 
+it('moves an item to the position chosen in its sheet', async () => {
+  const [first, second, third, fourth] = menu.categories[0].items;
+  fakeApi.setResponse('PUT /branches/:id/menu/sort');
+  await openMenuAdmin();
+  await pressButton('Edit Backwaren');
+  await pressButton(/Reorder items/);
+
+  await pressButton(fourth.name);
+  await pressControl('radio', `After “${first.name}”`);
+
+  await waitFor(() =>
+    expect(listBodies('PUT /branches/:id/menu/sort')).toEqual([
+      { kind: 'items', ids: [first.id, fourth.id, second.id, third.id] },
+    ]),
+  );
+});
+
 it('warns that deleting a category deletes its items', async () => {
   await openMenuAdmin();
   await pressButton('Edit Backwaren');

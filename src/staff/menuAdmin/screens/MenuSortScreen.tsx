@@ -5,8 +5,10 @@ import { QueryContent } from '../../../components/QueryContent';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { showErrorToast } from '../../../components/Toast';
+import { useDisclosure } from '../../../components/useDisclosure';
 import { useMenu } from '../../../store/cachedQueries';
 import type { ScreenProps } from '../../../types/navigation';
+import { MoveEntrySheet } from '../components/MoveEntrySheet';
 import { SortList } from '../components/SortList';
 import { listSiblings, type SortEntry } from '../sorting';
 import { useRequestQueue } from '../useRequestQueue';
@@ -19,6 +21,7 @@ export function MenuSortScreen({ route }: ScreenProps<'MenuSort'>): ReactNode {
   const enqueueRequest = useRequestQueue();
   const [sortMenu] = useSortMenuMutation();
   const [movedEntries, setMovedEntries] = useState<SortEntry[]>();
+  const moveSheet = useDisclosure<SortEntry>();
 
   async function saveSortOrder(entries: SortEntry[]): Promise<void> {
     setMovedEntries(entries);
@@ -39,12 +42,23 @@ export function MenuSortScreen({ route }: ScreenProps<'MenuSort'>): ReactNode {
         subtitle={t('menuAdmin.sort.hint')}
       />
       <QueryContent query={menuQuery}>
-        {menu => (
-          <SortList
-            entries={movedEntries ?? listSiblings(menu, kind, parentId)}
-            onChange={saveSortOrder}
-          />
-        )}
+        {menu => {
+          const entries = movedEntries ?? listSiblings(menu, kind, parentId);
+          return (
+            <>
+              <SortList
+                entries={entries}
+                onChange={saveSortOrder}
+                onPressEntry={moveSheet.open}
+              />
+              <MoveEntrySheet
+                sheet={moveSheet}
+                entries={entries}
+                onChange={saveSortOrder}
+              />
+            </>
+          );
+        }}
       </QueryContent>
     </Screen>
   );
