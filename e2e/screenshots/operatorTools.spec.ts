@@ -1,6 +1,5 @@
 import { expect } from '../support/fixtures';
 import { fillFields, getRadio, getButtonByPrefix } from '../support/forms';
-import { holdRequests } from '../support/network';
 import { test } from '../support/operator';
 import { getButton, getText } from '../support/userActions';
 
@@ -86,11 +85,7 @@ test('settlement', async ({
   }
   await api.send('PUT /dev/clock', { body: { now } });
   const page = await openOperatorTool(t('settlement.title'));
-  const releaseRequests = await holdRequests(page, /^\/settlement$/);
   await getButton(page, t('settlement.previousMonth')).click();
-  await captureScreen(page, 'settlement-loading');
-
-  releaseRequests();
   await expect(getText(page, t('settlement.chart.title'))).toBeVisible();
   await captureScreen(page, 'settlement');
 

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 import type { Branch } from '../../src/api/generated';
 import { test as base } from './counter';
 import { getButtonByPrefix } from './forms';
@@ -27,6 +28,15 @@ export async function createEmptyBranch(
   });
 }
 
+export async function selectOperatorTool(
+  page: Page,
+  t: TFunction,
+  title: string,
+): Promise<void> {
+  await getButtonByPrefix(page, t('operator.tools')).click();
+  await getButtonByPrefix(page, title).click();
+}
+
 export const test = base.extend<{
   operatorToken: string;
   /** Starts the app as an operator and opens an entry of the administration sheet. */
@@ -44,8 +54,7 @@ export const test = base.extend<{
   openOperatorTool: ({ openApp, operatorToken, t }, use) =>
     use(async title => {
       const page = await openApp({ token: operatorToken });
-      await getButtonByPrefix(page, t('operator.tools')).click();
-      await getButtonByPrefix(page, title).click();
+      await selectOperatorTool(page, t, title);
       return page;
     }),
 });
