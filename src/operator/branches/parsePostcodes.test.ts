@@ -12,12 +12,15 @@ it.each([
   expect(parsePostcodes(text)).toEqual(['40213', '01067']);
 });
 
-it.each(['01067-01069', '01067 – 01069', '01067 bis 01069', '01069-01067'])(
-  'expands the range %j',
-  text => {
-    expect(parsePostcodes(text)).toEqual(['01067', '01068', '01069']);
-  },
-);
+it.each([
+  '01067-01069',
+  '01067 – 01069',
+  '01067\u00a0—\u00a001069',
+  '01067 bis 01069',
+  '01069-01067',
+])('expands the range %j', text => {
+  expect(parsePostcodes(text)).toEqual(['01067', '01068', '01069']);
+});
 
 it('does not parse the dashes of a bulleted list as a range', () => {
   expect(parsePostcodes('- 40210\n- 40215')).toEqual(['40210', '40215']);

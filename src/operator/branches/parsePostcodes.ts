@@ -3,7 +3,8 @@ import { i18n } from '../../i18n';
 
 const maxPostcodeCount = 500;
 const postcodeLength = 5;
-const rangePattern = /\b(\d{5}) *(?:[-–]|bis|to) *(\d{5})\b/gi;
+const rangePattern =
+  /\b(\d{5})[ \t\u00a0]*(?:[-–—]|bis|to)[ \t\u00a0]*(\d{5})\b/gi;
 
 function expandRange(_range: string, first: string, last: string): string {
   const start = Math.min(Number(first), Number(last));
