@@ -1,11 +1,8 @@
-import { buildProfile } from '../fakeApi/fixtures/account';
-import { branch } from '../fakeApi/fixtures/catalog';
 import { renderApp } from './renderApp';
+import { buildStaffProfile } from './renderCounter';
 import { pressButton } from './userActions';
 
 export async function openMenuAdmin(): Promise<void> {
-  await renderApp({
-    profile: buildProfile({ role: 'staff', branchId: branch.id }),
-  });
+  await renderApp({ profile: buildStaffProfile() });
   await pressButton('Menu');
 }

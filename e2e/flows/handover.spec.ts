@@ -94,7 +94,7 @@ test('a retry confirms a handover whose response was lost', async ({
   await getButton(staff, 'Try again').click();
 
   await expect(
-    getText(staff, 'Code is right · marked as collected'),
+    getText(staff, 'Correct code · marked as collected'),
   ).toBeVisible();
 });
 

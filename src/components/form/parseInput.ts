@@ -1,4 +1,4 @@
-export type PriceParseResult =
+type PriceParseResult =
   { cents: number } | { problem: 'price' | 'priceDecimals' };
 
 /** Parses a price typed with a comma or a dot, such as "2,4", "2.40", "3,-" or " 1,15 € ". */

@@ -69,7 +69,7 @@ export const branchControls = {
     dateCount_one: '{{count}} Tag gewählt',
     dateCount_other: '{{count}} Tage gewählt',
     datesRequired: 'Wähl mindestens einen Tag.',
-    tooMany: 'Es gehen höchstens {{maximum}} Sondertage.',
+    tooMany: 'Es sind höchstens {{maximum}} Sondertage möglich.',
     previousMonth: 'Voriger Monat',
     nextMonth: 'Nächster Monat',
     delete_one: 'Sondertag löschen',
@@ -87,7 +87,7 @@ export const branchControls = {
     notice_other:
       '{{count}} bezahlte Bestellungen passen nicht mehr zu Zeiten oder Sortiment.',
     show: 'Ansehen',
-    hint: 'Sie bleiben bestehen. Bereite sie trotzdem vor, erstatte fehlende Artikel oder lehn sie ab.',
+    hint: 'Diese Bestellungen bleiben bestehen. Bereite sie trotzdem vor, erstatte fehlende Artikel oder lehn sie ab.',
     emptyTitle: 'Alles passt',
     emptyMessage: 'Keine offene Bestellung ist von einer Änderung betroffen.',
     closed: 'Liegt außerhalb der Öffnungszeiten',

@@ -8,7 +8,7 @@ export const forms = {
   noResultsTitle: 'Nichts gefunden',
   noResultsMessage: 'Prüf die Schreibweise oder such nach einem anderen Wort.',
   deleteTitle: '„{{name}}“ löschen?',
-  deleted: '„{{name}}“ ist gelöscht.',
+  deleted: '„{{name}}“ wurde gelöscht.',
   deactivated: 'Deaktiviert statt gelöscht: „{{name}}“ wird noch verwendet.',
   checklistProgress: '{{doneCount}} von {{stepCount}} Schritten erledigt',
   stepDone: 'Erledigt',

@@ -21,7 +21,7 @@ export const handover = {
     chooseTitle: 'Welche Bestellung?',
     noneReady:
       'Gerade ist keine Bestellung bereit. Tipp in der Liste zuerst auf „Bereit“.',
-    onlyReady: 'Nicht dabei? Tipp in der Liste zuerst auf „Bereit“.',
+    onlyReady: 'Du siehst nur Bestellungen, die bereit sind.',
   },
   voucher: {
     tab: 'Gutschein',
@@ -29,7 +29,7 @@ export const handover = {
     prompt: 'Frag nach dem Gutscheincode',
     hint: 'Du siehst zuerst die Prämie und löst sie danach ein.',
     valid: 'Gültig · noch nicht eingelöst',
-    validHint: 'Lös ihn ein und gib die Prämie heraus.',
+    validHint: 'Lös den Gutschein ein und gib die Prämie heraus.',
     markUsed: 'Einlösen',
     used: 'Gutschein eingelöst',
     usedHint: 'Gib die Prämie jetzt heraus.',

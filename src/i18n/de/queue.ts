@@ -3,7 +3,7 @@ export const queue = {
   refresh: 'Aktualisieren',
   tabWithNewOrders: 'Bestellungen, {{count}} neu',
   connection: {
-    connecting: 'Verbindet',
+    connecting: 'Wird verbunden',
     connected: 'Verbunden',
     disconnected: 'Nicht verbunden',
   },

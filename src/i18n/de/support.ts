@@ -72,7 +72,7 @@ export const support = {
     label: 'Erstattung',
     title: 'Bestellung erstatten',
     message:
-      'Der ganze offene Betrag geht zurück, samt Servicegebühr. Gutgeschriebene Punkte werden abgezogen. Das lässt sich nicht rückgängig machen.',
+      'Der gesamte Restbetrag geht zurück, samt Servicegebühr. Gutgeschriebene Punkte werden abgezogen. Das lässt sich nicht rückgängig machen.',
     reason: 'Grund',
     reasonHint: 'Wer bestellt hat, sieht diesen Grund.',
     confirm: '{{amount}} erstatten',

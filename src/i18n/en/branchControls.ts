@@ -87,7 +87,7 @@ export const branchControls: typeof de = {
     notice_one: '{{count}} paid order no longer fits your hours or menu.',
     notice_other: '{{count}} paid orders no longer fit your hours or menu.',
     show: 'View',
-    hint: 'They still stand. Prepare them anyway, refund missing items or reject them.',
+    hint: 'These orders still stand. Prepare them anyway, refund missing items or reject them.',
     emptyTitle: 'All clear',
     emptyMessage: 'No open order is affected by a change.',
     closed: 'Due outside the opening hours',

@@ -8,7 +8,7 @@ import { toBerlinDate, toBerlinTime } from '../../i18n/berlinTime';
 
 const sections = ['items', 'components'] as const;
 
-export type ProductionListRow =
+type ProductionListRow =
   | { type: 'header'; section: (typeof sections)[number] }
   | {
       type: 'entry';

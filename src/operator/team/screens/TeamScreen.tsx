@@ -54,7 +54,7 @@ export function TeamScreen({ route }: ScreenProps<'Team'>): ReactNode {
         {({ members, invitations }) =>
           members.length + invitations.length === 0 ? (
             <EmptyState
-              illustration="counter-bell"
+              illustration="storefront"
               title={t('operator.team.emptyTitle')}
               message={t('operator.team.emptyMessage')}
               action={inviteAction}

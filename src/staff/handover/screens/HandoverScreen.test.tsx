@@ -34,7 +34,7 @@ describe('pickup code', () => {
     await fillField(codeLabel, 'k7m-4x');
     await fillField(codeLabel, 'k7m-4xp');
 
-    await screen.findByText('Code is right · marked as collected');
+    await screen.findByText('Correct code · marked as collected');
     expect(getHandoverBodies()).toMatchObject([
       { code: 'K7M4XP', branchId: readyOrder.branchId },
     ]);
@@ -57,7 +57,7 @@ describe('pickup code', () => {
 
     await pressButton('Try again');
 
-    await screen.findByText('Code is right · marked as collected');
+    await screen.findByText('Correct code · marked as collected');
     const [firstBody, secondBody] = getHandoverBodies();
     expect(secondBody).toEqual(firstBody);
   });
@@ -77,7 +77,7 @@ describe('pickup code', () => {
 
     await fillField(codeLabel, 'K7M4XP');
 
-    await screen.findByText('Code is right · marked as collected');
+    await screen.findByText('Correct code · marked as collected');
     const [firstBody, secondBody] = getHandoverBodies();
     expect(secondBody.attemptId).not.toBe(firstBody.attemptId);
   });
