@@ -13,6 +13,14 @@ import { selectProfile } from '../store/slices/sessionSlice';
 import { submitOrder } from './payment/submitOrder';
 import type { CartQuote } from './useCartQuote';
 
+/** After a longer sign-in Pay needs a new tap, because the time of an ASAP pickup has moved. */
+const resumeTimeoutMs = 5 * 60_000;
+
+interface GuestCheckout {
+  totalCents: number;
+  expiresAtMs: number;
+}
+
 interface CheckoutController {
   /** `totalCents` is the total on screen at the tap. The server refuses any other. */
   startCheckout: (totalCents: number) => void;
@@ -31,7 +39,7 @@ export function useCheckout({
   const isSubmitting = useAppSelector(selectIsSubmittingOrder);
   const isCheckingPayment = useAppSelector(selectIsCheckingPayment);
   const contactPrompt = useDisclosure<() => void>();
-  const totalCentsBeforeSignInRef = useRef<number>(undefined);
+  const guestCheckoutRef = useRef<GuestCheckout>(undefined);
 
   async function openPayment(totalCents: number): Promise<void> {
     try {
@@ -55,7 +63,10 @@ export function useCheckout({
 
   function startCheckout(totalCents: number): void {
     if (!profile) {
-      totalCentsBeforeSignInRef.current = totalCents;
+      guestCheckoutRef.current = {
+        totalCents,
+        expiresAtMs: Date.now() + resumeTimeoutMs,
+      };
       navigation.navigate('SignIn');
     } else if (!profile.displayName || !profile.email) {
       contactPrompt.open(() => openPayment(totalCents));
@@ -64,11 +75,13 @@ export function useCheckout({
     }
   }
 
+  // Sign-in covers the cart, so `request` still has the lines and the due time of the tap.
   const resumeAfterSignIn = useEffectEvent(() => {
-    const totalCents = totalCentsBeforeSignInRef.current;
-    totalCentsBeforeSignInRef.current = undefined;
-    if (totalCents !== undefined && profile && !isCheckingPayment) {
-      startCheckout(totalCents);
+    const checkout = guestCheckoutRef.current;
+    guestCheckoutRef.current = undefined;
+    const canOrder = profile && !isCheckingPayment;
+    if (canOrder && checkout && Date.now() < checkout.expiresAtMs) {
+      startCheckout(checkout.totalCents);
     }
   });
   useEffect(

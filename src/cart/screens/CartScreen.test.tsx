@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildProfile } from '../../../dev/fakeApi/fixtures/account';
 import {
   branch,
@@ -247,6 +247,8 @@ it('asks for a missing email address, then continues to the payment', async () =
 });
 
 describe('when a guest presses Pay', () => {
+  afterEach(() => jest.spyOn(Date, 'now').mockRestore());
+
   async function pressPayAsGuest(payment = {}) {
     await renderShops({ cart: { branch, lines: [buildCartLine()] }, payment });
     await navigateToCart();
@@ -259,6 +261,31 @@ describe('when a guest presses Pay', () => {
     await pressButton('Sign in with Google');
 
     expect(await screen.findByTestId('payment-web-view')).toBeOnTheScreen();
+  });
+
+  it('sends the total of the tap when a price changes during the sign-in', async () => {
+    await pressPayAsGuest();
+    setPretzelPrice(130);
+    // A reconnect reloads the menu.
+    services.setConnected(false);
+    services.setConnected(true);
+    await screen.findByText(/^New price/, { includeHiddenElements: true });
+
+    await pressButton('Sign in with Google');
+
+    await waitFor(() =>
+      expect(listSentOrders()).toMatchObject([{ expectedTotalCents: 249 }]),
+    );
+  });
+
+  it('needs a new tap after a sign-in of 5 minutes', async () => {
+    await pressPayAsGuest();
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 5 * 60_000);
+
+    await pressButton('Sign in with Google');
+
+    expect(await findPayButton(false)).toBeOnTheScreen();
+    expect(listSentOrders()).toEqual([]);
   });
 
   it('returns to the cart when the sign-in is skipped', async () => {
