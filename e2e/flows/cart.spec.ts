@@ -56,6 +56,21 @@ test('at 10:00 a delivery is rejected for 11:00 and accepted for 11:30', async (
   await expect(getText(page, 'Delivery · today, 11:30')).toBeVisible();
 });
 
+test('the slot sheet keeps its height for a date with fewer slots', async ({
+  openCart,
+}) => {
+  const page = await openCart();
+  await getText(page, 'Later').click();
+  await page.getByRole('radio', { name: '11:00' }).click();
+  const title = getText(page, 'Pickup time');
+  const expectedBox = await title.boundingBox();
+
+  await getText(page, '14 Mar').click();
+  await page.getByRole('radio', { name: '07:00' }).click();
+
+  expect(await title.boundingBox()).toEqual(expectedBox);
+});
+
 test('a branch without delivery shows no delivery option', async ({
   openCart,
 }) => {

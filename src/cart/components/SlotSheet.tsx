@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { QuoteRequest, SlotList } from '../../api';
 import { Button } from '../../components/Button';
 import { getErrorText } from '../../components/errorText';
@@ -12,11 +11,14 @@ import { Sheet } from '../../components/Sheet';
 import { GridSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { capitalizeFirstLetter, useFormatters } from '../../i18n/formatters';
+import { useMeasuredHeight } from '../../menu/useMeasuredHeight';
 import { useAppDispatch } from '../../store/hooks';
 import { fulfillmentChanged } from '../../store/slices/cartSlice';
 import { useSlotPicker } from '../useSlotPicker';
 import { DayPicker } from './DayPicker';
 import { SlotGrid } from './SlotGrid';
+
+const minSlotsHeight = 232;
 
 interface SlotSheetProps {
   request: QuoteRequest;
@@ -34,6 +36,8 @@ export function SlotSheet({
   const dispatch = useAppDispatch();
   const { query, isStale, selectedDate, selectedSlot, setSelection } =
     useSlotPicker(request, isOpen);
+  // The slots keep their largest height, or a date with fewer slots would move the date tiles.
+  const [slotsHeight, measureSlots] = useMeasuredHeight(minSlotsHeight);
   const freeDueAt = selectedSlot?.reason ? undefined : selectedSlot?.dueAt;
   const hasFailed = isStale && query.error !== undefined && !query.isFetching;
 
@@ -80,7 +84,11 @@ export function SlotSheet({
           onSelect={date => setSelection({ date })}
         />
       )}
-      <Column gap="md" style={styles.slots}>
+      <Column
+        gap="md"
+        onLayout={measureSlots}
+        style={{ minHeight: slotsHeight }}
+      >
         {hasFailed && (
           <SlotMessage
             icon="alert-circle-outline"
@@ -154,8 +162,3 @@ function SlotMessage({ icon, message, children }: SlotMessageProps): ReactNode {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  // A date with few slots would otherwise shrink the sheet and move the date tiles.
-  slots: { minHeight: 232 },
-});
