@@ -8,7 +8,8 @@ const bakery = 'Backstube Morgenrot';
 const confectionery = 'Konditorei Zuckerwerk';
 const butcher = 'Metzgerei Eichenhof';
 const nightBakery = 'Nachtbäcker am Hauptbahnhof';
-const branchNames = [bakery, confectionery, butcher, nightBakery];
+/** In the default order. At 06:42 only the first two are open. */
+const branchNames = [bakery, nightBakery, confectionery, butcher];
 
 // Tall enough for the virtualized list to mount every branch.
 test.use({
@@ -73,7 +74,7 @@ test('the search ignores case and umlaut spelling', async ({
   for (const search of ['backerei', 'Baeckerei', 'BÄCKEREI']) {
     await expectBranches(page, branchNames);
     await page.getByRole('searchbox').fill(search);
-    await expectBranches(page, [bakery, confectionery, nightBakery]);
+    await expectBranches(page, [bakery, nightBakery, confectionery]);
     await getButton(page, 'Clear search').click();
   }
 });
@@ -96,13 +97,13 @@ test('filters narrow the branches', async ({ api, openApp }) => {
 
 test('a favorite is listed in another town', async ({ api, openApp }) => {
   const page = await openApp({ token: await api.createSession() });
-  await getButton(page, `Add ${butcher} to favorites`).click();
+  await getButton(page, `Add ${butcher} to favourites`).click();
   await getRow(page, 'Düsseldorf').click();
   await getRow(page, 'Wuppertal').click();
   await expect(getRow(page, 'Morgenrot Elberfeld')).toBeVisible();
 
   await page.reload();
-  await getCheckbox(page, 'Favorites').click();
+  await getCheckbox(page, 'Favourites').click();
 
   await expect(getRow(page, butcher)).toContainText(
     'Lindenplatz 4, Düsseldorf',
@@ -124,7 +125,7 @@ test('distance order lists the nearest branch first', async ({
   await expectBranches(page, [butcher, bakery, nightBakery, confectionery]);
 });
 
-test('a denied location permission keeps the order by name', async ({
+test('a denied location permission keeps the default order', async ({
   api,
   context,
   openApp,

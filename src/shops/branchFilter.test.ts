@@ -3,6 +3,7 @@ import {
   emptyBranchFilter,
   filterBranches,
   sortByDistance,
+  sortOpenFirst,
 } from './branchFilter';
 
 const bakery = branch;
@@ -56,6 +57,10 @@ it('lists a favorite from another town', () => {
   expect(applyFilter({ isFavoritesOnly: true }, [favorite])).toEqual([
     favorite,
   ]);
+});
+
+it('sorts an open branch before a closed one', () => {
+  expect(sortOpenFirst([butcher, bakery])).toEqual([bakery, butcher]);
 });
 
 it('sorts the nearest branch first', () => {

@@ -62,6 +62,14 @@ export function filterBranches(
   );
 }
 
+/** Keeps the server's order by name within the open and within the closed branches. */
+export function sortOpenFirst(branches: Branch[]): Branch[] {
+  return [
+    ...branches.filter(branch => branch.isOpen),
+    ...branches.filter(branch => !branch.isOpen),
+  ];
+}
+
 export function sortByDistance(
   branches: Branch[],
   position: Coordinates,

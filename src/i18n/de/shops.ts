@@ -13,7 +13,7 @@ export const shops = {
   filter: {
     open: 'Jetzt geöffnet',
     favorites: 'Favoriten',
-    distance: 'Nächste zuerst',
+    distance: 'Nach Entfernung',
     locating: 'Standort wird gesucht …',
     reset: 'Alle Läden zeigen',
   },
@@ -28,7 +28,7 @@ export const shops = {
   },
   distance: { m: '{{value}}\u00a0m', km: '{{value}}\u00a0km' },
   noLocation:
-    'Ohne deinen Standort zeigen wir die Läden in deinem Ort nach Namen.',
+    'Ohne deinen Standort können wir nicht nach Entfernung sortieren.',
   addFavorite: '{{name}} zu Favoriten hinzufügen',
   removeFavorite: '{{name}} aus Favoriten entfernen',
   emptyTown: {

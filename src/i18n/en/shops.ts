@@ -14,7 +14,7 @@ export const shops: typeof de = {
   },
   filter: {
     open: 'Open now',
-    favorites: 'Favorites',
+    favorites: 'Favourites',
     distance: 'Nearest first',
     locating: 'Finding your location…',
     reset: 'Show all shops',
@@ -29,9 +29,9 @@ export const shops: typeof de = {
     scheduledOnly: 'order\u00a0for\u00a0later',
   },
   distance: { m: '{{value}}\u00a0m', km: '{{value}}\u00a0km' },
-  noLocation: 'Without your location, we list the shops in your town by name.',
-  addFavorite: 'Add {{name}} to favorites',
-  removeFavorite: 'Remove {{name}} from favorites',
+  noLocation: 'We can’t sort by distance without your location.',
+  addFavorite: 'Add {{name}} to favourites',
+  removeFavorite: 'Remove {{name}} from favourites',
   emptyTown: {
     title: 'No partner here yet',
     message: 'Where do you like to shop? Tell us, and we’ll ask them.',
@@ -45,7 +45,7 @@ export const shops: typeof de = {
     message: 'You’ll find more with fewer filters.',
   },
   noFavorites: {
-    title: 'No favorites yet',
+    title: 'No favourites yet',
     message: 'Tap a shop’s heart to find it here again.',
   },
   map: {

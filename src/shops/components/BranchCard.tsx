@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Branch } from '../../api';
 import { Badge } from '../../components/Badge';
 import { cardStyles } from '../../components/Card';
@@ -21,11 +21,19 @@ import type { FavoriteBranches } from '../useFavoriteBranches';
 import { FavoriteButton } from './FavoriteButton';
 
 const skeletonCardCount = 3;
+const coverHeightFraction = 0.165;
+const maxCoverHeight = 138;
 
 interface BranchCardProps {
   branch: Branch;
   favorites: FavoriteBranches;
   position: Coordinates | null;
+}
+
+/** In a short window, a lower cover keeps the first branch's name above the live order card. */
+function useCoverHeight(): number {
+  const { height } = useWindowDimensions();
+  return Math.min(Math.round(height * coverHeightFraction), maxCoverHeight);
 }
 
 export function BranchCard({
@@ -38,6 +46,7 @@ export function BranchCard({
   const navigation = useStackNavigation();
   const isInOtherTown = useAppSelector(selectTownId) !== branch.townId;
   const status = useBranchStatus(branch);
+  const coverHeight = useCoverHeight();
   const distance =
     position && roundDistance(calculateDistanceMeters(position, branch));
   const details = [
@@ -53,7 +62,11 @@ export function BranchCard({
       <Touchable
         onPress={() => navigation.navigate('Menu', { branchId: branch.id })}
       >
-        <OwnerImage owner={branch} fallback="storefront" style={styles.cover} />
+        <OwnerImage
+          owner={branch}
+          fallback="storefront"
+          style={[styles.cover, { height: coverHeight }]}
+        />
         <Column gap="xxs" style={styles.body}>
           <Row wrap justify="space-between" style={styles.titleRow}>
             <Text variant="label" style={styles.shrinking}>
@@ -106,11 +119,18 @@ function StatusBadge({ status }: { status: BranchStatus }): ReactNode {
 }
 
 export function BranchListSkeleton(): ReactNode {
+  const coverHeight = useCoverHeight();
   return (
     <Skeleton>
       {Array.from({ length: skeletonCardCount }, (_, index) => (
         <View key={index} style={cardStyles.card}>
-          <View style={[styles.cover, styles.skeletonCover]} />
+          <View
+            style={[
+              styles.cover,
+              styles.skeletonCover,
+              { height: coverHeight },
+            ]}
+          />
           <Column gap="sm" padding="lg">
             <SkeletonBlock width="55%" height={16} />
             <SkeletonBlock width="80%" height={12} />
@@ -124,7 +144,6 @@ export function BranchListSkeleton(): ReactNode {
 const styles = StyleSheet.create({
   card: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
   cover: {
-    height: 138,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },

@@ -14,6 +14,7 @@ import { radii } from '../../theme';
 import {
   emptyBranchFilter,
   sortByDistance,
+  sortOpenFirst,
   type BranchFilter,
 } from '../branchFilter';
 import { useDistanceOrder } from '../useDistanceOrder';
@@ -66,7 +67,11 @@ export function BranchList({
     <View style={styles.container}>
       <AnimatedList
         ref={listRef}
-        data={position ? sortByDistance(branches, position) : branches}
+        data={
+          position
+            ? sortByDistance(branches, position)
+            : sortOpenFirst(branches)
+        }
         keyExtractor={branch => branch.id}
         renderItem={({ item: branch }) => (
           <BranchCard

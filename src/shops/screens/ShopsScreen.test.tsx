@@ -5,8 +5,8 @@ import { fakeApi, renderApp, services } from '../../../dev/testing/renderApp';
 import { renderShops } from '../../../dev/testing/shoppingActions';
 import { pressButton, pressControl } from '../../../dev/testing/userActions';
 
-const addFavoriteLabel = `Add ${branch.name} to favorites`;
-const removeFavoriteLabel = `Remove ${branch.name} from favorites`;
+const addFavoriteLabel = `Add ${branch.name} to favourites`;
+const removeFavoriteLabel = `Remove ${branch.name} from favourites`;
 
 async function renderWithFavorite() {
   fakeApi.setResponse('GET /favorites', { data: [branch] });
