@@ -8,9 +8,6 @@ import {
 import { expect } from '../support/fixtures';
 import { getButton, getText } from '../support/userActions';
 
-const confirmationText =
-  'Your payment went through. Your order is under Orders.';
-
 test('a card payment leads to the order', async ({ token, openCart }) => {
   const page = await openCart({ token });
 
@@ -83,7 +80,7 @@ test('a lost capture response ends in one paid order after a restart', async ({
   await page.reload();
   await page.unrouteAll();
 
-  await expect(getText(page, confirmationText)).toBeVisible();
+  await expect(getText(page, /^Your payment went through/)).toBeVisible();
   expect(await listOrderStatuses(api, token)).toEqual(['paid']);
   expect(await getPayPalTotals(api, token)).toMatchObject({
     captureCount: 1,

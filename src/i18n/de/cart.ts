@@ -58,7 +58,7 @@ export const cart = {
     chooseDelivery: 'Lieferzeit wählen',
     deliveryTime: 'Lieferzeit',
     deliveryLeadTime: 'Mindestens 90 Minuten Vorlauf',
-    nextOpening: 'Der Laden öffnet wieder: {{time}}\u00a0Uhr.',
+    nextOpening: 'Wieder geöffnet ab {{time}}\u00a0Uhr.',
     nextFreeSlot: 'Nächste freie Zeit: {{time}}\u00a0Uhr.',
     takeSlot: 'Übernehmen',
   },

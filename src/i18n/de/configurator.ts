@@ -1,9 +1,9 @@
 export const configurator = {
   title: 'Dein Snack',
   rule: {
-    exactly: '{{group}}: wähl {{maximum}}',
-    range: '{{group}}: wähl {{minimum}} bis {{maximum}}',
-    optional: '{{group}}: wähl bis zu {{maximum}}',
+    exactly: '{{group}} wählen',
+    range: '{{group}}: {{minimum}} bis {{maximum}} wählen',
+    optional: '{{group}}: bis zu {{maximum}} wählen',
   },
   selectionCount: '{{count}} von {{maximum}}',
   errors: {

@@ -79,7 +79,7 @@ export const cart: typeof de = {
       tooSoon: 'too soon',
       paused: 'paused',
       soldOut: 'sold out',
-      unavailable: 'not free',
+      unavailable: 'blocked',
     },
   },
   address: {

@@ -11,7 +11,7 @@ export const payment: typeof de = {
   openInBrowser: 'Open in browser',
   backToCart: 'Back to cart',
   cancelled: 'Payment cancelled. Your cart is still here.',
-  confirmed: 'Your payment went through. Your order is under Orders.',
+  confirmed: 'Your payment went through. You’ll find the details under Orders.',
   loading: {
     title: 'Opening PayPal',
     message: 'PayPal keeps your payment details encrypted.',
@@ -31,7 +31,7 @@ export const payment: typeof de = {
     title: 'Checking your payment',
     capturing: 'This usually takes just a moment.',
     delayed:
-      'Your payment is not confirmed yet. Please don’t pay again: we keep checking and will let you know.',
+      'Your payment is not confirmed yet. Please don’t pay again: we’ll keep checking and let you know.',
     checkAgain: 'Check now',
   },
   failureTitle: 'Payment failed',
