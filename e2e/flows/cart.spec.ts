@@ -53,7 +53,7 @@ test('at 10:00 a delivery is rejected for 11:00 and accepted for 11:30', async (
   await getButton(page, 'Confirm today, 11:30').click();
   await getButton(page, 'Order and pay').click();
   await getApprovalButton(page, 'approved').click();
-  await expect(getText(page, 'Delivery · today, 11:30')).toBeVisible();
+  await expect(getText(page, 'Delivery today, 11:30').first()).toBeVisible();
 });
 
 test('the slot sheet keeps its height for a date with fewer slots', async ({
