@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { buildProfile } from '../../dev/fakeApi/fixtures/account';
 import { branch } from '../../dev/fakeApi/fixtures/catalog';
 import { fakeApi, renderApp, services } from '../../dev/testing/renderApp';
@@ -11,6 +11,16 @@ async function openAddresses() {
   await pressButton('Profile');
   await pressButton(/Delivery addresses/);
 }
+
+it('opens a tab on a long press', async () => {
+  await renderApp({ profile: buildProfile() });
+
+  await userEvent.longPress(await screen.findByLabelText('Profile'), {
+    duration: 600,
+  });
+
+  expect(await screen.findByText('Delivery addresses')).toBeOnTheScreen();
+});
 
 it('opens the customer tabs when a staff member switches the view', async () => {
   await renderApp({ profile: staffProfile });

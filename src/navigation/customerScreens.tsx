@@ -15,7 +15,11 @@ import type { CustomerTabParams } from '../types/navigation';
 import { accountScreens } from './accountScreens';
 import { shoppingScreens } from './shoppingScreens';
 import { slideUpOptions, Stack } from './stack';
-import { createTabOptions, useTabBarOptions } from './tabOptions';
+import {
+  createTabListeners,
+  createTabOptions,
+  useTabBarOptions,
+} from './tabOptions';
 
 const Tabs = createBottomTabNavigator<CustomerTabParams>();
 
@@ -24,7 +28,10 @@ function CustomerTabs(): ReactNode {
   useOrderNotificationPress();
   return (
     <>
-      <Tabs.Navigator screenOptions={useTabBarOptions()}>
+      <Tabs.Navigator
+        screenOptions={useTabBarOptions()}
+        screenListeners={createTabListeners}
+      >
         <Tabs.Screen
           name="Shops"
           component={ShopsScreen}

@@ -21,7 +21,11 @@ import { accountScreens } from './accountScreens';
 import { counterScreens } from './counterScreens';
 import { menuAdminScreens } from './menuAdminScreens';
 import { Stack } from './stack';
-import { createTabOptions, useTabBarOptions } from './tabOptions';
+import {
+  createTabListeners,
+  createTabOptions,
+  useTabBarOptions,
+} from './tabOptions';
 
 const Tabs = createBottomTabNavigator<OperatorTabParams>();
 
@@ -35,6 +39,7 @@ function OperatorTabs(): ReactNode {
       initialRouteName="Branches"
       backBehavior="initialRoute"
       screenOptions={useTabBarOptions()}
+      screenListeners={createTabListeners}
     >
       <Tabs.Screen
         name="Towns"

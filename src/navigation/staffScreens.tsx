@@ -14,7 +14,11 @@ import { accountScreens } from './accountScreens';
 import { counterScreens } from './counterScreens';
 import { menuAdminScreens } from './menuAdminScreens';
 import { Stack } from './stack';
-import { createTabOptions, useTabBarOptions } from './tabOptions';
+import {
+  createTabListeners,
+  createTabOptions,
+  useTabBarOptions,
+} from './tabOptions';
 
 const Tabs = createBottomTabNavigator<StaffTabParams>();
 
@@ -43,7 +47,10 @@ function BranchTabs({ branchId }: { branchId: string }): ReactNode {
   const { t } = useTranslation();
   const queueTabOptions = useQueueTabOptions(branchId);
   return (
-    <Tabs.Navigator screenOptions={useTabBarOptions()}>
+    <Tabs.Navigator
+      screenOptions={useTabBarOptions()}
+      screenListeners={createTabListeners}
+    >
       <Tabs.Screen name="QueueTab" options={queueTabOptions}>
         {() => <QueueScreen branchId={branchId} />}
       </Tabs.Screen>

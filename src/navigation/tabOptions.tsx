@@ -1,4 +1,5 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { TabActions, type NavigationAction } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
 import { colors, shadows, spacing, typography } from '../theme';
@@ -35,6 +36,19 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
       borderTopWidth: 0,
       boxShadow: shadows.docked,
     },
+  };
+}
+
+/** Opens a tab on a long press too, because the tab bar ignores a press held for over 500 ms. */
+export function createTabListeners({
+  navigation,
+  route,
+}: {
+  navigation: { dispatch: (action: NavigationAction) => void };
+  route: { name: string };
+}): { tabLongPress: () => void } {
+  return {
+    tabLongPress: () => navigation.dispatch(TabActions.jumpTo(route.name)),
   };
 }
 
