@@ -9,7 +9,7 @@ export function useOrderNotificationPress(): void {
   useEffect(
     () =>
       notifications.onPress(({ channel, orderId }) => {
-        if (channel === 'order_status') {
+        if (channel === 'order_status' && orderId) {
           // The launching press arrives during this effect, before the navigator has finished mounting.
           void Promise.resolve().then(() =>
             navigation.navigate('OrderDetail', { orderId }),

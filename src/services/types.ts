@@ -74,7 +74,8 @@ export interface PushService {
 export interface NotificationTarget {
   /** `new_order` plays the staff sound. */
   channel: 'order_status' | 'new_order';
-  orderId: string;
+  /** Undefined for an outage alert. */
+  orderId?: string;
 }
 
 export interface LocalNotification extends NotificationTarget {

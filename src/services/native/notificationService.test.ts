@@ -127,6 +127,17 @@ describe('showNotification', () => {
     });
   });
 
+  it('omits an undefined orderId from the data', async () => {
+    await createService().showNotification({
+      ...notification,
+      orderId: undefined,
+    });
+
+    expect(getLastArgument(notifee.displayNotification).data).toStrictEqual({
+      channel: 'new_order',
+    });
+  });
+
   it.each([
     { deviceLanguages: ['tr', 'en', 'de'], expected: 'Your orders' },
     { deviceLanguages: ['tr'], expected: 'Deine Bestellungen' },
@@ -219,7 +230,16 @@ describe('onPress', () => {
     expect(handler).not.toHaveBeenCalled();
   });
 
-  it('ignores a notification without an orderId', () => {
+  it('reports a press on a notification without an orderId', () => {
+    const data = { channel: 'new_order' };
+    createService().onPress(handler);
+
+    emitForegroundEvent({ ...pressEvent, detail: { notification: { data } } });
+
+    expect(handler).toHaveBeenCalledWith(data);
+  });
+
+  it('ignores a notification without a channel', () => {
     createService().onPress(handler);
 
     emitForegroundEvent({ ...pressEvent, detail: { notification: {} } });

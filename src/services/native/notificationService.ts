@@ -111,7 +111,11 @@ function buildNotification(notification: LocalNotification): Notification {
     id: notification.id,
     title: escapeText(notification.title),
     body,
-    data: { channel: notification.channel, orderId: notification.orderId },
+    data: {
+      channel: notification.channel,
+      // Notifee rejects an undefined value in `data`.
+      ...(notification.orderId ? { orderId: notification.orderId } : {}),
+    },
     android: {
       channelId: channel.id,
       smallIcon: 'ic_notification',
@@ -131,10 +135,10 @@ function buildNotification(notification: LocalNotification): Notification {
 
 function parseTarget(notification?: Notification): NotificationTarget | null {
   const { channel, orderId } = notification?.data ?? {};
-  const isKnownChannel = channel === 'order_status' || channel === 'new_order';
-  return isKnownChannel && typeof orderId === 'string'
-    ? { channel, orderId }
-    : null;
+  if (channel !== 'order_status' && channel !== 'new_order') {
+    return null;
+  }
+  return typeof orderId === 'string' ? { channel, orderId } : { channel };
 }
 
 /** Subscribes to Notifee immediately, and buffers a press until the app adds its first handler. */

@@ -21,8 +21,6 @@ export function useOutageAlert(outage: Outage, isActive = true): void {
       .showNotification({
         id,
         channel: 'new_order',
-        // A press on this channel opens the queue and ignores `orderId`.
-        orderId: '',
         title: t(`queue.alerts.outage.${outage}.title`),
         body: t(`queue.alerts.outage.${outage}.body`),
       })
