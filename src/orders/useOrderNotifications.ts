@@ -5,7 +5,7 @@ import { useServices } from '../services/ServicesContext';
 import type { NotificationService } from '../services/types';
 import { useOpenOrders } from '../store/cachedQueries';
 import { useAppSelector } from '../store/hooks';
-import { selectProfile } from '../store/slices/sessionSlice';
+import { selectIsPushEnabled } from '../store/slices/sessionSlice';
 import { useServerEvents } from '../store/useServerEvents';
 import {
   buildReminder,
@@ -46,9 +46,7 @@ async function updateReminders(
 export function useOrderNotifications(): void {
   const { notifications, crashReports } = useServices();
   const language = useLanguage();
-  const isEnabled = useAppSelector(
-    state => selectProfile(state)?.pushEnabled ?? false,
-  );
+  const isEnabled = useAppSelector(selectIsPushEnabled);
   // At start this is the persisted list, so an order that ended meanwhile loses its reminder too.
   const openOrders = useOpenOrders().data?.data;
   const remindedOrdersRef = useRef<Order[]>([]);

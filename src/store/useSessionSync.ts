@@ -11,7 +11,7 @@ import type { AppThunk } from './createStore';
 import { useAppDispatch, useAppSelector } from './hooks';
 import { endSession, renewSession } from './sessionThunks';
 import { pushStatusChanged } from './slices/connectivitySlice';
-import { selectProfile, selectToken } from './slices/sessionSlice';
+import { selectIsPushEnabled, selectToken } from './slices/sessionSlice';
 
 const renewalIntervalMs = 12 * 60 * 60 * 1000;
 
@@ -54,9 +54,7 @@ export function useSessionSync(): void {
   const { push } = useServices();
   const dispatch = useAppDispatch();
   const token = useAppSelector(selectToken);
-  const isPushEnabled = useAppSelector(
-    state => selectProfile(state)?.pushEnabled ?? false,
-  );
+  const isPushEnabled = useAppSelector(selectIsPushEnabled);
   const isSignedIn = token !== null;
 
   useGetProfileQuery(undefined, { skip: !isSignedIn });

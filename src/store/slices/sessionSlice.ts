@@ -56,6 +56,7 @@ export const sessionSlice = createSlice({
     selectToken: state => state.token,
     selectIsSignedIn: state => state.token !== null,
     selectProfile: state => state.profile,
+    selectIsPushEnabled: state => state.profile?.pushEnabled ?? false,
     selectHasSessionExpired: state => state.hasExpired,
   },
 });
@@ -65,5 +66,6 @@ export const {
   selectToken,
   selectIsSignedIn,
   selectProfile,
+  selectIsPushEnabled,
   selectHasSessionExpired,
 } = sessionSlice.selectors;
