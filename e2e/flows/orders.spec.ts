@@ -38,6 +38,22 @@ test('a cancelled order is refunded and earns no points', async ({
   });
 });
 
+test('a cancellation scrolls the new status into the viewport of a small phone', async ({
+  api,
+  token,
+  openApp,
+}) => {
+  await placeOrder(api, token);
+  const page = await openApp({ token });
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await cancelLiveOrder(page);
+
+  await expect(
+    page.getByRole('heading', { name: 'Refunded' }),
+  ).toBeInViewport();
+});
+
 test('a failed refund shows an error and leaves the order paid', async ({
   api,
   token,

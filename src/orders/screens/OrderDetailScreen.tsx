@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import type { Order } from '../../api';
 import { BackButton } from '../../components/BackButton';
 import { BrandGradient } from '../../components/BrandGradient';
@@ -69,10 +69,20 @@ function OrderContent({
   onRefresh: RefreshHandler;
 }): ReactNode {
   const { t } = useTranslation();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const cancelButton = (
+    <CancelOrderButton
+      order={order}
+      onCancelled={() =>
+        scrollViewRef.current?.scrollTo({ y: 0, animated: false })
+      }
+    />
+  );
   return (
     <Column fill>
       <BrandGradient style={styles.overscrollFill} />
       <ScrollContent
+        ref={scrollViewRef}
         onRefresh={onRefresh}
         contentContainerStyle={styles.content}
       >
@@ -80,10 +90,10 @@ function OrderContent({
         <Column gap="md" style={styles.cards}>
           <OrderStatusCard order={order} />
           <OrderNotices order={order} />
-          {order.isAcceptanceLate && <CancelOrderButton order={order} />}
+          {order.isAcceptanceLate && cancelButton}
           <OrderBranchCard order={order} />
           <OrderSummary order={order} />
-          {!order.isAcceptanceLate && <CancelOrderButton order={order} />}
+          {!order.isAcceptanceLate && cancelButton}
           {!isOpenOrder(order) && (
             <ReorderButton order={order} label={t('orders.reorder.label')} />
           )}
