@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
-import { failRequests } from '../support/network';
+import { failRequests, holdRequests } from '../support/network';
+import { createGuestOptions } from '../support/shopping';
 import { getButton, getText, openTab, signIn } from '../support/userActions';
 
 test('profile', async ({ openApp, captureScreen, t }) => {
@@ -94,10 +95,7 @@ test('invalid input', async ({ api, openApp, captureScreen, t }) => {
 });
 
 test('guest', async ({ api, openApp, captureScreen, t }) => {
-  const town = await api.findTown();
-  const page = await openApp({
-    persistedState: { settings: { hasSkippedSignIn: true, townId: town.id } },
-  });
+  const page = await openApp(await createGuestOptions(api));
   await openTab(page, t('common.tabs.profile'));
   await expect(getText(page, 'Düsseldorf')).toBeVisible();
   await captureScreen(page, 'profile-guest');
@@ -105,6 +103,25 @@ test('guest', async ({ api, openApp, captureScreen, t }) => {
   await openTab(page, t('common.tabs.bonus'));
   await expect(getText(page, 'Becher Kaffee')).toBeVisible();
   await captureScreen(page, 'bonus-guest');
+});
+
+test('addresses loading and error', async ({
+  api,
+  openApp,
+  captureScreen,
+  t,
+}) => {
+  const page = await openApp({ token: await api.createSession() });
+  await failRequests(page, /^\/addresses$/);
+  const releaseAddresses = await holdRequests(page, /^\/addresses$/);
+  await openTab(page, t('common.tabs.profile'));
+  await getButton(page, t('addresses.title')).click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'addresses-loading');
+
+  releaseAddresses();
+  await expect(getButton(page, t('common.retry'))).toBeEnabled();
+  await captureScreen(page, 'addresses-error');
 });
 
 test('addresses', async ({ api, openApp, captureScreen, t }) => {
@@ -126,8 +143,6 @@ test('addresses', async ({ api, openApp, captureScreen, t }) => {
 
   await getButton(page, t('common.save')).click();
   await expect(getText(page, t('common.validation.postcode'))).toBeVisible();
-  // Hovering waits until the toast has stopped moving.
-  await page.getByRole('alert').last().hover();
   await captureScreen(page, 'addresses-form-invalid');
 
   await page.getByLabel(t('addresses.postcode')).fill('40213');
