@@ -9,10 +9,22 @@ import {
 import { expect } from '../support/fixtures';
 import { failRequests, holdRequests } from '../support/network';
 import { createGuestOptions } from '../support/shopping';
+import type { TestApi } from '../support/TestApi';
 import { getButton, getText, openTab } from '../support/userActions';
 
-// A notification would cover the top of the screen.
+// A notification would intercept clicks on the header.
 const path = '/?notifications=denied';
+
+async function createDispatchedOrder(api: TestApi, token: string) {
+  const { id: addressId } = await createAddress(api, token);
+  const order = await placeOrder(api, token, {
+    mode: 'delivery',
+    dueAt: '2027-03-09T12:00:00+01:00',
+    addressId,
+  });
+  await advanceOrder(api, order, ['accept', 'dispatch']);
+  return order;
+}
 
 test('order list', async ({ api, token, openApp, captureScreen, t }) => {
   const rejectedOrder = await placeOrder(api, token, {
@@ -151,13 +163,7 @@ test('pickup order', async ({
 });
 
 test('delivery order', async ({ api, token, openApp, captureScreen, t }) => {
-  const { id: addressId } = await createAddress(api, token);
-  const order = await placeOrder(api, token, {
-    mode: 'delivery',
-    dueAt: '2027-03-09T12:00:00+01:00',
-    addressId,
-  });
-  await advanceOrder(api, order, ['accept', 'dispatch']);
+  const order = await createDispatchedOrder(api, token);
   const page = await openApp({ token, path });
   await getText(page, t('orders.headline.out_for_delivery')).click();
   await captureScreen(page, 'order-out-for-delivery');
@@ -165,6 +171,22 @@ test('delivery order', async ({ api, token, openApp, captureScreen, t }) => {
   await advanceOrder(api, order, ['deliver']);
   await expect(getText(page, t('orders.subline.delivered'))).toBeVisible();
   await captureScreen(page, 'order-delivered');
+});
+
+test('undelivered order', async ({ api, token, openApp, captureScreen, t }) => {
+  const order = await createDispatchedOrder(api, token);
+  await api.send('PUT /dev/clock', {
+    body: { now: '2027-03-09T18:05:00+01:00' },
+  });
+  await advanceOrder(api, order, ['not-collected']);
+  const page = await openApp({ token });
+  await openTab(page, t('common.tabs.orders'));
+  await expect(getText(page, t('common.orderStatus.cancelled'))).toBeVisible();
+  await captureScreen(page, 'orders-undelivered');
+
+  await getButton(page, t('orders.list.details')).click();
+  await expect(getText(page, t('orders.headline.undelivered'))).toBeVisible();
+  await captureScreen(page, 'order-undelivered');
 });
 
 test('cancelled order', async ({ api, token, openApp, captureScreen, t }) => {

@@ -34,6 +34,7 @@ export function getDisplayStatus({
   mode,
   isRefundPending,
 }: Order): OrderStatus | 'undelivered' | 'refunding' {
+  // `isRefundPending` also covers a line refund, so the texts must not say that the order has ended.
   if (status === 'paid' && isRefundPending) {
     return 'refunding';
   }

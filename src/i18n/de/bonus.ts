@@ -8,7 +8,7 @@ export const bonus = {
   voucherUsed: 'Gutschein eingelöst. Viel Freude damit!',
   rewards: 'Prämien',
   emptyTitle: 'Bald gibt es Prämien',
-  emptyMessage: 'Sammle schon jetzt, deine Punkte bleiben dir.',
+  emptyMessage: 'Sammle schon jetzt, deine Punkte bleiben dir erhalten.',
   missingPoints_one: 'Noch {{count}} Punkt',
   missingPoints_other: 'Noch {{count}} Punkte',
   stock: '{{count}} Stück verfügbar',
@@ -16,7 +16,7 @@ export const bonus = {
   redeem: 'Einlösen',
   redeemReward: '{{name}} einlösen',
   confirmMessage:
-    'Du bekommst einen Gutschein für jeden Partnerladen. Danach hast du noch {{points}}.',
+    'Dein Gutschein gilt in jedem Partnerladen. Danach hast du noch {{points}}.',
   confirm: 'Für {{points}} einlösen',
   redeemedTitle: 'Dein Gutschein',
   redeemedMessage: 'Zeig diesen Code an der App-Theke eines Partnerladens.',

@@ -81,7 +81,7 @@ export const common = {
     out_for_delivery: 'Unterwegs',
     collected: 'Abgeholt',
     delivered: 'Geliefert',
-    cancelled: 'Nicht abgeholt',
+    cancelled: 'Nicht übergeben',
     refunded: 'Erstattet',
   },
   shopType: {

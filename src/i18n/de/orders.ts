@@ -23,7 +23,7 @@ export const orders = {
     delivered: 'Guten Appetit!',
     cancelled: 'Nicht abgeholt',
     undelivered: 'Nicht zugestellt',
-    refunding: 'Wird erstattet',
+    refunding: 'Erstattung läuft',
     refunded: 'Erstattet',
   },
   subline: {
@@ -63,7 +63,7 @@ export const orders = {
       'Der Laden hat deine Bestellung noch nicht angenommen. Ruf kurz an oder storniere kostenlos.',
     callShop: 'Anrufen',
     refundPending:
-      'Deine Erstattung läuft. Sobald PayPal sie bestätigt, bekommst du eine E-Mail.',
+      'Sobald PayPal deine Erstattung bestätigt, bekommst du eine E-Mail.',
     missingUnits: 'Leider war nicht alles da. {{amount}} gehen an dich zurück.',
     partialRefund: '{{amount}} wurden dir erstattet.',
     reason: 'Grund: „{{reason}}“',
@@ -82,7 +82,7 @@ export const orders = {
   cancel: {
     label: 'Bestellung stornieren',
     title: 'Bestellung stornieren?',
-    message: 'Du bekommst {{amount}} zurück, die Servicegebühr inklusive.',
+    message: 'Du bekommst {{amount}} zurück, inklusive Servicegebühr.',
     confirm: 'Ja, stornieren',
     keep: 'Bestellung behalten',
   },
@@ -101,7 +101,7 @@ export const orders = {
       out_for_delivery: 'Sie kommt zu dir, geplant für {{time}} Uhr.',
       collected: 'Guten Appetit und bis bald!',
       delivered: 'Guten Appetit und bis bald!',
-      cancelled: 'Sie konnte bis Ladenschluss nicht übergeben werden.',
+      cancelled: 'Der Laden hat inzwischen geschlossen. Mehr dazu in der App.',
       refunded: 'Dein Geld geht an dich zurück. Mehr dazu in der App.',
     },
   },

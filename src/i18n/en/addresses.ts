@@ -13,7 +13,7 @@ export const addresses: typeof de = {
   phone: 'Phone',
   phoneHint: 'Only for questions about a delivery.',
   note: 'Note',
-  notePlaceholder: 'e.g. 2nd floor, ring at Meyer',
+  notePlaceholder: 'e.g. 2nd floor, ring for Meyer',
   delete: 'Delete address',
   deleteTitle: 'Delete this address?',
   deleteMessage: 'Open orders will still be delivered there.',

@@ -82,7 +82,7 @@ export const common: typeof de = {
     out_for_delivery: 'Out for delivery',
     collected: 'Collected',
     delivered: 'Delivered',
-    cancelled: 'Not collected',
+    cancelled: 'Not handed over',
     refunded: 'Refunded',
   },
   shopType: {

@@ -50,7 +50,7 @@ export const orders: typeof de = {
       paypal: 'Paid with PayPal',
       card: 'Paid by card',
     },
-    refunded: 'Paid back',
+    refunded: 'Refund',
     refundedUnits_one: '{{count}} item missing and refunded',
     refundedUnits_other: '{{count}} items missing and refunded',
     pointsExpected: {
@@ -64,7 +64,7 @@ export const orders: typeof de = {
       'The shop has not accepted your order yet. Give them a call, or cancel for free.',
     callShop: 'Call shop',
     refundPending:
-      'Your refund is in progress. You get an email as soon as PayPal confirms it.',
+      'Your refund is in progress. We’ll email you as soon as PayPal confirms it.',
     missingUnits:
       'Sorry, something was missing. {{amount}} is going back to you.',
     partialRefund: '{{amount}} has been refunded to you.',
@@ -84,7 +84,7 @@ export const orders: typeof de = {
   cancel: {
     label: 'Cancel order',
     title: 'Cancel this order?',
-    message: 'You get {{amount}} back, including the service fee.',
+    message: 'You’ll get {{amount}} back, including the service fee.',
     confirm: 'Yes, cancel it',
     keep: 'Keep my order',
   },
@@ -102,7 +102,7 @@ export const orders: typeof de = {
       out_for_delivery: 'It is on its way, due {{time}}.',
       collected: 'Enjoy, and see you soon!',
       delivered: 'Enjoy, and see you soon!',
-      cancelled: 'It could not be handed over by closing time.',
+      cancelled: 'The shop has now closed. Tap for details.',
       refunded: 'Your money is going back to you. Tap for details.',
     },
   },

@@ -53,20 +53,20 @@ export const profile: typeof de = {
     crashReportsHint:
       'Sends technical details of errors to Firebase Crashlytics (Google), without your name or orders.',
     export: 'Request your data',
-    exportHint: 'We email you everything that we store about you.',
+    exportHint: 'We’ll email you everything we store about you.',
     exportSent: 'The copy is on its way by email.',
   },
   signOut: {
     title: 'Sign out?',
     message:
-      'Your cart and pickup codes are removed from this phone. Orders and points stay in your account.',
+      'Your cart and pickup codes will be removed from this phone. Orders and points stay in your account.',
     staffMessage: 'This device will no longer announce new orders.',
   },
   deletion: {
     action: 'Delete account',
     title: 'Delete your account for good?',
     message:
-      'Your profile, addresses, points and vouchers are deleted. Past orders stay in our books without your name.',
+      'Your profile, addresses, points and vouchers will be deleted. Past orders stay in our books without your name.',
     done: 'Your account has been deleted.',
   },
 };

@@ -23,7 +23,7 @@ export function formatSupportTitle({
     : name;
 }
 
-/** The label of `cancelled` is "Not collected", which is wrong for a draft that expired. */
+/** The label of `cancelled` is "Not handed over", which is wrong for a draft that expired. */
 export function getDisplayStatus({
   orderNumber,
   status,

@@ -44,7 +44,11 @@ export function OrderTimeline({ order }: { order: Order }): ReactNode {
             accessible
             role="group"
             aria-label={`${label}: ${time ?? t('orders.detail.stepPending')}`}
-            style={[styles.step, hasEqualSteps && styles.equalStep]}
+            style={[
+              styles.step,
+              isAbortedStatus(step.status) && styles.abortedStep,
+              hasEqualSteps && styles.equalStep,
+            ]}
           >
             <Row style={styles.track}>
               <Connector target={stepIndex > 0 ? step : undefined} />
@@ -122,6 +126,8 @@ function StepMarker({
 const styles = StyleSheet.create({
   timeline: { paddingHorizontal: spacing.xs, paddingVertical: spacing.lg },
   step: { flexGrow: 1, flexShrink: 1, minWidth: '17%' },
+  // Wraps its long label, which would otherwise shrink the other steps below their longest word.
+  abortedStep: { flexBasis: '25%' },
   equalStep: { flexBasis: 0 },
   track: { marginBottom: spacing.xs },
   connector: { flex: 1, height: 2 },

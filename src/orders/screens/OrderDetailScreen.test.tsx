@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildProfile } from '../../../dev/fakeApi/fixtures/account';
 import { buildQuote } from '../../../dev/fakeApi/fixtures/checkout';
 import {
@@ -32,7 +32,7 @@ function setOrder(order) {
 }
 
 async function navigateToOrder() {
-  await userEvent.press(await screen.findByLabelText('Orders'));
+  await pressButton('Orders');
   await pressButton(/^(Pickup code|Details)/);
 }
 
@@ -100,6 +100,13 @@ it('explains that an uncollected order is not refunded', async () => {
   await openOrder(buildChangedOrder('cancelled', { cause: 'not_collected' }));
 
   expect(screen.getByText(/no refund and no points/)).toBeOnTheScreen();
+});
+
+it('does not describe an undelivered order as not collected', async () => {
+  await openOrder({ ...buildChangedOrder('cancelled'), mode: 'delivery' });
+
+  expect(screen.getByText('Not delivered')).toBeOnTheScreen();
+  expect(screen.queryByText('Not collected')).toBeNull();
 });
 
 it('marks the refunded units of a line', async () => {
