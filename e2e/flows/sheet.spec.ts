@@ -44,7 +44,7 @@ test('a sheet opens again after its backdrop closed it', async ({
   const page = await openApp({ token: await api.createSession() });
   await openTab(page, 'Profile');
   await getButton(page, 'Privacy').click();
-  await expect(getButton(page, /^A copy of your data/)).toBeInViewport({
+  await expect(page.getByRole('dialog')).toBeInViewport({
     ratio: 1,
   });
   await clickBackdrop(page);
