@@ -3032,6 +3032,8 @@ components:
         paymentMethod: { $ref: '#/components/schemas/PaymentMethod' }
         paymentStatus: { $ref: '#/components/schemas/PaymentStatus' }
         isRefundPending: { type: boolean }
+        isFullRefundPending:
+          { type: boolean, description: The pending refund ends the order. }
         isAcceptanceLate:
           { type: boolean, description: Still `paid` at `dueAt`. }
         events:

@@ -1901,6 +1901,8 @@ export type Order = {
   paymentMethod?: PaymentMethod;
   paymentStatus?: PaymentStatus;
   isRefundPending: boolean;
+  /** The pending refund ends the order. */
+  isFullRefundPending?: boolean;
   /** Still `paid` at `dueAt`. */
   isAcceptanceLate: boolean;
   events: OrderEvent[];

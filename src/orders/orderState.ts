@@ -32,10 +32,9 @@ export function isAbortedStatus(status: OrderStatus): boolean {
 export function getDisplayStatus({
   status,
   mode,
-  isRefundPending,
+  isFullRefundPending,
 }: Order): OrderStatus | 'undelivered' | 'refunding' {
-  // `isRefundPending` also covers a line refund, so the texts must not say that the order has ended.
-  if (status === 'paid' && isRefundPending) {
+  if (isFullRefundPending) {
     return 'refunding';
   }
   return status === 'cancelled' && mode === 'delivery' ? 'undelivered' : status;

@@ -160,3 +160,13 @@ func TestPendingLineRefundBlocksOnlyOtherRefunds(t *testing.T) {
 	assert.Equal(t, []apitypes.OrderAction{apitypes.OrderActionAccept}, actual.AllowedActions)
 	f.customer.PostOrderAction(order.ID, "cancel", nil).RequireError(apitypes.ErrorCodeRefundPending)
 }
+
+func TestPendingLineRefundIsNoFullRefund(t *testing.T) {
+	f := newOrderFixture(t)
+	order := f.createPaidOrder()
+	f.SetPayPalFaults(fakepaypal.Faults{Refund: fakepaypal.FaultPending})
+
+	f.postLineRefund(order, newLineRefund(order.Lines[0], 1)).RequireSuccess()
+
+	assert.Equal(t, new(false), f.customer.GetOrder(order.ID).IsFullRefundPending)
+}

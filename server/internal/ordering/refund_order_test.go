@@ -123,6 +123,14 @@ func TestGetOrderReconcilesPendingRefund(t *testing.T) {
 	assert.Equal(t, apitypes.OrderStatusRefunded, f.customer.GetOrder(order.ID).Status)
 }
 
+func TestOrderReportsPendingFullRefund(t *testing.T) {
+	f := newOrderFixture(t)
+
+	order := f.cancelWithFault(fakepaypal.FaultPending)
+
+	assert.Equal(t, new(true), order.IsFullRefundPending)
+}
+
 func TestPendingFullRefundBlocksEveryAction(t *testing.T) {
 	f := newOrderFixture(t)
 	order := f.cancelWithFault(fakepaypal.FaultPending)

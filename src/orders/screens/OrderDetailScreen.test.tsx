@@ -62,7 +62,7 @@ it('shows the date of a step before the due date', async () => {
 });
 
 it('shows a pending cancellation on the live order card', async () => {
-  setOrder(buildOrder({ isRefundPending: true }));
+  setOrder(buildOrder({ isRefundPending: true, isFullRefundPending: true }));
 
   await renderApp({ profile: buildProfile() });
 
