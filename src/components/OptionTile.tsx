@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, minTouchSize, radii, spacing } from '../theme';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 interface OptionTileProps {
@@ -31,6 +32,19 @@ export function OptionTile({
     >
       {children}
     </Touchable>
+  );
+}
+
+/** The mark at the end of an `OptionTile` in a list. */
+export function SelectionIcon({
+  isSelected,
+}: {
+  isSelected: boolean;
+}): ReactNode {
+  return isSelected ? (
+    <Icon name="checkmark-circle" size={22} color="primaryFill" />
+  ) : (
+    <Icon name="ellipse-outline" size={22} color="inputBorder" />
   );
 }
 

@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { matchesSearch } from '../../i18n/search';
-import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Notice } from '../Notice';
-import { OptionTile } from '../OptionTile';
+import { OptionTile, SelectionIcon } from '../OptionTile';
 import { Text } from '../Text';
 import { TextField } from '../TextField';
 import type { FieldOption } from './types';
@@ -50,11 +49,7 @@ export function OptionList({
             <Text fill variant="label">
               {option.label}
             </Text>
-            {option.value === value ? (
-              <Icon name="checkmark-circle" color="primaryFill" />
-            ) : (
-              <Icon name="ellipse-outline" color="inputBorder" />
-            )}
+            <SelectionIcon isSelected={option.value === value} />
           </Row>
         </OptionTile>
       ))}

@@ -45,7 +45,7 @@ export const support = {
     expired: 'Nicht rechtzeitig bezahlt',
     replaced: 'Durch eine neue Bestellung ersetzt',
     without_code: 'Ohne Code übergeben',
-    not_collected: 'Nicht abgeholt',
+    not_collected: 'Nicht übergeben',
     line_refunded: 'Fehlender Artikel erstattet',
     customer_cancelled: 'Storniert und erstattet',
     rejected: 'Abgelehnt und erstattet',

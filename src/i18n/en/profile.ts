@@ -7,7 +7,7 @@ export const profile: typeof de = {
   stats: {
     orders: 'Orders',
     points: 'Points',
-    favorites: 'Favorites',
+    favorites: 'Favourites',
   },
   town: 'Town',
   notifications: {

@@ -47,7 +47,7 @@ export const support: typeof de = {
     expired: 'Not paid in time',
     replaced: 'Replaced by a newer order',
     without_code: 'Handed over without the code',
-    not_collected: 'Not collected',
+    not_collected: 'Not handed over',
     line_refunded: 'Missing item refunded',
     customer_cancelled: 'Cancelled and refunded',
     rejected: 'Rejected and refunded',

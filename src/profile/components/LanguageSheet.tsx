@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { enumValues, type Language } from '../../api';
-import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
-import { OptionTile } from '../../components/OptionTile';
+import { OptionTile, SelectionIcon } from '../../components/OptionTile';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -42,9 +41,7 @@ export function LanguageSheet({ isOpen, onClose }: SheetState): ReactNode {
               <Text fill variant="label">
                 {t(`profile.language.${language ?? 'device'}`)}
               </Text>
-              {language === selectedLanguage && (
-                <Icon name="checkmark-circle" size={22} color="primaryFill" />
-              )}
+              <SelectionIcon isSelected={language === selectedLanguage} />
             </Row>
           </OptionTile>
         ))}

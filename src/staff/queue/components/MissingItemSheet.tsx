@@ -5,9 +5,8 @@ import { v4 as createUuid } from 'uuid';
 import type { OrderLine, StaffOrder } from '../../../api';
 import { Field } from '../../../components/Field';
 import { FormSheet } from '../../../components/form/FormSheet';
-import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
-import { OptionTile } from '../../../components/OptionTile';
+import { OptionTile, SelectionIcon } from '../../../components/OptionTile';
 import { QuantityStepper } from '../../../components/QuantityStepper';
 import { Text } from '../../../components/Text';
 import { Thumbnail } from '../../../components/Thumbnail';
@@ -139,11 +138,7 @@ function LineOption({ line, isSelected, onPress }: LineOptionProps): ReactNode {
             <Text color="textSecondary">{formatComponentNames(line)}</Text>
           )}
         </Column>
-        <Icon
-          name={isSelected ? 'radio-button-on' : 'radio-button-off'}
-          size={22}
-          color={isSelected ? 'primaryFill' : 'inputBorder'}
-        />
+        <SelectionIcon isSelected={isSelected} />
       </Row>
     </OptionTile>
   );
