@@ -26,4 +26,6 @@ module.exports = {
     `node_modules/(?!(${transformedPackages.join('|')})/)`,
   ],
   testTimeout: 60_000,
+  // A worker's heap grows with each file, and Jest warns if freeing it delays the exit by 500 ms.
+  workerIdleMemoryLimit: '600MB',
 };
