@@ -32,7 +32,7 @@ func Open(ctx context.Context, databaseURL string, maxConnections int) (*gorm.DB
 		connectionConfig.ConnectTimeout = defaultConnectTimeout
 	}
 
-	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerCodecs))
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(configureConnection))
 	pool.SetMaxOpenConns(maxConnections)
 	pool.SetMaxIdleConns(maxConnections)
 	pool.SetConnMaxIdleTime(connectionMaxIdleTime)
@@ -66,7 +66,14 @@ func NewID() uuid.UUID {
 	return uuid.Must(uuid.NewV7())
 }
 
-func registerCodecs(_ context.Context, connection *pgx.Conn) error {
+func configureConnection(ctx context.Context, connection *pgx.Conn) error {
+	registerCodecs(connection)
+	// An overestimated plan starts the JIT compiler, which takes far longer than our queries.
+	_, err := connection.Exec(ctx, "SET jit = off")
+	return err
+}
+
+func registerCodecs(connection *pgx.Conn) {
 	connection.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
 	// UTC makes responses independent of the time zone of the process.
 	connection.TypeMap().RegisterType(&pgtype.Type{
@@ -74,5 +81,4 @@ func registerCodecs(_ context.Context, connection *pgx.Conn) error {
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
-	return nil
 }
