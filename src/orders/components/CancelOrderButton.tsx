@@ -16,16 +16,8 @@ import { useFormatters } from '../../i18n/formatters';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsOffline } from '../../store/slices/connectivitySlice';
 
-interface CancelOrderButtonProps {
-  order: Order;
-  onCancelled: () => void;
-}
-
 /** Shows its button only while the server allows the customer to cancel. */
-export function CancelOrderButton({
-  order,
-  onCancelled,
-}: CancelOrderButtonProps): ReactNode {
+export function CancelOrderButton({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const dispatch = useAppDispatch();
@@ -41,7 +33,6 @@ export function CancelOrderButton({
       await dispatch(
         api.util.upsertQueryData('getOrder', { id: order.id }, result.data),
       );
-      onCancelled();
     } else if (getErrorCode(result.error) !== 'refund_failed') {
       showErrorToast(result.error);
     }

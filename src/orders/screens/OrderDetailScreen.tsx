@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollView } from 'react-native';
 import type { Order } from '../../api';
@@ -20,7 +20,7 @@ import { OrderNotices } from '../components/OrderNotices';
 import { OrderStatusCard } from '../components/OrderStatusCard';
 import { OrderSummary } from '../components/OrderSummary';
 import { ReorderButton } from '../components/ReorderButton';
-import { isOpenOrder } from '../orderState';
+import { getDisplayStatus, isOpenOrder } from '../orderState';
 import { useOrderDetail } from '../useOrderDetail';
 
 export function OrderDetailScreen({
@@ -70,14 +70,14 @@ function OrderContent({
 }): ReactNode {
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
-  const cancelButton = (
-    <CancelOrderButton
-      order={order}
-      onCancelled={() =>
-        scrollViewRef.current?.scrollTo({ y: 0, animated: false })
-      }
-    />
-  );
+  const displayStatus = getDisplayStatus(order);
+  const cancelButton = <CancelOrderButton order={order} />;
+
+  // A new status appears at the top, which a small phone has scrolled away to reach Cancel.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [displayStatus]);
+
   return (
     <Column fill>
       <BrandGradient style={styles.overscrollFill} />
