@@ -40,6 +40,8 @@ interface RecordListProps<Entry> {
   renderRow: (entry: Entry) => ReactNode;
   /** The search that `sections` result from. */
   search?: string;
+  /** The action of a search without results. */
+  onClearSearch?: () => void;
   /** Its action is `addAction` by default. */
   emptyState?: ComponentProps<typeof EmptyState>;
   addAction?: {
@@ -80,6 +82,7 @@ export function RecordList<Entry extends { id: string }>({
   sections,
   renderRow,
   search = '',
+  onClearSearch,
   emptyState,
   addAction,
   ...listProps
@@ -92,6 +95,10 @@ export function RecordList<Entry extends { id: string }>({
     label: addAction.accessibilityLabel,
     icon: 'add',
     onPress: addAction.onPress,
+  };
+  const showAllAction: ButtonProps | undefined = onClearSearch && {
+    label: t('common.showAll'),
+    onPress: onClearSearch,
   };
 
   useEffect(() => {
@@ -131,6 +138,7 @@ export function RecordList<Entry extends { id: string }>({
               illustration="paper-bag-empty"
               title={t('forms.noResultsTitle')}
               message={t('forms.noResultsMessage')}
+              action={showAllAction}
             />
           ) : (
             emptyState && (

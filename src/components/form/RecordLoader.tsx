@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { QueryState } from '../../api';
@@ -23,6 +24,7 @@ export function RecordLoader<Entry extends { id: string }>({
   children,
 }: RecordLoaderProps<Entry>): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const currentRecord = records?.find(record => record.id === id);
   const [initialRecord, setInitialRecord] = useState(currentRecord);
   if (currentRecord && !initialRecord) {
@@ -41,6 +43,7 @@ export function RecordLoader<Entry extends { id: string }>({
             illustration="paper-bag-empty"
             title={t('forms.noResultsTitle')}
             message={t('errors.not_found')}
+            action={{ label: t('common.close'), onPress: navigation.goBack }}
           />
         )}
       </QueryContent>

@@ -8,6 +8,8 @@ export const common = {
   edit: 'Bearbeiten',
   done: 'Fertig',
   retry: 'Erneut versuchen',
+  refresh: 'Aktualisieren',
+  showAll: 'Alle anzeigen',
   loading: 'Wird geladen',
   loadMore: 'Mehr laden',
   optional: 'optional',

@@ -27,6 +27,7 @@ export const support = {
   noOrdersMessage: 'Hier findest du die Bestellungen aller Filialen.',
   noIncidentsTitle: 'Alles läuft',
   noIncidentsMessage: 'Keine Bestellung, Zahlung oder Erstattung hängt fest.',
+  showOrders: 'Bestellungen ansehen',
   orderTitle: 'Bestellung',
   callBranch: 'Filiale anrufen',
   writeMail: 'E-Mail schreiben',

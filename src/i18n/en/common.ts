@@ -10,6 +10,8 @@ export const common: typeof de = {
   edit: 'Edit',
   done: 'Done',
   retry: 'Try again',
+  refresh: 'Refresh',
+  showAll: 'Show all',
   loading: 'Loading',
   loadMore: 'Load more',
   optional: 'optional',

@@ -29,6 +29,7 @@ export const support: typeof de = {
   noOrdersMessage: 'The orders of all branches appear here.',
   noIncidentsTitle: 'All clear',
   noIncidentsMessage: 'No order, payment or refund is stuck.',
+  showOrders: 'View the orders',
   orderTitle: 'Order',
   callBranch: 'Call the branch',
   writeMail: 'Write an email',

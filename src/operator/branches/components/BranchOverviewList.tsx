@@ -9,7 +9,15 @@ import { useRefetchOnFocus } from '../../useRefetchOnFocus';
 import { createBranchSections } from '../createBranchSections';
 import { BranchRow } from './BranchRow';
 
-export function BranchOverviewList({ search }: { search: string }): ReactNode {
+interface BranchOverviewListProps {
+  search: string;
+  onClearSearch: () => void;
+}
+
+export function BranchOverviewList({
+  search,
+  onClearSearch,
+}: BranchOverviewListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const branchesQuery = useListAllBranchesQuery();
@@ -27,6 +35,7 @@ export function BranchOverviewList({ search }: { search: string }): ReactNode {
         <RecordList
           sections={createBranchSections(branches, search)}
           search={search}
+          onClearSearch={onClearSearch}
           renderRow={branch => (
             <BranchRow
               branch={branch}

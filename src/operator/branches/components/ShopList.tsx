@@ -12,7 +12,12 @@ import { matchesSearch } from '../../../i18n/search';
 import { groupIntoSections } from '../../components/groupIntoSections';
 import { ShopRow } from './ShopRow';
 
-export function ShopList({ search }: { search: string }): ReactNode {
+interface ShopListProps {
+  search: string;
+  onClearSearch: () => void;
+}
+
+export function ShopList({ search, onClearSearch }: ShopListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const shopsQuery = useListShopsQuery();
@@ -33,6 +38,7 @@ export function ShopList({ search }: { search: string }): ReactNode {
             shop => t(`operator.shop.types.${shop.shopType}`),
           )}
           search={search}
+          onClearSearch={onClearSearch}
           renderRow={shop => (
             <ShopRow
               shop={shop}

@@ -11,6 +11,7 @@ export function BranchesScreen(): ReactNode {
   const { t } = useTranslation();
   const [segment, setSegment] = useState<'branch' | 'shop'>('branch');
   const [search, setSearch] = useState('');
+  const SegmentList = segment === 'branch' ? BranchOverviewList : ShopList;
   return (
     <Screen>
       <OperatorHeader
@@ -29,11 +30,7 @@ export function BranchesScreen(): ReactNode {
           onChange={setSegment}
         />
       </ListToolbar>
-      {segment === 'branch' ? (
-        <BranchOverviewList search={search} />
-      ) : (
-        <ShopList search={search} />
-      )}
+      <SegmentList search={search} onClearSearch={() => setSearch('')} />
     </Screen>
   );
 }

@@ -66,6 +66,7 @@ export function CopyMenuScreen({ route }: ScreenProps<'CopyMenu'>): ReactNode {
               search,
             )}
             search={search}
+            onClearSearch={() => setSearch('')}
             renderRow={branch => (
               <BranchRow
                 branch={branch}

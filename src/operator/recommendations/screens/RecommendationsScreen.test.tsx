@@ -52,3 +52,11 @@ it('filters by status', async () => {
     await screen.findByText('No recommendation has this status right now.'),
   ).toBeOnTheScreen();
 });
+
+it('clears a status filter that has no results', async () => {
+  await pressControl('radio', 'Closed');
+
+  await pressButton('Show all');
+
+  expect(await screen.findByText('Bäckerei Huber')).toBeOnTheScreen();
+});

@@ -31,6 +31,11 @@ export function RecommendationsScreen(): ReactNode {
     navigation.navigate('RecommendationForm', { recommendationId, filter });
   }
 
+  function clearFilter(): void {
+    setStatus(undefined);
+    setSearch('');
+  }
+
   return (
     <Screen>
       <OperatorHeader
@@ -55,6 +60,7 @@ export function RecommendationsScreen(): ReactNode {
           <RecordList
             sections={[{ id: 'recommendations', entries }]}
             search={debouncedSearch}
+            onClearSearch={clearFilter}
             renderRow={recommendation => (
               <RecommendationRow
                 recommendation={recommendation}
@@ -75,6 +81,10 @@ export function RecommendationsScreen(): ReactNode {
                   ? 'operator.recommendation.emptyStatusMessage'
                   : 'operator.recommendation.emptyMessage',
               ),
+              action: status && {
+                label: t('common.showAll'),
+                onPress: clearFilter,
+              },
             }}
             {...listProps}
           />

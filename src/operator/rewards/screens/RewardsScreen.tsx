@@ -41,6 +41,7 @@ export function RewardsScreen(): ReactNode {
               },
             ]}
             search={search}
+            onClearSearch={() => setSearch('')}
             renderRow={reward => <RewardRow reward={reward} />}
             onRefresh={rewardsQuery.refetch}
             addAction={{

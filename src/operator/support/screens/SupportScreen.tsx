@@ -69,15 +69,27 @@ export function SupportScreen(): ReactNode {
         />
       </ListToolbar>
       {segment === 'orders' ? (
-        <OrderResults search={debouncedSearch} />
+        <OrderResults
+          search={debouncedSearch}
+          onClearSearch={() => setSearch('')}
+        />
       ) : (
-        <IncidentResults query={incidentsQuery} />
+        <IncidentResults
+          query={incidentsQuery}
+          onShowOrders={() => setSegment('orders')}
+        />
       )}
     </Screen>
   );
 }
 
-function OrderResults({ search }: { search: string }): ReactNode {
+function OrderResults({
+  search,
+  onClearSearch,
+}: {
+  search: string;
+  onClearSearch: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const query = useOrderSummariesInfiniteQuery({ search });
   const { entries, listProps } = usePagination(query);
@@ -87,12 +99,20 @@ function OrderResults({ search }: { search: string }): ReactNode {
         <RecordList
           sections={[{ id: 'orders', entries }]}
           search={search}
+          onClearSearch={onClearSearch}
           renderRow={order => <OrderSummaryRow order={order} />}
           onRefresh={query.refetch}
           emptyState={{
             illustration: 'receipt',
             title: t('support.noOrdersTitle'),
             message: t('support.noOrdersMessage'),
+            action: {
+              label: t('common.refresh'),
+              icon: 'refresh',
+              variant: 'tint',
+              isBusy: query.isFetching,
+              onPress: query.refetch,
+            },
           }}
           {...listProps}
         />
@@ -103,8 +123,10 @@ function OrderResults({ search }: { search: string }): ReactNode {
 
 function IncidentResults({
   query,
+  onShowOrders,
 }: {
   query: PagedQueryState<Incident>;
+  onShowOrders: () => void;
 }): ReactNode {
   const { t } = useTranslation();
   const { entries: incidents, listProps } = usePagination(query);
@@ -125,6 +147,11 @@ function IncidentResults({
             illustration: 'paper-bag',
             title: t('support.noIncidentsTitle'),
             message: t('support.noIncidentsMessage'),
+            action: {
+              label: t('support.showOrders'),
+              variant: 'tint',
+              onPress: onShowOrders,
+            },
           }}
           {...listProps}
         />

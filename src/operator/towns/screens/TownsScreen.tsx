@@ -44,6 +44,7 @@ export function TownsScreen(): ReactNode {
               getStateName,
             )}
             search={search}
+            onClearSearch={() => setSearch('')}
             renderRow={town => (
               <ListRow
                 title={town.name}
