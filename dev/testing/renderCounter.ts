@@ -32,7 +32,7 @@ export async function renderCounter(
 ): Promise<void> {
   setQueue(orders);
   await renderApp({ profile });
-  await screen.findByText(/^Today · /);
+  await screen.findByLabelText(/^Today · /);
 }
 
 export function getOrderCard(orderNumber: number): ReturnType<typeof within> {

@@ -29,6 +29,19 @@ test('filters and tablet', async ({ counter, openApp, captureScreen, t }) => {
   await captureScreen(page, 'queue-tablet');
 });
 
+test('the last filter is on screen beside the filter for new orders', async ({
+  counter,
+  openApp,
+  t,
+}) => {
+  const page = await openApp({ token: counter.staffToken });
+  const getFilter = filter =>
+    page.getByRole('radio', { name: t(`queue.filter.${filter}`) });
+
+  await expect(getFilter('new')).toBeVisible();
+  await expect(getFilter('later')).toBeInViewport({ ratio: 1 });
+});
+
 test('overdue orders with long text', async ({
   api,
   counter,

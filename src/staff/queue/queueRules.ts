@@ -3,7 +3,7 @@ import { toBerlinTime } from '../../i18n/berlinTime';
 
 export const queueFilters = ['new', 'today', 'tomorrow', 'later'] as const;
 export type QueueFilter = (typeof queueFilters)[number];
-type QueueGroups = Record<QueueFilter, StaffOrder[]>;
+export type QueueGroups = Record<QueueFilter, StaffOrder[]>;
 
 /** A paid order whose refund is pending cannot be accepted, so it counts as answered. */
 export function isUnanswered(order: StaffOrder): boolean {

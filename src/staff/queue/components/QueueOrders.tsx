@@ -1,17 +1,17 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '../../../components/Button';
-import { Chip, ChipBar } from '../../../components/Chip';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryContent } from '../../../components/QueryContent';
 import { useStackNavigation } from '../../../components/useStackNavigation';
 import { useToday } from '../../../menu/useToday';
 import { useAlertPress } from '../../alerts/useAlertPress';
-import { groupOrders, queueFilters } from '../queueRules';
+import { groupOrders } from '../queueRules';
 import { useQueue } from '../useQueue';
 import { useQueueFilter } from '../useQueueFilter';
 import { OrderCardList } from './OrderCardList';
 import { OrderCardSkeleton } from './OrderCardSkeleton';
+import { QueueFilterBar } from './QueueFilterBar';
 
 export function QueueOrders({ branchId }: { branchId: string }): ReactNode {
   const { t } = useTranslation();
@@ -26,9 +26,6 @@ export function QueueOrders({ branchId }: { branchId: string }): ReactNode {
   const [selectedFilter, setSelectedFilter] = useQueueFilter(
     today,
     queueQuery.data !== undefined && !hasNewOrders,
-  );
-  const filters = queueFilters.filter(
-    filter => filter !== 'new' || hasNewOrders,
   );
 
   function getEmptyAction(): ButtonProps {
@@ -58,19 +55,11 @@ export function QueueOrders({ branchId }: { branchId: string }): ReactNode {
     <QueryContent query={queueQuery} skeleton={<OrderCardSkeleton />}>
       {() => (
         <>
-          <ChipBar>
-            {filters.map(filter => (
-              <Chip
-                key={filter}
-                role="radio"
-                label={`${t(`queue.filter.${filter}`)} · ${groups[filter].length}`}
-                icon={filter === 'new' ? 'notifications' : undefined}
-                isHighlighted={filter === 'new'}
-                isSelected={filter === selectedFilter}
-                onPress={() => setSelectedFilter(filter)}
-              />
-            ))}
-          </ChipBar>
+          <QueueFilterBar
+            groups={groups}
+            value={selectedFilter}
+            onChange={setSelectedFilter}
+          />
           <OrderCardList
             listKey={selectedFilter}
             orders={groups[selectedFilter]}

@@ -165,7 +165,7 @@ describe('rendering', () => {
       branchId: paidOrder.branchId,
     });
 
-    await screen.findByText('Today · 1');
+    await screen.findByLabelText('Today · 1');
     expect(getRenderedOrderIds()).toEqual(new Set());
   });
 });
