@@ -98,6 +98,27 @@ test('a retry confirms a handover whose response was lost', async ({
   ).toBeVisible();
 });
 
+test('a code retyped in a reopened screen leads to the order that a lost response collected', async ({
+  counter,
+  openApp,
+}) => {
+  const order = await counter.createOrder();
+  await counter.applyActions(order, 'accept', 'ready');
+  const staff = await openApp({ token: counter.staffToken });
+  await getButton(staff, 'Enter code').click();
+  await dropNextResponse(staff, /handover$/);
+  await typeCode(staff, order.pickupCode);
+  await expect(getButton(staff, 'Try again')).toBeVisible();
+  await getButton(staff, 'Back').click();
+  await getButton(staff, 'Enter code').click();
+  await typeCode(staff, order.pickupCode);
+
+  await getButton(staff, 'Search by name').click();
+  await staff.getByRole('searchbox').fill('Vogel');
+
+  await expect(getOrderCard(staff, order)).toContainText('Collected');
+});
+
 test('a retry confirms a voucher use whose response was lost', async ({
   counter,
   openApp,

@@ -15,6 +15,9 @@ export const handover = {
     otherDay: 'Bestellt für {{time}}',
     alreadyPaid: 'Bereits bezahlt',
     completeSteps: 'Übergeben',
+    unknownCodeHint:
+      'Kein Tippfehler? Vielleicht ist die Abholung schon gebucht, auch trotz eines Verbindungsfehlers.',
+    searchByName: 'Nach Namen suchen',
   },
   withoutCode: {
     open: 'Ohne Code übergeben',

@@ -17,6 +17,9 @@ export const handover: typeof de = {
     otherDay: 'Ordered for {{time}}',
     alreadyPaid: 'Already paid',
     completeSteps: 'Hand over now',
+    unknownCodeHint:
+      'No typo? It may already be marked as collected, even after a connection error.',
+    searchByName: 'Search by name',
   },
   withoutCode: {
     open: 'Hand over without a code',

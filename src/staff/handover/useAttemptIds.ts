@@ -7,7 +7,10 @@ interface AttemptIds {
   finishAttempt: (code: string) => void;
 }
 
-/** Keeps one `attemptId` per code. The server answers a repeated one with its first success. */
+/**
+ * Keeps one `attemptId` per code until the component unmounts. The server answers a repeated one
+ * with its first success.
+ */
 export function useAttemptIds(): AttemptIds {
   const attemptIdsRef = useRef(new Map<string, string>());
   return {

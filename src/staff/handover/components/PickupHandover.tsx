@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import type { StaffOrder } from '../../../api';
+import { getErrorCode, type StaffOrder } from '../../../api';
 import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
 import { useDisclosure } from '../../../components/useDisclosure';
 import { useStackNavigation } from '../../../components/useStackNavigation';
 import { StatusChangeDialog } from '../../queue/components/StatusChangeDialog';
@@ -37,6 +38,12 @@ export function PickupHandover({
   const confirmation = {
     label: t('handover.pickup.completeSteps'),
     onPress: handover.completeMissingSteps,
+  };
+  // A code is also unknown when a request whose response was lost has handed its order over.
+  const isCodeUnknown = getErrorCode(handover.error) === 'pickup_code_unknown';
+  const searchAction = {
+    label: t('handover.pickup.searchByName'),
+    onPress: () => navigation.navigate('QueueSearch', { branchId }),
   };
 
   function confirmWithoutCode(order: StaffOrder): void {
@@ -91,12 +98,21 @@ export function PickupHandover({
         onSubmit={handover.submitCode}
         onReset={resetHandover}
         footer={
-          <Button
-            label={t('handover.withoutCode.open')}
-            variant="link"
-            size="medium"
-            onPress={startWithoutCode}
-          />
+          <>
+            {isCodeUnknown && (
+              <Notice
+                tone="info"
+                message={t('handover.pickup.unknownCodeHint')}
+                action={searchAction}
+              />
+            )}
+            <Button
+              label={t('handover.withoutCode.open')}
+              variant="link"
+              size="medium"
+              onPress={startWithoutCode}
+            />
+          </>
         }
       />
       <ReadyOrdersSheet

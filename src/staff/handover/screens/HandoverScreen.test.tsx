@@ -62,6 +62,16 @@ describe('pickup code', () => {
     expect(secondBody).toEqual(firstBody);
   });
 
+  it('leads from an unknown code to the finished orders', async () => {
+    fakeApi.setError(handoverRoute, 404, 'pickup_code_unknown');
+    fakeApi.setResponse('GET /branches/:id/orders', { data: [collectedOrder] });
+    await fillField(codeLabel, 'K7M4XP');
+
+    await pressButton('Search by name');
+
+    expect(await screen.findByText('Collected')).toBeOnTheScreen();
+  });
+
   it('offers a retry of the code after a server error', async () => {
     fakeApi.setError(handoverRoute, 500, 'internal_error');
 
