@@ -4,7 +4,7 @@ import {
   acceptedOrder,
   paidOrder,
 } from '../../../../dev/fakeApi/fixtures/queue';
-import { fakeApi } from '../../../../dev/testing/renderApp';
+import { fakeApi, services } from '../../../../dev/testing/renderApp';
 import { renderCounter } from '../../../../dev/testing/renderCounter';
 import {
   fillField,
@@ -90,6 +90,28 @@ it('copies the hours of a day to the chosen days', async () => {
   const ranges = [['06:30', '18:00']];
   expect(await findPatch()).toEqual({
     openingHours: { ...branch.openingHours, mon: ranges, holiday: ranges },
+  });
+});
+
+it('keeps the hours of a day that another device changed during the edit', async () => {
+  await openControls();
+  await pressButton(/Weekly hours/);
+  await pressButton('Monday: 06:00–18:00');
+  await fillField('Until', '14');
+  await pressButton('Apply');
+  const openingHours = { ...branch.openingHours, tue: [] };
+  fakeApi.setResponse('GET /branches/:id', {
+    ...branch,
+    name: 'Refetched branch',
+    openingHours,
+  });
+  services.push.emitEvent({ type: 'branch_changed', branchId: branch.id });
+  await screen.findByText('Refetched branch');
+
+  await pressButton('Save');
+
+  expect(await findPatch()).toEqual({
+    openingHours: { ...openingHours, mon: [['06:00', '14:00']] },
   });
 });
 
