@@ -46,7 +46,9 @@ function CategoryForm({
   const [createCategory] = useCreateCategoryMutation();
   const [updateCategory] = useUpdateCategoryMutation();
   const [deleteCategory] = useDeleteCategoryMutation();
-  const itemCount = category?.items.length ?? 0;
+  // `category` lacks the items added since the form opened, which a deletion removes too.
+  const itemCount =
+    categories?.find(({ id }) => id === category?.id)?.items.length ?? 0;
 
   return (
     <RecordFormScreen

@@ -65,7 +65,9 @@ function ComponentGroupForm({
   const [createGroup] = useCreateComponentGroupMutation();
   const [updateGroup] = useUpdateComponentGroupMutation();
   const [deleteGroup] = useDeleteComponentGroupMutation();
-  const componentCount = group?.components.length ?? 0;
+  // `group` lacks the components added since the form opened, which a deletion removes too.
+  const componentCount =
+    groups?.find(({ id }) => id === group?.id)?.components.length ?? 0;
 
   function setPickLimits(pickLimits: PickLimits): void {
     form.setValue('minPick', pickLimits.minPick, { shouldDirty: true });

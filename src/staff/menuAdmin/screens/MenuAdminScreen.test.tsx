@@ -123,6 +123,29 @@ it('warns that deleting a category deletes its items', async () => {
   expect(screen.getByText(/Its 4 items are deleted too/)).toBeOnTheScreen();
 });
 
+it.each([
+  ['category', 'Items', 'Backwaren', /Its 4 items are deleted too/],
+  ['group', 'Components', 'Belag', /Its \d components are deleted too/],
+])(
+  'counts the entries that another device added before deleting a %s',
+  async (kind, segment, name, expected) => {
+    fakeApi.setResponse('GET /branches/:id/menu', {
+      ...menu,
+      categories: [{ ...menu.categories[0], items: [] }],
+      componentGroups: [{ ...menu.componentGroups[1], components: [] }],
+    });
+    await openMenuAdmin();
+    await pressControl('radio', segment);
+    await screen.findByLabelText(`Edit ${name}`);
+    fakeApi.setResponse('GET /branches/:id/menu', menu);
+    await pressButton(`Edit ${name}`);
+
+    await pressButton(`Delete ${kind}`);
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  },
+);
+
 it('hides the template of an existing category', async () => {
   fakeApi.setResponse('GET /branches/:id/menu', {
     ...menu,
