@@ -17,6 +17,7 @@ import { formatComponentNames } from '../orderText';
 import { refundOrderLine } from '../orderThunks';
 import { getMaxRefundQty, getRemainingQty } from '../queueRules';
 import type { OrderOverlayProps } from '../useOrderDisclosure';
+import { CustomerNote } from './CustomerNote';
 
 function getDefaultLineId({ lines }: StaffOrder): string {
   const [firstLine] = lines;
@@ -137,6 +138,7 @@ function LineOption({ line, isSelected, onPress }: LineOptionProps): ReactNode {
           {line.components.length > 0 && (
             <Text color="textSecondary">{formatComponentNames(line)}</Text>
           )}
+          <CustomerNote note={line.note} />
         </Column>
         <SelectionIcon isSelected={isSelected} />
       </Row>

@@ -99,6 +99,21 @@ it('requires the missing item of an order with several lines', async () => {
   ).toBeOnTheScreen();
 });
 
+it('distinguishes two lines of a missing item by their notes', async () => {
+  const lines = [
+    buildOrderLine(),
+    buildOrderLine({ id: 'line-2', note: 'Sliced' }),
+  ];
+  await renderCounter([{ ...acceptedOrder, lines }]);
+  await pressButton('More for No. 14');
+
+  await pressButton(/Missing item/);
+
+  expect(
+    await screen.findByRole('radio', { name: /Sliced/ }),
+  ).toBeOnTheScreen();
+});
+
 describe('missing item of an order with one line', () => {
   const route = 'POST /orders/:id/line-refunds';
   const order = { ...acceptedOrder, lines: [buildOrderLine({ qty: 3 })] };
