@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { PaymentWebView } from './PaymentWebView';
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
@@ -48,6 +49,22 @@ it('reports a navigation that started without a request callback', () => {
   });
 
   expect(onNavigate).toHaveBeenCalledWith(returnUrl);
+});
+
+it('opens a new window in the browser', () => {
+  const targetUrl = 'https://paypal.example.com/terms';
+
+  renderWebView().onOpenWindow({ nativeEvent: { targetUrl } });
+
+  expect(Linking.openURL).toHaveBeenCalledWith(targetUrl);
+});
+
+it('ignores a new window with the scheme of another app', () => {
+  const targetUrl = 'intent://pay';
+
+  renderWebView().onOpenWindow({ nativeEvent: { targetUrl } });
+
+  expect(Linking.openURL).not.toHaveBeenCalledWith(targetUrl);
 });
 
 it.each(['onError', 'onContentProcessDidTerminate', 'onRenderProcessGone'])(

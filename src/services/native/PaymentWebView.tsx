@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Linking, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { PaymentWebViewProps } from '../types';
 
@@ -36,6 +36,12 @@ export function PaymentWebView({
       }}
       // Android skips onShouldStartLoadWithRequest for POST requests.
       onLoadStart={({ nativeEvent }) => onNavigate(nativeEvent.url)}
+      // On iOS, a link such as PayPal's terms would replace the payment page, with no way back.
+      onOpenWindow={({ nativeEvent: { targetUrl } }) => {
+        if (isAllowedUrl(targetUrl, url)) {
+          void Linking.openURL(targetUrl);
+        }
+      }}
       onLoad={onLoad}
       onError={onError}
       onHttpError={({ nativeEvent }) => {

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createConnectivityService } from './connectivityService';
 
 jest.mock('@react-native-community/netinfo', () => ({
@@ -22,6 +23,16 @@ it.each([
     expect(handler).toHaveBeenCalledWith(expected);
   },
 );
+
+it('assumes a connection when the app returns to the foreground', () => {
+  const handler = jest.fn();
+  createConnectivityService().onChange(handler);
+
+  const [, listener] = jest.mocked(AppState.addEventListener).mock.lastCall;
+  listener('active');
+
+  expect(handler).toHaveBeenCalledWith(true);
+});
 
 it('disables the reachability check', () => {
   createConnectivityService();

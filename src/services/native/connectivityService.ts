@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import type { ConnectivityService } from '../types';
 
 export function createConnectivityService(): ConnectivityService {
@@ -6,8 +7,24 @@ export function createConnectivityService(): ConnectivityService {
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
-    // `isConnected` is null while the state is unknown, which must not block ordering.
-    onChange: handler =>
-      NetInfo.addEventListener(state => handler(state.isConnected !== false)),
+    // An unknown state must not block ordering, so it is reported as connected.
+    onChange: handler => {
+      const unsubscribeFromNetInfo = NetInfo.addEventListener(state =>
+        handler(state.isConnected !== false),
+      );
+      // On iOS, NetInfo misses changes in the background, so its state is unknown afterwards.
+      const appStateSubscription = AppState.addEventListener(
+        'change',
+        appState => {
+          if (appState === 'active') {
+            handler(true);
+          }
+        },
+      );
+      return () => {
+        unsubscribeFromNetInfo();
+        appStateSubscription.remove();
+      };
+    },
   };
 }
