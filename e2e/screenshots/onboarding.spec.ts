@@ -24,6 +24,14 @@ test('sign-in', async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, 'sign-in-failed');
 });
 
+test('sign-in offline', async ({ context, openApp, captureScreen }) => {
+  const page = await openApp();
+  await expect(getButton(page, /Google/)).toBeVisible();
+  await context.setOffline(true);
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'sign-in-offline');
+});
+
 test('sign-in without the providers', async ({ openApp, captureScreen, t }) => {
   const page = await openApp();
   await failRequests(page, /^\/config$/);

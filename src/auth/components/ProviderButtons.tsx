@@ -6,10 +6,13 @@ import { Button, type ButtonProps } from '../../components/Button';
 import { getErrorText } from '../../components/errorText';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { Spinner } from '../../components/Spinner';
 import { useConfig } from '../../store/cachedQueries';
 import { useAppSelector } from '../../store/hooks';
+import { selectIsOffline } from '../../store/slices/connectivitySlice';
 import { selectHasSessionExpired } from '../../store/slices/sessionSlice';
+import { radii } from '../../theme';
 import { useSignIn } from '../useSignIn';
 
 const buttonPropsByProvider: Record<
@@ -29,7 +32,9 @@ export function ProviderButtons({
   const { t } = useTranslation();
   const config = useConfig();
   const hasSessionExpired = useAppSelector(selectHasSessionExpired);
+  const isOffline = useAppSelector(selectIsOffline);
   const { attempt, startSignIn } = useSignIn(onSignedIn);
+  const isPending = attempt?.status === 'pending';
 
   if (!config.data) {
     return config.error ? (
@@ -48,10 +53,11 @@ export function ProviderButtons({
   }
   return (
     <Column gap="md">
+      <OfflineBanner style={styles.offlineBanner} />
       {hasSessionExpired && attempt?.status !== 'failed' && (
         <Notice tone="info" message={t('errors.unauthorized')} />
       )}
-      {attempt?.status === 'failed' && (
+      {attempt?.status === 'failed' && !isOffline && (
         <Notice
           tone="danger"
           message={t('auth.failed')}
@@ -66,8 +72,8 @@ export function ProviderButtons({
           key={id}
           {...buttonPropsByProvider[id]}
           label={t('auth.signInWith', { name })}
-          isBusy={attempt?.status === 'pending' && attempt.providerId === id}
-          disabled={attempt?.status === 'pending' && attempt.providerId !== id}
+          isBusy={isPending && attempt.providerId === id}
+          disabled={isOffline || (isPending && attempt.providerId !== id)}
           onPress={() => startSignIn(id)}
         />
       ))}
@@ -76,6 +82,7 @@ export function ProviderButtons({
 }
 
 const styles = StyleSheet.create({
+  offlineBanner: { borderRadius: radii.input },
   // The height of two buttons, so that the layout does not shift when they load.
   spinner: { height: 116 },
 });

@@ -68,6 +68,18 @@ it('does not exchange a code that arrives with another state', async () => {
   expect(fakeApi.getRequests('POST /auth/session')).toEqual([]);
 });
 
+it('disables sign-in while offline', async () => {
+  await renderApp();
+  await screen.findByText('Sign in with Google');
+
+  services.setConnected(false);
+
+  await screen.findByText(/offline/);
+  expect(
+    screen.getByRole('button', { name: 'Sign in with Google' }),
+  ).toBeDisabled();
+});
+
 it('takes a guest to the town picker', async () => {
   await renderApp();
 
