@@ -76,7 +76,11 @@ export function RewardSheet({
       {isConfirming ? (
         <Confirmation {...content} />
       ) : (
-        <VoucherCode voucher={content.voucher} onUsed={handleVoucherUsed} />
+        <VoucherCode
+          key={content.voucher.id}
+          voucher={content.voucher}
+          onUsed={handleVoucherUsed}
+        />
       )}
     </Sheet>
   );

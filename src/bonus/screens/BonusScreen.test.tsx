@@ -135,6 +135,25 @@ it('closes a voucher when staff mark it as used', async () => {
   expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
 });
 
+it('shows a new voucher that arrives while an older one is open', async () => {
+  let releaseResponse;
+  const released = new Promise(resolve => (releaseResponse = resolve));
+  fakeApi.setResponse('POST /redemptions', () => released.then(() => voucher));
+  fakeApi.setResponse('GET /redemptions', {
+    data: [{ ...voucher, id: 'voucher-0', code: 'K2M4XP' }],
+  });
+  await openBonus();
+  await redeemCoffee();
+  await pressButton('Close');
+  await pressButton(/^Your voucher/);
+
+  releaseResponse();
+
+  await findVoucherCode();
+  await pressButton('Done');
+  expect(screen.queryByText('Voucher used. Enjoy!')).toBeNull();
+});
+
 it('shows voucher codes offline after a restart', async () => {
   fakeApi.setResponse('GET /redemptions', { data: [voucher] });
   await openBonus();
