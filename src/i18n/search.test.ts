@@ -14,6 +14,14 @@ it.each([
   );
 });
 
+it.each([
+  { query: 'Müller’s', text: "Müller's Backstube" },
+  { query: "Müller's", text: 'Müller’s Backstube' },
+  { query: 'Müllers', text: "Müller's Backstube" },
+])('finds $text by $query', ({ query, text }) => {
+  expect(matchesSearch(query, text)).toBe(true);
+});
+
 it('needs every word of the query', () => {
   expect(matchesSearch('Bäckerei Meyer', 'Bäckerei Müller')).toBe(false);
 });

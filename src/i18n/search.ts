@@ -1,9 +1,9 @@
-/** Gives "Bäckerei", "Baeckerei" and "backerei" the same spelling. */
+/** Gives "Müller’s", "Mueller's" and "mullers" the same spelling. */
 function normalizeForSearch(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[\u0300-\u036f'’‘]/g, '')
     .replace(/([aou])e/g, '$1')
     .replace(/ß/g, 'ss');
 }
