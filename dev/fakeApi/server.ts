@@ -7,7 +7,7 @@ import { defaultResponses } from './defaultResponses';
 /** A method and an Express path, such as `GET /orders/:id`. */
 export type Route = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
 
-export interface RecordedRequest {
+interface RecordedRequest {
   path: string;
   params: Request['params'];
   query: Request['query'];

@@ -5,7 +5,7 @@ import { countDaysFromNow, toBerlinTime } from './berlinTime';
 import { i18n } from './index';
 
 /** Every time is shown in Europe/Berlin, whatever the phone's zone. */
-export interface Formatters {
+interface Formatters {
   /** "7,79 €" */
   formatPrice: (cents: number) => string;
   /** "1.250,5" */
