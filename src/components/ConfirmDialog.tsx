@@ -38,6 +38,13 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
+
+  function cancelUnlessBusy(): void {
+    if (!isBusy) {
+      onCancel();
+    }
+  }
+
   return (
     <Modal
       visible={isOpen}
@@ -46,7 +53,7 @@ export function ConfirmDialog({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onCancel}
+      onRequestClose={cancelUnlessBusy}
     >
       <ScrollView
         style={styles.backdrop}
