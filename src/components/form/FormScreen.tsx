@@ -14,14 +14,13 @@ import type { RequestError } from '../../api';
 import { Button } from '../Button';
 import { DiscardDialog } from '../DiscardDialog';
 import { DockedBar } from '../DockedBar';
-import { getErrorText } from '../errorText';
-import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
 import { showToast } from '../Toast';
 import { useDisclosure } from '../useDisclosure';
 import { DeleteButton, type Deletion } from './DeleteButton';
 import { FormContent } from './FormContent';
+import { SubmitErrorNotice } from './SubmitErrorNotice';
 import type { MutationResult } from './types';
 
 export type FormOutcome = 'saved' | 'deleted';
@@ -104,9 +103,7 @@ export function FormScreen<Values extends FieldValues>({
         )}
       </FormContent>
       <DockedBar>
-        {submitError && (
-          <Notice tone="danger" message={getErrorText(submitError)} />
-        )}
+        {submitError && <SubmitErrorNotice error={submitError} />}
         <Button
           label={submitLabel ?? t('common.save')}
           // A tap during the closing transition would create the record again.

@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildProfile } from '../../../dev/fakeApi/fixtures/account';
 import { fakeApi, renderApp } from '../../../dev/testing/renderApp';
 import { fillField, pressButton } from '../../../dev/testing/userActions';
+import { i18n } from '../../i18n';
 
 beforeEach(async () => {
   await renderApp({ profile: buildProfile({ displayName: 'Lena' }) });
@@ -52,4 +54,17 @@ it('keeps the input after a failed save', async () => {
 
   await screen.findByRole('alert');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Magdalena');
+});
+
+it('announces a failed save to screen readers', async () => {
+  const announce = jest
+    .mocked(AccessibilityInfo.announceForAccessibility)
+    .mockClear();
+  fakeApi.setError('PATCH /profile', 500, 'internal_error');
+
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(announce).toHaveBeenCalledWith(i18n.t('errors.internal_error')),
+  );
 });

@@ -7,10 +7,9 @@ import {
 import { useTranslation } from 'react-i18next';
 import type { RequestError } from '../../api';
 import { Button, type ButtonVariant } from '../Button';
-import { getErrorText } from '../errorText';
-import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
 import { showErrorToast } from '../Toast';
+import { SubmitErrorNotice } from './SubmitErrorNotice';
 import type { MutationResult } from './types';
 
 interface FormSheetProps<Values extends FieldValues> {
@@ -81,9 +80,7 @@ export function FormSheet<Values extends FieldValues>({
       title={title}
       footer={
         <>
-          {submitError && (
-            <Notice tone="danger" message={getErrorText(submitError)} />
-          )}
+          {submitError && <SubmitErrorNotice error={submitError} />}
           <Button
             label={submitLabel ?? t('common.save')}
             variant={submitVariant}
