@@ -10,6 +10,8 @@ const variants = {
 
 interface CountBadgeProps {
   count: number;
+  /** Appends a plus sign. */
+  isLowerBound?: boolean;
   variant: keyof typeof variants;
   style?: StyleProp<ViewStyle>;
 }
@@ -17,6 +19,7 @@ interface CountBadgeProps {
 /** Decorative: the label of its button states the count. */
 export function CountBadge({
   count,
+  isLowerBound,
   variant,
   style,
 }: CountBadgeProps): ReactNode {
@@ -32,7 +35,7 @@ export function CountBadge({
         align="center"
         maxFontSizeMultiplier={1.3}
       >
-        {count}
+        {isLowerBound ? `${count}+` : count}
       </Text>
     </View>
   );

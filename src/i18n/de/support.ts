@@ -5,6 +5,7 @@ export const support = {
   incidents: 'Störungen',
   incidentCount_one: '{{count}} offene Störung',
   incidentCount_other: '{{count}} offene Störungen',
+  incidentLowerBound: 'Über {{count}} offene Störungen',
   incidentKinds: {
     order_open: 'Nicht abgeschlossen',
     payment_pending: 'Zahlung hängt',

@@ -7,6 +7,7 @@ export const support: typeof de = {
   incidents: 'Incidents',
   incidentCount_one: '{{count}} open incident',
   incidentCount_other: '{{count}} open incidents',
+  incidentLowerBound: 'Over {{count}} open incidents',
   incidentKinds: {
     order_open: 'Order still open',
     payment_pending: 'Payment stuck',

@@ -13,10 +13,13 @@ export function ToolsButton(): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const sheet = useDisclosure();
-  const incidentCount = useIncidents().length;
-  const hasIncidents = incidentCount > 0;
+  const { incidents, hasNextPage } = useIncidents();
+  const hasIncidents = incidents.length > 0;
   const title = t('operator.tools');
-  const incidentText = t('support.incidentCount', { count: incidentCount });
+  const incidentText = t(
+    hasNextPage ? 'support.incidentLowerBound' : 'support.incidentCount',
+    { count: incidents.length },
+  );
 
   return (
     <View>
@@ -28,7 +31,8 @@ export function ToolsButton(): ReactNode {
       />
       {hasIncidents && (
         <CountBadge
-          count={incidentCount}
+          count={incidents.length}
+          isLowerBound={hasNextPage}
           variant="light"
           style={countBadgeStyles.corner}
         />

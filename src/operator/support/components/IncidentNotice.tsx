@@ -1,16 +1,39 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StaffOrder } from '../../../api';
+import type { Incident, StaffOrder } from '../../../api';
 import { Notice } from '../../../components/Notice';
 import { useStackNavigation } from '../../../components/useStackNavigation';
 import { getIncidentTone } from '../supportText';
-import { useIncidents } from '../useIncidents';
+
+interface IncidentNoticeProps {
+  order: StaffOrder;
+  /** The incidents of all orders. */
+  incidents: Incident[];
+}
+
+/** `order_open` has the lowest priority, because its hint to refund is outdated once a refund is pending or has failed. */
+function findMainIncident(
+  order: StaffOrder,
+  incidents: Incident[],
+): Incident | undefined {
+  const orderIncidents = incidents.filter(entry => entry.order.id === order.id);
+  if (order.isRefundPending) {
+    return orderIncidents.find(({ kind }) => kind === 'refund_pending');
+  }
+  return (
+    orderIncidents.find(({ kind }) => kind !== 'order_open') ??
+    orderIncidents[0]
+  );
+}
 
 /** Names the next step for an order with an incident or a pending refund. */
-export function IncidentNotice({ order }: { order: StaffOrder }): ReactNode {
+export function IncidentNotice({
+  order,
+  incidents,
+}: IncidentNoticeProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const incident = useIncidents().find(entry => entry.order.id === order.id);
+  const incident = findMainIncident(order, incidents);
 
   if (!incident) {
     return (

@@ -43,8 +43,8 @@ export function OrderOverviewCard({
         leading={<Thumbnail owner={branch} fallback="storefront" size={40} />}
         trailing={
           <IconButton
-            icon="call-outline"
-            variant="muted"
+            icon="call"
+            variant="tint"
             label={t('support.callBranch')}
             onPress={() => callPhoneNumber(branch.phone)}
           />

@@ -48,7 +48,8 @@ export function RefundSheet({
 
   return (
     <FormSheet
-      isOpen={sheet.isOpen}
+      // After a lost response, only the refetched `order` shows that the refund was made.
+      isOpen={sheet.isOpen && order.allowedActions.includes('refund')}
       onClose={sheet.close}
       title={t('support.refund.title')}
       form={form}

@@ -11,25 +11,32 @@ import { useDisclosure } from '../../../components/useDisclosure';
 import type { ScreenProps } from '../../../types/navigation';
 import { EventsCard } from '../components/EventsCard';
 import { IncidentNotice } from '../components/IncidentNotice';
+import { OrderHistorySkeleton } from '../components/OrderHistorySkeleton';
 import { OrderOverviewCard } from '../components/OrderOverviewCard';
 import { OrderTotalsCard } from '../components/OrderTotalsCard';
 import { RefundSheet } from '../components/RefundSheet';
 import { TransactionsCard } from '../components/TransactionsCard';
+import { useIncidents } from '../useIncidents';
 
 export function OrderHistoryScreen({
   route,
 }: ScreenProps<'OrderHistory'>): ReactNode {
   const { t } = useTranslation();
   const historyQuery = useGetOrderHistoryQuery({ id: route.params.orderId });
+  const { incidents, refetch: refetchIncidents } = useIncidents();
   const refundSheet = useDisclosure();
   return (
     <Screen>
       <ScreenHeader title={t('support.orderTitle')} />
-      <QueryContent query={historyQuery}>
+      <QueryContent query={historyQuery} skeleton={<OrderHistorySkeleton />}>
         {history => (
           <>
-            <ScrollContent onRefresh={historyQuery.refetch}>
-              <IncidentNotice order={history.order} />
+            <ScrollContent
+              onRefresh={() =>
+                Promise.all([historyQuery.refetch(), refetchIncidents()])
+              }
+            >
+              <IncidentNotice order={history.order} incidents={incidents} />
               <OrderOverviewCard history={history} />
               <OrderTotalsCard order={history.order} />
               {history.events.length > 0 && (
