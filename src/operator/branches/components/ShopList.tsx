@@ -21,7 +21,7 @@ export function ShopList({ search, onClearSearch }: ShopListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const shopsQuery = useListShopsQuery();
-  const branches = useListAllBranchesQuery().data?.data ?? [];
+  const branches = useListAllBranchesQuery().data?.data;
 
   function openForm(shop?: Shop): void {
     navigation.navigate('ShopForm', { shopId: shop?.id });
@@ -42,7 +42,7 @@ export function ShopList({ search, onClearSearch }: ShopListProps): ReactNode {
           renderRow={shop => (
             <ShopRow
               shop={shop}
-              branches={branches.filter(({ shopId }) => shopId === shop.id)}
+              branches={branches?.filter(({ shopId }) => shopId === shop.id)}
               onPress={() => openForm(shop)}
             />
           )}
