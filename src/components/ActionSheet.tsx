@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../theme';
+import { View } from 'react-native';
+import { cardStyles } from './Card';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
@@ -31,7 +31,7 @@ export function ActionSheet({
   return (
     <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title={title}>
       {children}
-      <View style={styles.rows}>
+      <View style={cardStyles.flat}>
         {actions.map((action, index) => (
           <ListRow
             key={index}
@@ -46,7 +46,3 @@ export function ActionSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  rows: { marginHorizontal: -spacing.md },
-});

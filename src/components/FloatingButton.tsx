@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../theme';
+import { colors, spacing } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { useBottomInset } from './useBottomInset';
 
@@ -13,5 +13,11 @@ export function FloatingButton(props: ButtonProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { position: 'absolute', right: spacing.lg },
+  // The border separates the button from an orange control that scrolls under it.
+  button: {
+    position: 'absolute',
+    right: spacing.lg,
+    borderWidth: 2,
+    borderColor: colors.surface,
+  },
 });

@@ -7,7 +7,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { colors, radii, spacing } from '../theme';
+import { colors, radii, spacing, type SpacingName } from '../theme';
 import { Card } from './Card';
 import { Column, Row } from './Layout';
 
@@ -79,7 +79,7 @@ interface GridSkeletonProps {
   columnCount: number;
   rowCount: number;
   tileHeight: number;
-  gap: keyof typeof spacing;
+  gap: SpacingName;
 }
 
 /** For a parent that already has the standard gutter. */

@@ -91,7 +91,7 @@ export function FormImageField<Values extends FieldValues>({
           <Row fill wrap gap="sm">
             <Button
               label={t('forms.image.chooseIllustration')}
-              icon="images-outline"
+              icon="color-palette-outline"
               variant="tint"
               size="medium"
               disabled={upload.isUploading}
@@ -100,7 +100,7 @@ export function FormImageField<Values extends FieldValues>({
             />
             <Button
               label={t('forms.image.uploadPhoto')}
-              icon="camera-outline"
+              icon="image-outline"
               variant="secondary"
               size="medium"
               isBusy={upload.isUploading}
