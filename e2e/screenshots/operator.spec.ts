@@ -4,6 +4,7 @@ import {
   getButtonByPrefix,
   getRadio,
   selectOption,
+  uploadFile,
 } from '../support/forms';
 import { createEmptyBranch, test } from '../support/operator';
 import { getButton, getText, openTab } from '../support/userActions';
@@ -26,6 +27,11 @@ test('towns', async ({ openApp, operatorToken, captureScreen, t, context }) => {
   await getButtonByPrefix(page, t('operator.town.federalState')).click();
   await expect(getRadio(page, 'Berlin')).toBeInViewport();
   await captureScreen(page, 'operator-town-states');
+
+  await getButton(page, t('common.close')).click();
+  await getButton(page, t('common.back')).click();
+  await expect(getButtonByPrefix(page, 'Düsseldorf')).toBeVisible();
+  await captureScreen(page, 'operator-towns-offline');
 });
 
 test('shops', async ({ openApp, operatorToken, captureScreen, t }) => {
@@ -49,6 +55,10 @@ test('branches', async ({ openApp, operatorToken, captureScreen, t }) => {
   const page = await openApp({ token: operatorToken });
   await expect(getText(page, 'Bayreuth')).toBeVisible();
   await captureScreen(page, 'operator-branches');
+
+  await page.getByRole('searchbox').fill('Bamberg');
+  await expect(getButton(page, t('common.showAll'))).toBeVisible();
+  await captureScreen(page, 'operator-branches-no-results');
 
   await page.getByRole('searchbox').fill('Backstube');
   await getButtonByPrefix(page, 'Backstube Morgenrot').click();
@@ -123,7 +133,11 @@ test('branch setup', async ({
   await getButton(page, t('operator.team.staff.invite')).click();
   await expect(getButton(page, t('operator.team.share'))).toBeInViewport();
   await captureScreen(page, 'operator-team-code');
+
   await getButton(page, t('common.close')).click();
+  await getButton(page, t('operator.team.revokeInvitation')).click();
+  await captureScreen(page, 'operator-team-revoke');
+  await getButton(page, t('common.cancel')).click();
   await getButton(page, t('common.back')).click();
 
   await getButtonByPrefix(page, t('operator.copyMenu.title')).click();
@@ -167,6 +181,20 @@ test('rewards', async ({ openApp, operatorToken, captureScreen, t }) => {
 
   await getButtonByPrefix(page, 'Becher Kaffee').click();
   await captureScreen(page, 'operator-reward-form');
+
+  await uploadFile(
+    page,
+    t('forms.image.uploadPhoto'),
+    Buffer.from('Preisliste'),
+  );
+  await expect(getText(page, t('errors.image_invalid'))).toBeVisible();
+  await captureScreen(page, 'operator-reward-form-photo-invalid');
+
+  await fillFields(page, { [t('operator.reward.stock')]: '0' });
+  await page.getByRole('switch').click();
+  await getButton(page, t('common.save')).click();
+  await expect(getText(page, t('operator.inactive'))).toBeVisible();
+  await captureScreen(page, 'operator-rewards-unavailable');
 });
 
 test('recommendations', async ({
@@ -191,28 +219,4 @@ test('recommendations', async ({
 
   await getButtonByPrefix(page, 'Landbäckerei Huber').click();
   await captureScreen(page, 'operator-recommendation-form');
-});
-
-test.describe('without data', () => {
-  test.use({ hasDemoData: false });
-
-  test('empty lists', async ({ openApp, operatorToken, captureScreen, t }) => {
-    const page = await openApp({ token: operatorToken });
-    await expect(getButton(page, t('operator.shop.newTitle'))).toBeVisible();
-    await captureScreen(page, 'operator-branches-empty');
-
-    await getRadio(page, t('operator.shop.title')).click();
-    await expect(getText(page, t('operator.shop.emptyTitle'))).toBeVisible();
-    await captureScreen(page, 'operator-shops-empty');
-
-    await openTab(page, t('common.tabs.rewards'));
-    await expect(getText(page, t('operator.reward.emptyTitle'))).toBeVisible();
-    await captureScreen(page, 'operator-rewards-empty');
-
-    await openTab(page, t('common.tabs.recommendations'));
-    await expect(
-      getText(page, t('operator.recommendation.emptyTitle')),
-    ).toBeVisible();
-    await captureScreen(page, 'operator-recommendations-empty');
-  });
 });

@@ -1,8 +1,13 @@
 import { expect } from '../support/fixtures';
-import { getRadio } from '../support/forms';
+import { getButtonByPrefix, getRadio } from '../support/forms';
 import { failRequests, holdRequests } from '../support/network';
 import { selectOperatorTool, test } from '../support/operator';
 import { getButton, openTab } from '../support/userActions';
+
+async function openBranch(page) {
+  await page.getByRole('searchbox').fill('Backstube');
+  await getButtonByPrefix(page, 'Backstube Morgenrot').click();
+}
 
 const screens = [
   {
@@ -14,6 +19,19 @@ const screens = [
     name: 'operator-branches',
     pathPattern: /^\/operator\/branches$/,
     openScreen: (page, t) => openTab(page, t('common.tabs.branches')),
+  },
+  {
+    name: 'operator-branch',
+    pathPattern: /^\/branches\/[^/]+$/,
+    openScreen: openBranch,
+  },
+  {
+    name: 'operator-shop-form',
+    pathPattern: /^\/shops$/,
+    openScreen: async (page, t) => {
+      await openBranch(page);
+      await getButtonByPrefix(page, t('operator.shop.label')).click();
+    },
   },
   {
     name: 'operator-shops',
@@ -42,6 +60,24 @@ const screens = [
     openScreen: (page, t) => selectOperatorTool(page, t, t('support.title')),
   },
   {
+    name: 'support-incidents',
+    pathPattern: /^\/operator\/incidents$/,
+    openScreen: async (page, t) => {
+      await selectOperatorTool(page, t, t('support.title'));
+      await getRadio(page, t('support.incidents')).click();
+    },
+  },
+  {
+    name: 'support-order',
+    pathPattern: /^\/operator\/orders\/[^/]+$/,
+    openScreen: async (page, t) => {
+      await selectOperatorTool(page, t, t('support.title'));
+      await getButton(page, /Morgenrot ·/)
+        .first()
+        .click();
+    },
+  },
+  {
     name: 'settlement',
     pathPattern: /^\/settlement$/,
     openScreen: (page, t) => selectOperatorTool(page, t, t('settlement.title')),
@@ -61,6 +97,7 @@ for (const { name, pathPattern, openScreen } of screens) {
     // The first screen has already requested its lists.
     await page.reload();
     await openScreen(page, t);
+    await expect(page.getByRole('progressbar')).toBeVisible();
     await captureScreen(page, `${name}-loading`);
 
     releaseRequests();
@@ -68,3 +105,18 @@ for (const { name, pathPattern, openScreen } of screens) {
     await captureScreen(page, `${name}-error`);
   });
 }
+
+test('operator-branch-form: options error', async ({
+  openApp,
+  operatorToken,
+  captureScreen,
+  t,
+}) => {
+  const page = await openApp({ token: operatorToken });
+  await failRequests(page, /^\/operator\/towns$/);
+
+  await getButton(page, t('operator.branch.newTitle')).click();
+
+  await getButton(page, t('common.retry')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'operator-branch-form-options-error');
+});

@@ -1,6 +1,6 @@
 import { expect } from '../support/fixtures';
 import { fillFields, getRadio, getButtonByPrefix } from '../support/forms';
-import { test } from '../support/operator';
+import { createEmptyBranch, test } from '../support/operator';
 import { getButton, getText } from '../support/userActions';
 
 test('support', async ({
@@ -62,10 +62,39 @@ test('support', async ({
   await captureScreen(page, 'operator-tools');
 });
 
+test('overdue delivery', async ({
+  openOperatorTool,
+  api,
+  counter,
+  context,
+  captureScreen,
+  t,
+}) => {
+  const order = await counter.createDelivery('2027-03-09T12:00:00+01:00');
+  await counter.applyActions(order, 'accept');
+  const nextDay = '2027-03-10T13:00:00+01:00';
+  await api.send('PUT /dev/clock', { body: { now: nextDay } });
+  await context.clock.setSystemTime(nextDay);
+  const page = await openOperatorTool(t('support.title'));
+  await getRadio(page, t('support.incidents')).click();
+  await getButton(page, /Clara Vogel/).click();
+  await expect(getButton(page, t('support.openQueue'))).toBeVisible();
+  await captureScreen(page, 'support-order-overdue');
+
+  await getButton(page, t('support.refund.title')).click();
+  await fillFields(page, { [t('support.refund.reason')]: 'Nicht geliefert' });
+  await api.send('POST /dev/paypal/faults', { body: { refund: 'pending' } });
+  await getButton(page.getByRole('dialog'), /7[.,]79/).click();
+  await expect(getText(page, t('errors.refund_pending'))).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureScreen(page, 'support-order-refund-pending');
+});
+
 test('settlement', async ({
   openOperatorTool,
   api,
   counter,
+  operatorToken,
   captureScreen,
   t,
   now,
@@ -83,6 +112,12 @@ test('settlement', async ({
       );
     }
   }
+  const secondBranch = await createEmptyBranch(api, operatorToken);
+  await api.send(`POST /branches/${secondBranch.id}/menu/copy`, {
+    token: operatorToken,
+    body: { sourceBranchId: counter.branch.id },
+  });
+  await counter.createOrder({ branchName: secondBranch.name });
   await api.send('PUT /dev/clock', { body: { now } });
   const page = await openOperatorTool(t('settlement.title'));
   await getButton(page, t('settlement.previousMonth')).click();
