@@ -35,6 +35,13 @@ func respondWithDecodingError(c *gin.Context, _ error) {
 	respondWithError(c, apperror.New(apitypes.ErrorCodeValidationFailed, "request parameters or body cannot be decoded"))
 }
 
+// respondWithEncodingError ignores an error after the header is written, which is a client disconnect.
+func respondWithEncodingError(c *gin.Context, err error) {
+	if !c.Writer.Written() {
+		respondWithError(c, err)
+	}
+}
+
 func convertError(err error) *apperror.Error {
 	if appError, ok := errors.AsType[*apperror.Error](err); ok {
 		return appError

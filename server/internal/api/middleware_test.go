@@ -5,6 +5,7 @@ import (
 	"net/http/httptest"
 	"strconv"
 	"strings"
+	"syscall"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -75,4 +76,27 @@ func TestPreflightSucceedsOnlyForAllowedOrigin(t *testing.T) {
 		assert.Equal(t, expected, response.Header.Get("Access-Control-Allow-Origin"))
 		assert.Equal(t, expected != "", response.IsSuccess())
 	}
+}
+
+func TestPersonalResponseForbidsHTTPCaching(t *testing.T) {
+	response := apitest.NewServer(t).NewCustomer().Get("/addresses")
+
+	assert.Equal(t, "no-store", response.Header.Get("Cache-Control"))
+}
+
+// disconnectedWriter is the connection of a client that is gone when the body is written.
+type disconnectedWriter struct {
+	*httptest.ResponseRecorder
+}
+
+func (disconnectedWriter) Write([]byte) (int, error) {
+	return 0, syscall.EPIPE
+}
+
+func TestDisconnectDuringResponseIsNotLoggedAsError(t *testing.T) {
+	server := apitest.NewServer(t)
+
+	server.App.Handler.ServeHTTP(disconnectedWriter{httptest.NewRecorder()}, httptest.NewRequest(http.MethodGet, "/towns", nil))
+
+	assert.Empty(t, server.ReadLog())
 }

@@ -49,12 +49,12 @@ func NewRouter(handler *Handler, registerer prometheus.Registerer) (http.Handler
 	if err := router.SetTrustedProxies(handler.Config.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
-	router.Use(observeRequests(registerer), recoverPanics(), allowOrigins(handler.Config.AllowedOrigins), guard.handleRequest)
+	router.Use(observeRequests(registerer), recoverPanics(), forbidCaching, allowOrigins(handler.Config.AllowedOrigins), guard.handleRequest)
 
 	strictHandler := NewStrictHandlerWithOptions(handler, []StrictMiddlewareFunc{copyContext}, StrictGinServerOptions{
 		RequestErrorHandlerFunc:  respondWithDecodingError,
 		HandlerErrorFunc:         respondWithError,
-		ResponseErrorHandlerFunc: respondWithError,
+		ResponseErrorHandlerFunc: respondWithEncodingError,
 	})
 	RegisterHandlersWithOptions(router, strictHandler, GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { respondWithDecodingError(c, err) },

@@ -8,7 +8,7 @@ import (
 	"frischweg.de/server/internal/apitypes"
 )
 
-// Error is sent to the client as it is. Any other error is logged and sent as internal_error.
+// Error is sent to the client as it is. Any other error is logged, and sent only as a 5xx code.
 type Error struct {
 	Code    apitypes.ErrorCode
 	Message string

@@ -49,6 +49,12 @@ func TestMenuEditShowsInNextReadOnAnotherReplica(t *testing.T) {
 	assert.Equal(t, 280, f.getFirstItem().PriceCents)
 }
 
+func TestMenuAllowsHTTPCachingWithRevalidation(t *testing.T) {
+	f := newFixture(t)
+
+	assert.Equal(t, []string{"no-cache"}, f.Guest.Get(f.branchPath+"/menu").Header.Values("Cache-Control"))
+}
+
 func TestCurrentETagGetsNotModified(t *testing.T) {
 	f := newFixture(t)
 
