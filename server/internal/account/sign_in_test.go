@@ -112,6 +112,12 @@ func TestSignInRecoversAfterProviderOutage(t *testing.T) {
 	assert.NotEmpty(t, server.SignInWithProvider("google", fakeissuer.Customer.Subject).Token)
 }
 
+func TestGoogleSignInRequestsAccountSelection(t *testing.T) {
+	authorizationURL := apitest.NewServer(t).Guest.Get("/auth/start?" + apitest.BuildSignInQuery("google").Encode()).RequireRedirect()
+
+	assert.Equal(t, "select_account", authorizationURL.Query().Get("prompt"))
+}
+
 func TestStartSignInRequiresExactReturnURL(t *testing.T) {
 	query := apitest.BuildSignInQuery("google")
 	query.Set("returnUrl", apitest.SignInReturnURL+"/other")

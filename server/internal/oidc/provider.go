@@ -73,12 +73,7 @@ func (p *Provider) BuildAuthorizationURL(ctx context.Context, state string, secr
 	if err != nil {
 		return "", err
 	}
-	flowOption := oauth2.S256ChallengeOption(secrets.CodeVerifier)
-	if p.isApple() {
-		// Apple has no PKCE, and requires form_post when name or email are requested.
-		flowOption = oauth2.SetAuthURLParam("response_mode", "form_post")
-	}
-	authorizationURL := p.buildOAuthConfig(discovery).AuthCodeURL(state, gooidc.Nonce(secrets.Nonce), flowOption)
+	authorizationURL := p.buildOAuthConfig(discovery).AuthCodeURL(state, p.buildAuthorizationOptions(secrets)...)
 	// Apple requires percent-encoded spaces between scopes.
 	return strings.ReplaceAll(authorizationURL, "+", "%20"), nil
 }
@@ -109,6 +104,19 @@ func (p *Provider) ExchangeCode(ctx context.Context, code, appleUser string, sec
 		identity.RefreshToken = token.RefreshToken
 	}
 	return identity, err
+}
+
+func (p *Provider) buildAuthorizationOptions(secrets Secrets) []oauth2.AuthCodeOption {
+	options := []oauth2.AuthCodeOption{gooidc.Nonce(secrets.Nonce)}
+	if p.isApple() {
+		// Apple has no PKCE, and requires form_post when name or email are requested.
+		return append(options, oauth2.SetAuthURLParam("response_mode", "form_post"))
+	}
+	if p.ID == apitypes.SignInProviderIDGoogle {
+		// Without prompt, Google reuses the browser's account, so a sign-out allows no change of account.
+		options = append(options, oauth2.SetAuthURLParam("prompt", "select_account"))
+	}
+	return append(options, oauth2.S256ChallengeOption(secrets.CodeVerifier))
 }
 
 func (p *Provider) requestToken(ctx context.Context, discovery *gooidc.Provider, code string, secrets Secrets) (*oauth2.Token, error) {
