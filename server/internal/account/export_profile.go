@@ -72,7 +72,11 @@ func (s *Service) collectData(ctx context.Context, caller model.Profile) (DataEx
 	if err != nil {
 		return DataExport{}, err
 	}
-	export := DataExport{Profile: profile, SignInIssuer: caller.AuthIssuer, SignInSubject: caller.AuthSubject, Orders: orders}
+	vouchers, err := s.Bonus.ExportVouchers(ctx, caller.ID)
+	if err != nil {
+		return DataExport{}, err
+	}
+	export := DataExport{Profile: profile, SignInIssuer: caller.AuthIssuer, SignInSubject: caller.AuthSubject, Orders: orders, Vouchers: vouchers}
 
 	selectOwnRows := func(tableName string) *gorm.DB {
 		return s.DB.WithContext(ctx).Table(tableName).Where("profile_id = ?", caller.ID)
@@ -81,7 +85,6 @@ func (s *Service) collectData(ctx context.Context, caller model.Profile) (DataEx
 		selectOwnRows("addresses").Order("created_at").Find(&export.Addresses).Error,
 		selectOwnRows("recommendations").Order("created_at").Find(&export.Recommendations).Error,
 		selectOwnRows("point_entries").Order("created_at").Find(&export.PointEntries).Error,
-		selectOwnRows("redemptions").Omit("BranchName").Order("created_at").Find(&export.Vouchers).Error,
 		selectOwnRows("favorites").Joins("JOIN branches ON branches.id = branch_id").Order("name").Pluck("name", &export.FavoriteBranches).Error,
 	)
 	return export, err

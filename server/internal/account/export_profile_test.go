@@ -43,6 +43,14 @@ func TestExportContainsEveryKindOfPersonalData(t *testing.T) {
 	assert.Len(t, export.Vouchers, 1)
 }
 
+func TestExportNamesBranchThatAcceptedVoucher(t *testing.T) {
+	server := apitest.NewServer(t)
+
+	export := requestExport(t, server, createCustomerWithHistory(t, server))
+
+	assert.Equal(t, new("Backstube am Markt"), export.Vouchers[0].BranchName)
+}
+
 func TestExportOmitsDataOfOtherProfiles(t *testing.T) {
 	server := apitest.NewServer(t)
 	createCustomerWithHistory(t, server)

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"frischweg.de/server/internal/bonus"
 	"frischweg.de/server/internal/catalog"
 	"frischweg.de/server/internal/database"
 	"frischweg.de/server/internal/events"
@@ -22,6 +23,7 @@ type Service struct {
 	Now     func() time.Time
 	Events  *events.Broker
 	Catalog *catalog.Service
+	Bonus   *bonus.Service
 	Orders  *ordering.Service
 
 	Providers []*oidc.Provider

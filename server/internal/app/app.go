@@ -107,6 +107,7 @@ func (a *App) buildServices(now func() time.Time) error {
 		Now:              now,
 		Events:           a.Events,
 		Catalog:          a.Catalog,
+		Bonus:            a.Bonus,
 		Orders:           a.Orders,
 		Providers:        providers,
 		ReturnURLs:       a.Config.SignIn.ReturnURLs,

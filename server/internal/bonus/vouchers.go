@@ -27,6 +27,16 @@ func (s *Service) ListVouchers(ctx context.Context, caller model.Profile) (apity
 	return apitypes.RedemptionList{Data: database.ConvertRows(redemptions, convertRedemption)}, nil
 }
 
+// ExportVouchers returns all vouchers of profileID, used or not, oldest first.
+func (s *Service) ExportVouchers(ctx context.Context, profileID uuid.UUID) ([]apitypes.Redemption, error) {
+	var redemptions []model.Redemption
+	err := s.DB.WithContext(ctx).Preload("Branch").Where("profile_id = ?", profileID).Order("created_at, id").Find(&redemptions).Error
+	if err != nil {
+		return nil, fmt.Errorf("export vouchers of profile %s: %w", profileID, err)
+	}
+	return database.ConvertRows(redemptions, convertRedemption), nil
+}
+
 // CheckVoucher returns the voucher with typedCode, used or not, and changes nothing.
 func (s *Service) CheckVoucher(ctx context.Context, typedCode string) (apitypes.Redemption, error) {
 	redemption, err := findVoucher(s.DB.WithContext(ctx), typedCode)
