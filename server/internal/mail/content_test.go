@@ -35,6 +35,11 @@ func (f fixture) createPaidOrder() apitypes.Order {
 	return f.customer.CreatePaidOrder(apitest.NewOrderRequest(f.item, 3))
 }
 
+func (f fixture) refundOneUnit(order apitypes.Order) {
+	request := apitypes.NewLineRefund{ID: uuid.New(), LineID: order.Lines[0].ID, Qty: 1}
+	f.staff.PostOrderAction(order.ID, "line-refunds", request).RequireSuccess()
+}
+
 // receiveText returns the text part of the latest mail, with plain spaces.
 func (f fixture) receiveText() string {
 	return strings.ReplaceAll(f.ReceiveLatestMail().Text, "\u00a0", " ")
@@ -109,10 +114,8 @@ func TestRefundMailNamesAmountAndReason(t *testing.T) {
 
 func TestLineRefundMailNamesMissingUnits(t *testing.T) {
 	f := newFixture(t)
-	order := f.createPaidOrder()
 
-	request := apitypes.NewLineRefund{ID: uuid.New(), LineID: order.Lines[0].ID, Qty: 1}
-	f.staff.PostOrderAction(order.ID, "line-refunds", request).RequireSuccess()
+	f.refundOneUnit(f.createPaidOrder())
 
 	assert.Contains(t, f.receiveText(), "1 × Kaiserbrötchen: 2,50 €")
 }
@@ -148,6 +151,17 @@ func TestUnacceptedOrderMailGoesToShopWithoutPickupCode(t *testing.T) {
 	message := f.ReceiveLatestMail()
 	assert.Equal(t, "shop@example.test", message.To)
 	assert.NotContains(t, message.Text, *order.PickupCode)
+}
+
+func TestUnacceptedOrderMailOmitsRefundedUnits(t *testing.T) {
+	f := newFixture(t)
+	order := f.createPaidOrder()
+	f.refundOneUnit(order)
+	f.Clock.Set(order.DueAt)
+
+	f.RunJobs()
+
+	assert.Subset(t, strings.Split(f.receiveText(), "\n"), []string{"2 × Kaiserbrötchen: 5,00 €", "Warenwert: 5,00 €"})
 }
 
 func TestDataExportIsAttachedUnchanged(t *testing.T) {

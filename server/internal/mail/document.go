@@ -9,6 +9,7 @@ import (
 	texttemplate "text/template"
 
 	gomail "github.com/wneessen/go-mail"
+	"golang.org/x/net/idna"
 
 	"frischweg.de/server/internal/locale"
 )
@@ -76,8 +77,8 @@ func (s *Sender) buildMessage(content document, attachment []byte) (*gomail.Msg,
 	if err != nil {
 		return nil, err
 	}
-	if message.To(content.Recipient.Address) != nil {
-		// go-mail's error quotes the address, which must stay out of the log.
+	if setRecipient(message, content.Recipient.Address) != nil {
+		// The error quotes the address, which must stay out of the log.
 		return nil, errors.New("recipient address is invalid")
 	}
 	if content.AttachmentName != "" {
@@ -85,4 +86,14 @@ func (s *Sender) buildMessage(content document, attachment []byte) (*gomail.Msg,
 			content.AttachmentName, bytes.NewReader(attachment), gomail.WithFileContentType(content.AttachmentType))
 	}
 	return message, nil
+}
+
+// setRecipient encodes the domain as Punycode, because an SMTP server without SMTPUTF8 rejects umlauts.
+func setRecipient(message *gomail.Msg, address string) error {
+	localPart, domain, _ := strings.Cut(address, "@")
+	asciiDomain, err := idna.Lookup.ToASCII(domain)
+	if err != nil {
+		return err
+	}
+	return message.To(localPart + "@" + asciiDomain)
 }

@@ -7,12 +7,14 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"frischweg.de/server/internal/apitypes"
 	"frischweg.de/server/internal/locale"
 	"frischweg.de/server/internal/model"
 )
 
-// errNoRecipient means that the profile was deleted or has no email address.
-var errNoRecipient = errors.New("mail has no recipient")
+// errObsolete discards a row: its profile was deleted or has no email address, or the order of a
+// reminder has left the status paid.
+var errObsolete = errors.New("mail is obsolete")
 
 func loadDocument(db *gorm.DB, row model.OutboxMail) (document, error) {
 	var order model.Order
@@ -27,6 +29,9 @@ func loadDocument(db *gorm.DB, row model.OutboxMail) (document, error) {
 		profileID = order.ProfileID
 	}
 	if row.Kind == model.MailKindUnacceptedOrder {
+		if order.Status != apitypes.OrderStatusPaid {
+			return document{}, errObsolete
+		}
 		return buildUnacceptedOrder(order), nil
 	}
 
@@ -60,7 +65,7 @@ func loadRecipient(db *gorm.DB, profileID *uuid.UUID) (recipient, error) {
 		return recipient{}, fmt.Errorf("load recipient: %w", err)
 	}
 	if profile.Email == nil {
-		return recipient{}, errNoRecipient
+		return recipient{}, errObsolete
 	}
 	return recipient{Address: *profile.Email, Locale: locale.Locale{Language: profile.Language}}, nil
 }

@@ -37,20 +37,28 @@ func buildNotCollected(to recipient, order model.Order) document {
 // buildUnacceptedOrder is in German, because a shop has no language setting.
 func buildUnacceptedOrder(order model.Order) document {
 	to := recipient{Address: order.Branch.Shop.Email, Locale: locale.Locale{Language: apitypes.LanguageDe}}
-	items := &bill{Total: field{Label: "Warenwert", Value: to.FormatPrice(order.ItemsCents)}}
-	for _, line := range order.Lines {
-		items.Lines = append(items.Lines, buildBillLine(to, line, line.Qty))
-	}
 	return document{
 		Recipient: to,
 		Subject:   "Bitte annehmen: " + formatOrderName(to, order),
 		Title:     "Eine Bestellung wartet",
 		Intro:     "Sie ist bezahlt und fällig, aber noch nicht angenommen.",
 		Details:   buildOrderDetails(to, order),
-		Bill:      items,
+		Bill:      buildRemainingItemsBill(to, order),
 		Outro: "Bitte öffne die Frischweg-App und nimm die Bestellung an oder lehne sie ab. " +
 			"Sonst wird sie drei Stunden nach dem Termin automatisch erstattet.",
 	}
+}
+
+func buildRemainingItemsBill(to recipient, order model.Order) *bill {
+	var lines []field
+	totalCents := 0
+	for _, line := range order.Lines {
+		if qty := line.Qty - line.RefundedQty; qty > 0 {
+			lines = append(lines, buildBillLine(to, line, qty))
+			totalCents += qty * line.UnitCents
+		}
+	}
+	return &bill{Lines: lines, Total: field{Label: "Warenwert", Value: to.FormatPrice(totalCents)}}
 }
 
 func buildDataExport(to recipient) document {

@@ -87,7 +87,7 @@ func (s *Sender) sendOnNewConnection(ctx context.Context) error {
 		if err != nil {
 			return fmt.Errorf("claim due mail: %w", err)
 		}
-		if err := s.sendRow(ctx, connection, row); err != nil && !errors.Is(err, errNoRecipient) {
+		if err := s.sendRow(ctx, connection, row); err != nil && !errors.Is(err, errObsolete) {
 			return s.recordFailure(ctx, row, err)
 		}
 		if err := s.deleteRow(ctx, row); err != nil {

@@ -111,6 +111,27 @@ func TestAccountDeletionDiscardsUnsentMail(t *testing.T) {
 	assert.Zero(t, countOutboxRows(t, f))
 }
 
+func TestUnacceptedOrderMailIsDiscardedAfterAcceptance(t *testing.T) {
+	f := newFixture(t)
+	order := f.createPaidOrder()
+	expected := f.SendPendingMail()
+	require.NoError(t, mail.EnqueueUnacceptedOrder(f.DB, order.ID))
+
+	f.staff.AdvanceOrder(order.ID, "accept")
+
+	assert.Equal(t, expected, f.SendPendingMail())
+	assert.Zero(t, countOutboxRows(t, f))
+}
+
+func TestInternationalizedDomainIsSentAsPunycode(t *testing.T) {
+	f := newFixture(t)
+	f.customer.Patch("/profile", apitest.Object{"email": "Info@Bäckerei.test"}).RequireSuccess()
+
+	f.createPaidOrder()
+
+	assert.Equal(t, "Info@xn--bckerei-5wa.test", f.ReceiveLatestMail().To)
+}
+
 func TestInvalidSMTPURLIsRejectedWithoutQuotingPassword(t *testing.T) {
 	for _, smtpURL := range []string{"http://user:secret@host:25", "smtp://user:secret@host", "smtp://user:secret@ho st:25"} {
 		_, err := mail.NewSender(nil, time.Now, mail.Config{SMTPURL: smtpURL, From: "shop@example.test"})
