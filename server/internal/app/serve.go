@@ -20,18 +20,18 @@ const (
 	shutdownTimeout = 20 * time.Second
 )
 
-// Serve serves handler on listener and runs the background work. When ctx is cancelled, it finishes
-// the running requests, then stops the background work, which relays their events.
+// Serve serves handler on listener, and runs the periodic jobs and the event relay. When ctx is
+// cancelled, it finishes the running requests before it stops the relay, which sends their events.
 func (a *App) Serve(ctx context.Context, listener net.Listener, handler http.Handler) error {
-	backgroundCtx, stopBackground := context.WithCancel(context.WithoutCancel(ctx))
+	relayCtx, stopRelay := context.WithCancel(context.WithoutCancel(ctx))
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error {
-		defer stopBackground()
+		defer stopRelay()
 		defer a.Events.CloseSubscriptions() // http.Server.Shutdown ignores sockets.
 		return serveHTTP(ctx, listener, handler)
 	})
 	group.Go(func() error {
-		a.Events.Relay(backgroundCtx, a.Redis)
+		a.Events.Relay(relayCtx, a.Redis)
 		return nil
 	})
 	group.Go(func() error { return a.RunJobsPeriodically(ctx) })

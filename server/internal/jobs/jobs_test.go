@@ -3,6 +3,7 @@ package jobs_test
 import (
 	"context"
 	"errors"
+	"strings"
 	"sync"
 	"sync/atomic"
 	"testing"
@@ -41,8 +42,14 @@ func startReplica(t *testing.T, redisAddress string, periodicJobs ...jobs.Job) {
 	t.Cleanup(group.Wait)
 }
 
+func waitUntil(t *testing.T, condition func() bool) {
+	t.Helper()
+	require.Eventually(t, condition, time.Minute, 20*time.Millisecond)
+}
+
 func waitForRunCount(t *testing.T, runCount *atomic.Int32, expected int32) {
-	require.Eventually(t, func() bool { return runCount.Load() >= expected }, time.Minute, 20*time.Millisecond)
+	t.Helper()
+	waitUntil(t, func() bool { return runCount.Load() >= expected })
 }
 
 func TestRunOnceContinuesAfterFailedJob(t *testing.T) {
@@ -90,9 +97,38 @@ func TestJobsStartOnceRedisBecomesReachable(t *testing.T) {
 	redisServer.SetError("LOADING Redis is loading the dataset in memory")
 	job, runCount := newCountingJob("Counting", nil)
 	startReplica(t, redisServer.Addr(), job)
-	require.Eventually(t, func() bool { return redisServer.TotalConnectionCount() > 0 }, time.Minute, 20*time.Millisecond)
+	waitUntil(t, func() bool { return redisServer.TotalConnectionCount() > 0 })
 
 	redisServer.SetError("")
 
 	waitForRunCount(t, runCount, 1)
+}
+
+func TestJobInterruptedByShutdownResumesOnAnotherReplica(t *testing.T) {
+	t.Parallel()
+	redisAddress := miniredis.RunT(t).Addr()
+	ctx, shutDown := context.WithCancel(t.Context())
+	interruptedJob := jobs.Job{Name: "Shared", Interval: time.Second, Run: func(ctx context.Context) error {
+		shutDown()
+		<-ctx.Done()
+		return ctx.Err()
+	}}
+	require.NoError(t, jobs.RunPeriodically(ctx, redis.Options{Addr: redisAddress}, []jobs.Job{interruptedJob}))
+	job, runCount := newCountingJob("Shared", nil)
+
+	startReplica(t, redisAddress, job)
+
+	// miniredis expires no key, so the job runs only if the shutdown has released its uniqueness lock.
+	waitForRunCount(t, runCount, 1)
+}
+
+func TestRedisFailureIsLoggedAsError(t *testing.T) {
+	readLog := testlog.Capture(t)
+	redisServer := miniredis.RunT(t)
+	redisServer.RequireAuth("password")
+	job, _ := newCountingJob("Counting", nil)
+
+	startReplica(t, redisServer.Addr(), job)
+
+	waitUntil(t, func() bool { return strings.Contains(readLog(), "ERROR job runner failed") })
 }

@@ -14,19 +14,25 @@ const logInterval = time.Minute
 // asynqLogger implements asynq.Logger. It limits the rate of entries, because each of asynq's
 // goroutines reports an unreachable Redis every few seconds.
 type asynqLogger struct {
-	limit *rate.Sometimes
+	warningLimit, errorLimit *rate.Sometimes
 }
 
 func newAsynqLogger() asynqLogger {
-	return asynqLogger{limit: &rate.Sometimes{Interval: logInterval}}
+	return asynqLogger{
+		warningLimit: &rate.Sometimes{Interval: logInterval},
+		errorLimit:   &rate.Sometimes{Interval: logInterval},
+	}
 }
 
 func (asynqLogger) Debug(...any) {}
 func (asynqLogger) Info(...any)  {}
 
 func (l asynqLogger) Warn(args ...any) {
-	l.limit.Do(func() { slog.Warn("periodic jobs may be delayed", "cause", fmt.Sprint(args...)) })
+	l.warningLimit.Do(func() { slog.Warn("periodic jobs may be delayed", "cause", fmt.Sprint(args...)) })
 }
 
-func (l asynqLogger) Error(args ...any) { l.Warn(args...) }
-func (l asynqLogger) Fatal(args ...any) { l.Warn(args...) }
+func (l asynqLogger) Error(args ...any) {
+	l.errorLimit.Do(func() { slog.Error("job runner failed", "cause", fmt.Sprint(args...)) })
+}
+
+func (l asynqLogger) Fatal(args ...any) { l.Error(args...) }

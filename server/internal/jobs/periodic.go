@@ -37,7 +37,7 @@ func RunPeriodically(ctx context.Context, redisOptions redis.Options, jobs []Job
 	scheduler := asynq.NewScheduler(connection, &asynq.SchedulerOpts{Logger: logger})
 	mux := asynq.NewServeMux()
 	for _, job := range jobs {
-		mux.Handle(job.Name, newHandler(job))
+		mux.Handle(job.Name, newHandler(ctx, job))
 		// The next scheduled run is the retry. A fixed TaskID instead of Unique would stop the
 		// schedule once a run is archived.
 		task := asynq.NewTask(job.Name, nil, asynq.MaxRetry(0), asynq.Timeout(runTimeout), asynq.Unique(uniqueTTL))
@@ -49,7 +49,6 @@ func RunPeriodically(ctx context.Context, redisOptions redis.Options, jobs []Job
 	server := asynq.NewServer(connection, asynq.Config{
 		// Enough workers for every run that can overlap, so that a slow job never delays another.
 		Concurrency: len(jobs) * int(runTimeout/uniqueTTL),
-		BaseContext: func() context.Context { return ctx },
 		Logger:      logger,
 	})
 	if err := server.Start(mux); err != nil {
@@ -67,9 +66,14 @@ func RunPeriodically(ctx context.Context, redisOptions redis.Options, jobs []Job
 
 // newHandler reports success to asynq even for a failed run. Otherwise asynq would archive the
 // task and keep its uniqueness lock, which would delay the next run.
-func newHandler(job Job) asynq.HandlerFunc {
+//
+// A run uses ctx instead of the task's context. If a shutdown cancelled that one, asynq would
+// archive the task without waiting for the run to return.
+func newHandler(ctx context.Context, job Job) asynq.HandlerFunc {
 	logLimit := &rate.Sometimes{Interval: logInterval}
-	return func(ctx context.Context, _ *asynq.Task) error {
+	return func(context.Context, *asynq.Task) error {
+		ctx, cancel := context.WithTimeout(ctx, runTimeout)
+		defer cancel()
 		if err := job.Run(ctx); err != nil && !errors.Is(err, context.Canceled) {
 			logLimit.Do(func() { slog.ErrorContext(ctx, "job failed", "job", job.Name, "error", err) })
 		}
