@@ -7,7 +7,6 @@ import (
 	"errors"
 	"fmt"
 	"io"
-	"log/slog"
 	"regexp"
 	"strings"
 	"time"
@@ -90,7 +89,7 @@ func (s *Store) UploadImage(ctx context.Context, file io.Reader) (string, error)
 		CacheControl: new("public, max-age=31536000, immutable"),
 	})
 	if err != nil {
-		return "", reportStorageFailure(ctx, fileName, err)
+		return "", convertBucketError(fileName, err)
 	}
 	if err := s.db.WithContext(ctx).Create(&model.UploadedImage{FileName: fileName}).Error; err != nil {
 		return "", fmt.Errorf("record image %s: %w", fileName, err)
@@ -121,21 +120,22 @@ func (s *Store) ValidateImageURL(ctx context.Context, newURL, currentURL *string
 		return invalidURLError
 	}
 	if err != nil {
-		return reportStorageFailure(ctx, fileName, err)
+		return convertBucketError(fileName, err)
 	}
 	return nil
 }
 
 func (s *Store) convertUpload(ctx context.Context, upload upload) ([]byte, error) {
 	if err := s.decodeSlots.Acquire(ctx, 1); err != nil {
-		return nil, apperror.New(apitypes.ErrorCodeServiceUnavailable, "wait for the image decoder: %v", err)
+		return nil, fmt.Errorf("wait for the image decoder: %w", err)
 	}
 	defer s.decodeSlots.Release(1)
 	return upload.convertToJPEG()
 }
 
-// reportStorageFailure logs err, which can name internal hosts, and returns the client's error.
-func reportStorageFailure(ctx context.Context, fileName string, err error) error {
-	slog.ErrorContext(ctx, "object storage request failed", "file_name", fileName, "error", err)
-	return apperror.New(apitypes.ErrorCodeServiceUnavailable, "object storage is unavailable")
+// convertBucketError keeps err, which can name internal hosts, for the request log. The client
+// receives only service_unavailable.
+func convertBucketError(fileName string, err error) error {
+	clientError := apperror.New(apitypes.ErrorCodeServiceUnavailable, "object storage is unavailable")
+	return fmt.Errorf("%w: request for %s: %w", clientError, fileName, err)
 }

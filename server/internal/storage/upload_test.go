@@ -2,6 +2,7 @@ package storage_test
 
 import (
 	"bytes"
+	"context"
 	"encoding/base64"
 	"image"
 	"image/png"
@@ -93,6 +94,16 @@ func TestUploadReportsFailingBucketAsUnavailable(t *testing.T) {
 	server := apitest.NewServer(t, startFailingBucket(t))
 
 	sendFile(t, server.NewOperator(), "file", createJPEG(t, 8, 8)).RequireError(apitypes.ErrorCodeServiceUnavailable)
+}
+
+func TestCancelledUploadReturnsContextError(t *testing.T) {
+	store := apitest.NewServer(t).App.Images
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	_, err := store.UploadImage(ctx, bytes.NewReader(createJPEG(t, 8, 8)))
+
+	assert.ErrorIs(t, err, context.Canceled)
 }
 
 func TestDevUploadSurvivesRestart(t *testing.T) {
