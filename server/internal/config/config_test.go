@@ -80,6 +80,12 @@ func TestLoadNamesInvalidSetting(t *testing.T) {
 	}
 }
 
+func TestLoadRejectsSupportEmailWithDisplayName(t *testing.T) {
+	_, err := loadWithSetting("SUPPORT_EMAIL", "Frischweg <hilfe@example.test>")
+
+	assert.ErrorContains(t, err, "SUPPORT_EMAIL")
+}
+
 func TestLoadTrimsListEntries(t *testing.T) {
 	cfg, err := loadWithSetting("ALLOWED_ORIGINS", "https://a.example.test, https://b.example.test")
 

@@ -21,8 +21,11 @@ func (c Config) validate(problems *problemList) {
 	problems.checkURL("REDIS_URL", c.RedisURL, "redis", "rediss")
 	problems.checkSecret("SESSION_SECRET", c.SessionSecret)
 	problems.checkSecret("ENCRYPTION_SECRET", c.EncryptionSecret)
-	problems.checkMailAddress("SUPPORT_EMAIL", c.SupportEmail)
 	problems.checkMailAddress("MAIL_FROM", c.Mail.From)
+	problems.checkMailAddress("SUPPORT_EMAIL", c.SupportEmail)
+	if strings.ContainsAny(c.SupportEmail, " <") {
+		problems.addf("SUPPORT_EMAIL must have no display name, because the app opens it as a mailto URL")
+	}
 	problems.checkMinimum("RATE_LIMIT_PER_SECOND", c.RateLimit.RequestsPerSecond, 1)
 	problems.checkMinimum("RATE_LIMIT_BURST", c.RateLimit.Burst, 1)
 	c.Database.validate(problems)
