@@ -2,6 +2,7 @@ package apitest
 
 import (
 	"net/http"
+	"net/url"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -41,8 +42,7 @@ func (c *Client) CreatePayment(orderID uuid.UUID) apitypes.PaymentApproval {
 // SubmitApprovalForm sends an outcome, such as fakepaypal.OutcomeApproved, to the approval page.
 func (c *Client) SubmitApprovalForm(payment apitypes.PaymentApproval, outcome string) {
 	c.t.Helper()
-	formClient := c.WithBaseURL(payment.ApprovalURL).WithHeader("Content-Type", "application/x-www-form-urlencoded")
-	formClient.Post("", []byte("outcome="+outcome)).RequireStatus(http.StatusSeeOther)
+	c.WithBaseURL(payment.ApprovalURL).PostForm("", url.Values{"outcome": {outcome}}).RequireStatus(http.StatusSeeOther)
 }
 
 // CreateApprovedPayment starts and approves a payment without capturing it.

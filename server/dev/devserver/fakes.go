@@ -86,12 +86,12 @@ func (f *Fakes) buildSettings(publicURL string) map[string]string {
 		"SMTP_URL":  f.SMTP.URL(),
 		"MAIL_FROM": "Frischweg <bestellung@frischweg.test>",
 
-		"S3_ENDPOINT":          publicURL + "/dev/s3",
+		"S3_ENDPOINT":          publicURL + fakes3.PathPrefix,
 		"S3_REGION":            "eu-central-1",
 		"S3_BUCKET":            "images",
 		"S3_ACCESS_KEY_ID":     "fake-access-key",
 		"S3_SECRET_ACCESS_KEY": "fake-secret-key",
-		"S3_PUBLIC_URL":        publicURL + "/dev/s3/images",
+		"S3_PUBLIC_URL":        publicURL + fakes3.PathPrefix + "/images",
 	}
 }
 
