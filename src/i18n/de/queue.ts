@@ -1,6 +1,5 @@
 export const queue = {
   enterCode: 'Code eingeben',
-  refresh: 'Aktualisieren',
   tabWithNewOrders: 'Bestellungen, {{count}} neu',
   connection: {
     connecting: 'Wird verbunden',
@@ -124,7 +123,6 @@ export const queue = {
     placeholder: 'Nummer oder Name',
     emptyTitle: 'Nichts gefunden',
     emptyMessage: 'Die Suche umfasst alle Bestellungen der letzten 30 Tage.',
-    showAll: 'Alle anzeigen',
   },
   production: {
     button: { bakery: 'Backliste', butcher: 'Tagesliste' },

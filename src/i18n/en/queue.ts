@@ -2,7 +2,6 @@ import type { queue as de } from '../de/queue';
 
 export const queue: typeof de = {
   enterCode: 'Enter code',
-  refresh: 'Refresh',
   tabWithNewOrders: 'Queue, {{count}} new',
   connection: {
     connecting: 'Connecting',
@@ -125,7 +124,6 @@ export const queue: typeof de = {
     emptyTitle: 'Nothing found',
     emptyMessage:
       'The search covers open and finished orders of the last 30 days.',
-    showAll: 'Show all',
   },
   production: {
     button: { bakery: 'Production', butcher: 'Production' },

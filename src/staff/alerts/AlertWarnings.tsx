@@ -27,7 +27,7 @@ export function AlertWarnings({ branchId }: { branchId: string }): ReactNode {
         <Warning
           tone="danger"
           message={t('queue.alerts.queueStale')}
-          action={{ label: t('queue.refresh'), onPress: queueQuery.refetch }}
+          action={{ label: t('common.refresh'), onPress: queueQuery.refetch }}
         />
       )}
       {receivesAlerts && <PermissionWarning />}

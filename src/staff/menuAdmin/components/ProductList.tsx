@@ -18,6 +18,7 @@ export interface MenuListProps {
   editor: AvailabilityEditor;
   /** Scrolls with the list, above its header. */
   notice: ReactNode;
+  onClearSearch: () => void;
   onRefresh: RefreshHandler;
 }
 
@@ -43,6 +44,7 @@ export function ProductList({
   search,
   editor,
   notice,
+  onClearSearch,
   onRefresh,
   productKind,
   sectionKind,
@@ -86,6 +88,7 @@ export function ProductList({
     <RecordList
       sections={recordSections}
       search={search}
+      onClearSearch={onClearSearch}
       renderRow={product => (
         <ProductRow
           branchId={menu.branchId}

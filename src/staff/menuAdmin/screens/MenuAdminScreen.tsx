@@ -81,6 +81,7 @@ export function MenuAdminScreen({
               search={deferredSearch}
               editor={editor}
               notice={isTextLarge && notice}
+              onClearSearch={() => setSearch('')}
               onRefresh={menuQuery.refetch}
             />
             <SoldOutBar editor={editor} />

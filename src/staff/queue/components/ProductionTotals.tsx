@@ -51,7 +51,7 @@ export function ProductionTotals({
           title={t('queue.production.emptyTitle')}
           message={t('queue.production.emptyMessage')}
           action={{
-            label: t('queue.refresh'),
+            label: t('common.refresh'),
             icon: 'refresh',
             variant: 'tint',
             onPress: onRefresh,

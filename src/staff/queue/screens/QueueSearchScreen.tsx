@@ -28,8 +28,9 @@ export function QueueSearchScreen({
   // `data` would keep showing the previous search's orders after this search has failed.
   const ordersQuery = { ...query, data: query.currentData };
   const { entries, listProps } = usePagination(ordersQuery);
+  const refreshAction = { label: t('common.refresh'), onPress: query.refetch };
   const showAllAction = {
-    label: t('queue.search.showAll'),
+    label: t('common.showAll'),
     onPress: () => setTypedSearch(''),
   };
 
@@ -58,7 +59,7 @@ export function QueueSearchScreen({
                 illustration="receipt"
                 title={t('queue.search.emptyTitle')}
                 message={t('queue.search.emptyMessage')}
-                action={search === '' ? undefined : showAllAction}
+                action={search === '' ? refreshAction : showAllAction}
               />
             }
           />
