@@ -13,12 +13,15 @@ import { formatOpeningRange } from '../openingRanges';
 interface HoursRowProps {
   title: string;
   ranges?: OpeningRanges;
+  /** Sets the ranges below `title`, even if they would fit beside it. */
+  isStacked?: boolean;
   onPress: () => void;
 }
 
 export function HoursRow({
   title,
   ranges = [],
+  isStacked = false,
   onPress,
 }: HoursRowProps): ReactNode {
   const { t } = useTranslation();
@@ -36,7 +39,10 @@ export function HoursRow({
         <Row fill wrap justify="space-between" style={styles.texts}>
           <Text
             variant="label"
-            style={[styles.title, isTextLarge && styles.fullWidth]}
+            style={[
+              styles.title,
+              (isStacked || isTextLarge) && styles.fullWidth,
+            ]}
           >
             {title}
           </Text>

@@ -47,6 +47,7 @@ export function HoursSection({ branch }: { branch: Branch }): ReactNode {
               key={period.firstDate}
               title={formatPeriod(period)}
               ranges={period.ranges}
+              isStacked
               onPress={() =>
                 navigation.navigate('HoursOverride', {
                   branchId,
