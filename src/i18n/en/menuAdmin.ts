@@ -139,7 +139,7 @@ export const menuAdmin: typeof de = {
     items: 'Reorder items',
     component_groups: 'Reorder groups',
     components: 'Reorder components',
-    hint: 'Saved automatically',
+    hint: 'Saved at once',
     instructions: 'Tap a name to move it to any position.',
     move: 'Move “{{name}}”',
     toTop: 'To the top',

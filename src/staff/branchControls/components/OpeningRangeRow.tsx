@@ -6,6 +6,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
 import { spacing, typography } from '../../../theme';
 import {
   isOvernightRange,
@@ -34,32 +35,36 @@ export function OpeningRangeRow({
   removal,
 }: OpeningRangeRowProps): ReactNode {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
+  const FieldLayout = isTextLarge ? Column : Row;
   const labelHeight =
     typography.bodyStrong.lineHeight * useWindowDimensions().fontScale;
   return (
     <Column gap="xs">
       <Row gap="sm" align="flex-start">
-        {timeFields.map(({ name, labelKey }) => (
-          <Column key={name} fill>
-            <TextField
-              label={t(labelKey)}
-              inputMode="decimal"
-              selectTextOnFocus
-              value={range[name]}
-              error={
-                problems[name] &&
-                t(`branchControls.hours.problem.${problems[name]}`)
-              }
-              onChangeText={text => onChange({ ...range, [name]: text })}
-              onBlur={() =>
-                onChange({
-                  ...range,
-                  [name]: parseClockTime(range[name]) ?? range[name],
-                })
-              }
-            />
-          </Column>
-        ))}
+        <FieldLayout fill gap="sm" align="stretch">
+          {timeFields.map(({ name, labelKey }) => (
+            <Column key={name} fill={!isTextLarge}>
+              <TextField
+                label={t(labelKey)}
+                inputMode="decimal"
+                selectTextOnFocus
+                value={range[name]}
+                error={
+                  problems[name] &&
+                  t(`branchControls.hours.problem.${problems[name]}`)
+                }
+                onChangeText={text => onChange({ ...range, [name]: text })}
+                onBlur={() =>
+                  onChange({
+                    ...range,
+                    [name]: parseClockTime(range[name]) ?? range[name],
+                  })
+                }
+              />
+            </Column>
+          ))}
+        </FieldLayout>
         {removal && (
           <IconButton
             {...removal}

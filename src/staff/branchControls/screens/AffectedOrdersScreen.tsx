@@ -25,34 +25,29 @@ export function AffectedOrdersScreen({
       <ScreenHeader title={t('branchControls.affected.title')} />
       <QueryContent query={query} skeleton={<OrderCardSkeleton />}>
         {({ data: entries }) => (
-          <>
-            {entries.length > 0 && (
+          <OrderCardList
+            orders={entries.map(entry => entry.order)}
+            warningsByOrderId={Object.fromEntries(
+              entries.map(entry => [entry.order.id, listConflictTexts(entry)]),
+            )}
+            onRefresh={query.refetch}
+            ListHeaderComponent={
               <Text color="textSecondary" style={styles.hint}>
                 {t('branchControls.affected.hint')}
               </Text>
-            )}
-            <OrderCardList
-              orders={entries.map(entry => entry.order)}
-              warningsByOrderId={Object.fromEntries(
-                entries.map(entry => [
-                  entry.order.id,
-                  listConflictTexts(entry),
-                ]),
-              )}
-              onRefresh={query.refetch}
-              emptyState={
-                <EmptyState
-                  illustration="paper-bag"
-                  title={t('branchControls.affected.emptyTitle')}
-                  message={t('branchControls.affected.emptyMessage')}
-                  action={{
-                    label: t('common.done'),
-                    onPress: navigation.goBack,
-                  }}
-                />
-              }
-            />
-          </>
+            }
+            emptyState={
+              <EmptyState
+                illustration="paper-bag"
+                title={t('branchControls.affected.emptyTitle')}
+                message={t('branchControls.affected.emptyMessage')}
+                action={{
+                  label: t('common.done'),
+                  onPress: navigation.goBack,
+                }}
+              />
+            }
+          />
         )}
       </QueryContent>
     </Screen>
@@ -63,6 +58,6 @@ const styles = StyleSheet.create({
   hint: {
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.sm,
   },
 });

@@ -8,6 +8,7 @@ import { List } from '../../../components/List';
 import { ListRow } from '../../../components/ListRow';
 import { NumberCircle } from '../../../components/NumberCircle';
 import { Text } from '../../../components/Text';
+import { useIsTextLarge } from '../../../components/useIsTextLarge';
 import { spacing } from '../../../theme';
 import { moveEntry, type SortEntry } from '../sorting';
 
@@ -23,6 +24,8 @@ export function SortList({
   onPressEntry,
 }: SortListProps): ReactNode {
   const { t } = useTranslation();
+  // With large text, a name needs the width of the arrows. Pressing it offers the same moves.
+  const hasArrows = !useIsTextLarge();
   const lastIndex = entries.length - 1;
   return (
     <List
@@ -39,22 +42,28 @@ export function SortList({
             title={entry.name}
             leading={<NumberCircle value={index + 1} />}
             trailing={
-              <Row>
-                <IconButton
-                  icon="arrow-up"
-                  variant="muted"
-                  label={t('menuAdmin.sort.moveUp', { name: entry.name })}
-                  disabled={index === 0}
-                  onPress={() => onChange(moveEntry(entries, entry, index - 1))}
-                />
-                <IconButton
-                  icon="arrow-down"
-                  variant="muted"
-                  label={t('menuAdmin.sort.moveDown', { name: entry.name })}
-                  disabled={index === lastIndex}
-                  onPress={() => onChange(moveEntry(entries, entry, index + 1))}
-                />
-              </Row>
+              hasArrows && (
+                <Row>
+                  <IconButton
+                    icon="arrow-up"
+                    variant="muted"
+                    label={t('menuAdmin.sort.moveUp', { name: entry.name })}
+                    disabled={index === 0}
+                    onPress={() =>
+                      onChange(moveEntry(entries, entry, index - 1))
+                    }
+                  />
+                  <IconButton
+                    icon="arrow-down"
+                    variant="muted"
+                    label={t('menuAdmin.sort.moveDown', { name: entry.name })}
+                    disabled={index === lastIndex}
+                    onPress={() =>
+                      onChange(moveEntry(entries, entry, index + 1))
+                    }
+                  />
+                </Row>
+              )
             }
             onPress={() => onPressEntry(entry)}
           />

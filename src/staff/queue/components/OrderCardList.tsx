@@ -26,7 +26,11 @@ const cellPadding = spacing.md / 2;
 
 interface OrderCardListProps extends Pick<
   ListProps<StaffOrder>,
-  'onRefresh' | 'emptyState' | 'onEndReached' | 'ListFooterComponent'
+  | 'onRefresh'
+  | 'emptyState'
+  | 'onEndReached'
+  | 'ListHeaderComponent'
+  | 'ListFooterComponent'
 > {
   orders: StaffOrder[];
   /** A change resets the scroll position, and keeps the sheets and the double-tap guard. */
