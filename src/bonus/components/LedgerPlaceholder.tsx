@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { QueryState } from '../../api';
 import { getErrorText } from '../../components/errorText';
 import { Notice } from '../../components/Notice';
-import { Spinner } from '../../components/Spinner';
+import { ListSkeleton } from '../../components/Skeleton';
+import { spacing } from '../../theme';
 
 /** Shown in place of the ledger while it is loading, empty or unavailable. */
 export function LedgerPlaceholder({
@@ -30,5 +32,13 @@ export function LedgerPlaceholder({
       />
     );
   }
-  return <Spinner />;
+  return (
+    <View style={styles.skeleton}>
+      <ListSkeleton rowCount={2} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { margin: -spacing.lg },
+});

@@ -15,6 +15,8 @@ import { minTouchSize, radii } from '../../theme';
 /** In a narrower window, a long German word would break inside a half-width card. */
 const minRegularWindowWidth = 375;
 
+export const rewardImageHeight = 104;
+
 interface RewardCardProps {
   reward: Reward;
   pointBalance: number;
@@ -105,7 +107,7 @@ function RewardAction({
 
 const styles = StyleSheet.create({
   image: {
-    height: 104,
+    height: rewardImageHeight,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },

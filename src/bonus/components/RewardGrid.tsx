@@ -5,11 +5,11 @@ import type { QueryState, Reward, RewardList } from '../../api';
 import { EmptyState } from '../../components/EmptyState';
 import { Row } from '../../components/Layout';
 import { QueryContent } from '../../components/QueryContent';
-import { GridSkeleton } from '../../components/Skeleton';
 import { useIsTextLarge } from '../../components/useIsTextLarge';
 import { useStackNavigation } from '../../components/useStackNavigation';
 import { spacing } from '../../theme';
 import { RewardCard } from './RewardCard';
+import { RewardGridSkeleton } from './RewardGridSkeleton';
 
 interface RewardGridProps {
   query: QueryState<RewardList>;
@@ -26,12 +26,7 @@ export function RewardGrid({
   const navigation = useStackNavigation();
   const isTextLarge = useIsTextLarge();
   return (
-    <QueryContent
-      query={query}
-      skeleton={
-        <GridSkeleton columnCount={2} rowCount={2} tileHeight={212} gap="md" />
-      }
-    >
+    <QueryContent query={query} skeleton={<RewardGridSkeleton />}>
       {({ data: rewards }) =>
         rewards.length === 0 ? (
           <EmptyState
