@@ -44,6 +44,9 @@ export const profile = {
   legal: {
     title: 'Hilfe und Rechtliches',
     support: 'Schreib uns',
+    termsUrl: 'Geschäftsbedingungen',
+    privacyUrl: 'Datenschutzerklärung',
+    legalNoticeUrl: 'Impressum',
   },
   privacy: {
     title: 'Datenschutz',

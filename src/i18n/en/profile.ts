@@ -46,6 +46,9 @@ export const profile: typeof de = {
   legal: {
     title: 'Help and legal',
     support: 'Contact us',
+    termsUrl: 'Terms and conditions',
+    privacyUrl: 'Privacy notice',
+    legalNoticeUrl: 'Legal notice',
   },
   privacy: {
     title: 'Privacy',

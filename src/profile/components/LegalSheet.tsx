@@ -26,7 +26,7 @@ export function LegalSheet(sheetState: SheetState): ReactNode {
               <ListRow
                 key={page}
                 icon="document-text-outline"
-                title={t(`auth.legal.${page}`)}
+                title={t(`profile.legal.${page}`)}
                 onPress={() => openLink(config[page])}
               />
             ))}
