@@ -80,3 +80,16 @@ test('town picker', async ({ openApp, captureScreen, t }) => {
   await expect(getText(page, t('shops.townPicker.emptyTitle'))).toBeVisible();
   await captureScreen(page, 'town-picker-empty');
 });
+
+test('town picker loading and error', async ({ openApp, captureScreen, t }) => {
+  const page = await openApp();
+  await failRequests(page, /^\/towns$/);
+  const releaseTowns = await holdRequests(page, /^\/towns$/);
+  await getButton(page, t('auth.browse')).click();
+  await expect(getText(page, t('shops.townPicker.title'))).toBeVisible();
+  await captureScreen(page, 'town-picker-loading');
+
+  releaseTowns();
+  await expect(getButton(page, t('common.retry'))).toBeEnabled();
+  await captureScreen(page, 'town-picker-error');
+});
