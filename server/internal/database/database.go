@@ -75,6 +75,13 @@ func configureConnection(ctx context.Context, connection *pgx.Conn) error {
 
 func registerCodecs(connection *pgx.Conn) {
 	connection.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
+	// model.TextArray yields the text format, which pgx would parse again to send the binary one.
+	textArray, _ := connection.TypeMap().TypeForOID(pgtype.TextArrayOID)
+	connection.TypeMap().RegisterType(&pgtype.Type{
+		Name:  textArray.Name,
+		OID:   textArray.OID,
+		Codec: &pgtype.TextFormatOnlyCodec{Codec: textArray.Codec},
+	})
 	// UTC makes responses independent of the time zone of the process.
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
