@@ -94,7 +94,7 @@ func (a *App) buildServices(now func() time.Time) error {
 		Events:    a.Events,
 		Catalog:   a.Catalog,
 		PayPal:    paypal.NewClient(paypal.Config(a.Config.PayPal)),
-		Lines:     ordering.NewLineCache(),
+		Cache:     ordering.NewCache(),
 		PublicURL: a.Config.PublicURL,
 	}
 

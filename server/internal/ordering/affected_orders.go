@@ -27,13 +27,13 @@ func (s *Service) ListAffectedOrders(ctx context.Context, caller model.Profile, 
 	if err != nil {
 		return apitypes.AffectedOrderList{}, err
 	}
-	setBranch(orders, &branch)
 
 	now := s.Now()
 	affected := []apitypes.AffectedOrder{}
 	for _, order := range orders {
-		if problems := listConflicts(&order, menu, now); len(problems) > 0 {
-			affected = append(affected, apitypes.AffectedOrder{Order: convertStaffOrder(&order, caller, now), Problems: problems})
+		order.Branch = &branch
+		if problems := listConflicts(order, menu, now); len(problems) > 0 {
+			affected = append(affected, apitypes.AffectedOrder{Order: convertStaffOrder(order, caller, now), Problems: problems})
 		}
 	}
 	return apitypes.AffectedOrderList{Data: affected}, nil

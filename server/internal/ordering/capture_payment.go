@@ -16,7 +16,7 @@ import (
 // CapturePayment captures one of the caller's approved payments. While the result is unknown, it
 // returns the draft with a pending payment, because PayPal may have completed the capture.
 func (s *Service) CapturePayment(ctx context.Context, caller model.Profile, paymentID uuid.UUID) (apitypes.Order, error) {
-	order, err := findOwnOrderByPayment(s.DB.WithContext(ctx), caller, paymentID)
+	order, err := s.findOwnOrderByPayment(s.DB.WithContext(ctx), caller, paymentID)
 	if err != nil {
 		return apitypes.Order{}, err
 	}
@@ -42,7 +42,7 @@ func (s *Service) CapturePayment(ctx context.Context, caller model.Profile, paym
 	return convertOrder(&order, s.Now()), nil
 }
 
-func findOwnOrderByPayment(db *gorm.DB, caller model.Profile, paymentID uuid.UUID) (model.Order, error) {
+func (s *Service) findOwnOrderByPayment(db *gorm.DB, caller model.Profile, paymentID uuid.UUID) (model.Order, error) {
 	var order model.Order
 	err := db.Where("id = (SELECT order_id FROM payments WHERE id = ?) AND profile_id = ?", paymentID, caller.ID).Take(&order).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
@@ -51,7 +51,7 @@ func findOwnOrderByPayment(db *gorm.DB, caller model.Profile, paymentID uuid.UUI
 	if err != nil {
 		return model.Order{}, fmt.Errorf("find order of payment %s: %w", paymentID, err)
 	}
-	err = loadDetails(db, &order)
+	err = s.loadDetails(db, &order)
 	return order, err
 }
 

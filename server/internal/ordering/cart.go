@@ -57,7 +57,7 @@ func (s *Service) loadCart(ctx context.Context, callerID uuid.UUID, request apit
 }
 
 func (s *Service) findBranchWithMenu(ctx context.Context, branchID uuid.UUID) (model.Branch, *catalog.Menu, error) {
-	branch, err := catalog.FindBranch(s.DB.WithContext(ctx), branchID)
+	branch, err := s.Cache.findBranch(s.DB.WithContext(ctx), branchID)
 	if err != nil {
 		return model.Branch{}, nil, err
 	}

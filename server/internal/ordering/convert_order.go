@@ -34,7 +34,7 @@ func convertOrder(order *model.Order, now time.Time) apitypes.Order {
 		IsFullRefundPending: new(isFullRefundPending(order)),
 		IsAcceptanceLate:    isAcceptanceLate(order, now),
 		Events:              database.ConvertRows(order.Events, convertOrderEvent),
-		AllowedActions:      listAllowedActions(order, apitypes.ActorCustomer, now),
+		AllowedActions:      listAllowedActions(order, apitypes.ActorCustomer, getTimeState(order.Branch, order.DueAt, now)),
 	}
 	if order.Status == draft || isOpen(order) {
 		response.PointsExpected = calculateExpectedPoints(order)
@@ -58,8 +58,12 @@ func convertOrders(orders []model.Order, now time.Time) []apitypes.Order {
 
 // convertStaffOrder returns the view of staff and operators, which has no pickup code.
 // order must have its lines, its pending refund and its branch with the town.
-// Whatever the result takes from caller, now or the branch must also be in queueKey.
 func convertStaffOrder(order *model.Order, caller model.Profile, now time.Time) apitypes.StaffOrder {
+	return buildStaffOrder(order, getCounterActor(caller), getTimeState(order.Branch, order.DueAt, now))
+}
+
+// buildStaffOrder is also called by addQueueOrder, with an order whose Branch is nil.
+func buildStaffOrder(order *model.Order, actor apitypes.Actor, state timeState) apitypes.StaffOrder {
 	return apitypes.StaffOrder{
 		ID:              order.ID,
 		BranchID:        order.BranchID,
@@ -74,18 +78,10 @@ func convertStaffOrder(order *model.Order, caller model.Profile, now time.Time) 
 		FeeCents:        order.FeeCents,
 		TotalCents:      order.TotalCents,
 		RefundedCents:   order.RefundedCents,
-		IsOverdue:       isOverdue(order, now),
+		IsOverdue:       isOverdue(order, state),
 		IsRefundPending: findPendingRefund(order) != nil,
-		AllowedActions:  listAllowedActions(order, getCounterActor(caller), now),
+		AllowedActions:  listAllowedActions(order, actor, state),
 	}
-}
-
-func convertStaffOrders(orders []model.Order, caller model.Profile, now time.Time) []apitypes.StaffOrder {
-	responses := make([]apitypes.StaffOrder, len(orders))
-	for index := range orders {
-		responses[index] = convertStaffOrder(&orders[index], caller, now)
-	}
-	return responses
 }
 
 func convertOrderBranch(branch *model.Branch) apitypes.OrderBranch {

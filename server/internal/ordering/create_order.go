@@ -53,7 +53,7 @@ func (s *Service) CreateOrder(ctx context.Context, caller model.Profile, request
 				return newIDConflictError(order.ID)
 			}
 			order = *existingOrder
-			return loadDetails(tx, &order)
+			return s.loadDetails(tx, &order)
 		}
 		if previousDraft != nil {
 			if replacedDraft, err = s.cancelDraft(tx, previousDraft, apitypes.OrderEventCauseReplaced); err != nil {
@@ -71,6 +71,7 @@ func (s *Service) CreateOrder(ctx context.Context, caller model.Profile, request
 	if err != nil {
 		return apitypes.Order{}, err
 	}
+	s.Cache.addLines(&order) // The capture and the queue read them next.
 	if replacedDraft != nil {
 		s.publishEvents(replacedDraft)
 	}
@@ -131,15 +132,15 @@ func lockCustomerAndFindConflicts(tx *gorm.DB, profileID, orderID uuid.UUID) (ex
 		return nil, nil, apperror.New(apitypes.ErrorCodeUnauthorized, "profile %s was deleted", profileID)
 	}
 
-	var orders []model.Order
+	var orders []*model.Order
 	if err := tx.Where("id = ? OR (profile_id = ? AND status = 'draft')", orderID, profileID).Find(&orders).Error; err != nil {
 		return nil, nil, fmt.Errorf("find order %s and the draft of profile %s: %w", orderID, profileID, err)
 	}
 	for _, order := range orders {
 		if order.ID == orderID {
-			existingOrder = &order
+			existingOrder = order
 		} else {
-			previousDraft = &order
+			previousDraft = order
 		}
 	}
 	return existingOrder, previousDraft, nil

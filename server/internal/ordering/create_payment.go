@@ -25,7 +25,8 @@ func (s *Service) CreatePayment(ctx context.Context, caller model.Profile, reque
 	if err != nil {
 		return apitypes.PaymentApproval{}, err
 	}
-	if err := loadChildRows(db, order.ID, &order.Payments); err != nil {
+	// The checks below read only the number of payments and their statuses.
+	if err := loadChildRows(db.Select("status"), order.ID, &order.Payments); err != nil {
 		return apitypes.PaymentApproval{}, err
 	}
 	if err := validateOrderAcceptsPayment(&order, s.Now()); err != nil {

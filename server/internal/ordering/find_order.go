@@ -9,7 +9,6 @@ import (
 	"gorm.io/gorm"
 
 	"frischweg.de/server/internal/access"
-	"frischweg.de/server/internal/catalog"
 	"frischweg.de/server/internal/database"
 	"frischweg.de/server/internal/model"
 )
@@ -18,19 +17,19 @@ import (
 const isOpenSQL = "orders.status IN ('paid', 'accepted', 'ready', 'out_for_delivery')"
 
 // findOrder returns an order with its details.
-func findOrder(db *gorm.DB, orderID uuid.UUID) (model.Order, error) {
+func (s *Service) findOrder(db *gorm.DB, orderID uuid.UUID) (model.Order, error) {
 	order, err := database.FindByID[model.Order](db, "order", orderID)
 	if err != nil {
 		return model.Order{}, err
 	}
-	err = loadDetails(db, &order)
+	err = s.loadDetails(db, &order)
 	return order, err
 }
 
 // reloadOrder reads the order with its details from one snapshot, so that they match each other.
 func (s *Service) reloadOrder(ctx context.Context, order *model.Order) error {
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		current, err := findOrder(tx, order.ID)
+		current, err := s.findOrder(tx, order.ID)
 		if err == nil {
 			*order = current
 		}
@@ -53,33 +52,32 @@ func findCounterOrder(db *gorm.DB, caller model.Profile, orderID uuid.UUID) (mod
 }
 
 // findManagedBranch returns a branch that the caller manages.
-func findManagedBranch(db *gorm.DB, caller model.Profile, branchID uuid.UUID) (model.Branch, error) {
+func (s *Service) findManagedBranch(db *gorm.DB, caller model.Profile, branchID uuid.UUID) (model.Branch, error) {
 	if err := access.AuthorizeBranch(caller, branchID); err != nil {
 		return model.Branch{}, err
 	}
-	return catalog.FindBranch(db, branchID)
+	return s.Cache.findBranch(db, branchID)
 }
 
-// loadDetails reads the order's branch, lines, payments, refunds and events. It keeps a Branch or
-// Lines that are already set.
-func loadDetails(db *gorm.DB, order *model.Order) error {
+// loadDetails reads the order's branch, payments, lines, refunds and events. It keeps a Branch that
+// is already set.
+func (s *Service) loadDetails(db *gorm.DB, order *model.Order) error {
 	if order.Branch == nil {
-		branch, err := catalog.FindBranch(db, order.BranchID)
+		branch, err := s.Cache.findBranch(db, order.BranchID)
 		if err != nil {
 			return err
 		}
 		order.Branch = &branch
 	}
-	if order.Lines == nil {
-		if err := loadChildRows(sortByLineIndex(db), order.ID, &order.Lines); err != nil {
-			return err
-		}
-	}
 	if err := loadChildRows(sortByCreation(db), order.ID, &order.Payments); err != nil {
 		return err
 	}
 	if order.Status == draft {
-		return nil // A draft has no refunds and no events.
+		// A draft has no events and no refunds, so nothing modifies its lines.
+		return s.Cache.loadLines(db, order)
+	}
+	if err := loadChildRows(sortByLineIndex(db), order.ID, &order.Lines); err != nil {
+		return err
 	}
 	if err := loadChildRows(sortByCreation(db), order.ID, &order.Refunds); err != nil {
 		return err
@@ -96,7 +94,7 @@ func loadChildRows[Row any](db *gorm.DB, orderID uuid.UUID, rows *[]Row) error {
 
 // preloadDetails loads what convertOrder reads, with one query per table.
 func preloadDetails(query *gorm.DB) *gorm.DB {
-	return preloadCounterDetails(query).Preload("Branch").Preload("Payments", sortByCreation).Preload("Events", sortByID)
+	return preloadCounterDetails(query).Preload("Branch", joinTown).Preload("Payments", sortByCreation).Preload("Events", sortByID)
 }
 
 // preloadCounterDetails loads what convertStaffOrder reads, except for the branch.
@@ -108,12 +106,7 @@ func preloadPendingRefund(query *gorm.DB) *gorm.DB {
 	return query.Preload("Refunds", "status = 'pending'")
 }
 
-func setBranch(orders []model.Order, branch *model.Branch) {
-	for index := range orders {
-		orders[index].Branch = branch
-	}
-}
-
+func joinTown(query *gorm.DB) *gorm.DB        { return query.InnerJoins("Town") }
 func sortByLineIndex(query *gorm.DB) *gorm.DB { return query.Order("line_index") }
 func sortByCreation(query *gorm.DB) *gorm.DB  { return query.Order("created_at, id") }
 func sortByID(query *gorm.DB) *gorm.DB        { return query.Order("id") }

@@ -49,7 +49,7 @@ func (s *Service) FlagOverdueOrders(ctx context.Context) error {
 
 func (s *Service) flagOverdueOrder(ctx context.Context, order *model.Order) error {
 	return s.updateOrder(ctx, order, func(u *orderUpdate) error {
-		if isOverdue(u.order, u.now) && u.order.OverdueFlaggedAt == nil {
+		if isOverdue(u.order, getTimeState(u.order.Branch, u.order.DueAt, u.now)) && u.order.OverdueFlaggedAt == nil {
 			u.order.OverdueFlaggedAt = &u.now
 			if err := u.saveColumns(u.order, "overdue_flagged_at"); err != nil {
 				return err

@@ -6,41 +6,22 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
-	"github.com/maypok86/otter/v2"
 	"gorm.io/gorm"
 
 	"frischweg.de/server/internal/model"
 )
 
-// maxCachedLineCount bounds the cache at about 10 MB.
-const maxCachedLineCount = 15_000
-
-// LineCache holds the lines of open orders, which stay the same through most changes of an order.
-type LineCache struct {
-	entries *otter.Cache[linesKey, []model.OrderLine]
-}
-
-// linesKey changes with every update of a line, so no entry needs invalidating.
+// linesKey changes with every update of a line, but not with other changes of the order.
 type linesKey struct {
 	orderID uuid.UUID
 	version int
 }
 
-// NewLineCache returns an empty cache.
-func NewLineCache() *LineCache {
-	return &LineCache{entries: otter.Must(&otter.Options[linesKey, []model.OrderLine]{
-		MaximumWeight: maxCachedLineCount,
-		Weigher:       func(_ linesKey, lines []model.OrderLine) uint32 { return uint32(len(lines)) },
-	})}
-}
-
-// loadLines sets the Lines of orders that were just read, with at most one query. Requests share
-// these lines, so they must not be modified.
-func (c *LineCache) loadLines(db *gorm.DB, orders []model.Order) error {
+// loadLines sets the Lines of orders that were just read, with at most one query.
+func (c *Cache) loadLines(db *gorm.DB, orders ...*model.Order) error {
 	uncached := map[uuid.UUID]*model.Order{}
-	for index := range orders {
-		order := &orders[index]
-		if lines, isCached := c.entries.GetIfPresent(getLinesKey(order)); isCached {
+	for _, order := range orders {
+		if lines, isCached := c.lines.GetIfPresent(getLinesKey(order)); isCached {
 			order.Lines = lines
 		} else {
 			uncached[order.ID] = order
@@ -59,9 +40,14 @@ func (c *LineCache) loadLines(db *gorm.DB, orders []model.Order) error {
 		order.Lines = append(order.Lines, line)
 	}
 	for _, order := range uncached {
-		c.entries.Set(getLinesKey(order), order.Lines)
+		c.addLines(order)
 	}
 	return nil
+}
+
+// addLines stores the Lines of order, which must be committed.
+func (c *Cache) addLines(order *model.Order) {
+	c.lines.Set(getLinesKey(order), order.Lines)
 }
 
 func getLinesKey(order *model.Order) linesKey {

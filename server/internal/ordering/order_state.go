@@ -10,9 +10,6 @@ import (
 	"frischweg.de/server/internal/model"
 )
 
-// overdueDelay is how long after its due time an order that is not ready is flagged to staff.
-const overdueDelay = 60 * time.Minute
-
 func isOpen(order *model.Order) bool {
 	return slices.Contains(openStatuses, order.Status)
 }
@@ -34,12 +31,8 @@ func isAcceptanceLate(order *model.Order, now time.Time) bool {
 	return order.Status == paid && !now.Before(order.DueAt)
 }
 
-func isOverdue(order *model.Order, now time.Time) bool {
-	return isUnprepared(order) && order.DueAt.Before(getOverdueCutoff(now))
-}
-
-func getOverdueCutoff(now time.Time) time.Time {
-	return now.Truncate(time.Minute).Add(-overdueDelay)
+func isOverdue(order *model.Order, state timeState) bool {
+	return isUnprepared(order) && state.isPastOverdueDelay
 }
 
 // The functions below return a pointer into the order's details, or nil.

@@ -21,7 +21,7 @@ const sumQuantitiesSQL = `
 // GetProductionList sums the items and components of the orders that are due on date.
 func (s *Service) GetProductionList(ctx context.Context, caller model.Profile, branchID uuid.UUID, date schedule.Date) (apitypes.ProductionList, error) {
 	db := s.DB.WithContext(ctx)
-	if _, err := findManagedBranch(db, caller, branchID); err != nil {
+	if _, err := s.findManagedBranch(db, caller, branchID); err != nil {
 		return apitypes.ProductionList{}, err
 	}
 

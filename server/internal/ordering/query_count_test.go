@@ -20,7 +20,7 @@ func (f *orderFixture) newThreeLineRequest() apitypes.NewOrder {
 func TestCheckoutQueryCounts(t *testing.T) {
 	f := newOrderFixture(t)
 	request := f.newThreeLineRequest()
-	f.getQuote(request) // Caches the menu.
+	f.getQuote(request) // Caches the branch and its menu.
 	var paymentID uuid.UUID
 
 	orderQueries := f.RecordQueries(func() { f.customer.CreateDraft(request) })
@@ -29,7 +29,7 @@ func TestCheckoutQueryCounts(t *testing.T) {
 
 	assert.Len(t, orderQueries, 6)
 	assert.Len(t, paymentQueries, 4)
-	assert.Len(t, captureQueries, 13)
+	assert.Len(t, captureQueries, 12)
 }
 
 func TestQueueQueryCount(t *testing.T) {
@@ -37,10 +37,11 @@ func TestQueueQueryCount(t *testing.T) {
 	for range 50 {
 		f.customer.CreatePaidOrder(f.newThreeLineRequest())
 	}
+	f.clearCache()
 
 	queries := f.RecordQueries(func() { require.Len(t, f.getQueue(), 50) })
 
-	assert.Len(t, queries, 5, "session, branch, queue, orders and lines")
+	assert.Len(t, queries, 6, "session, branch version, branch, queue, orders and lines")
 }
 
 func TestQueueDoesNotReadUnchangedOrderAgain(t *testing.T) {
@@ -50,7 +51,7 @@ func TestQueueDoesNotReadUnchangedOrderAgain(t *testing.T) {
 
 	queries := f.RecordQueries(func() { require.Equal(t, expected, f.getQueue()) })
 
-	assert.Len(t, queries, 3, "session, branch and queue")
+	assert.Len(t, queries, 3, "session, branch version and queue")
 }
 
 func TestQueueDoesNotReadUnchangedLinesAgain(t *testing.T) {
@@ -61,5 +62,5 @@ func TestQueueDoesNotReadUnchangedLinesAgain(t *testing.T) {
 
 	queries := f.RecordQueries(func() { f.getQueue() })
 
-	assert.Len(t, queries, 4, "session, branch, queue and the changed order")
+	assert.Len(t, queries, 4, "session, branch version, queue and the changed order")
 }

@@ -12,13 +12,8 @@ import (
 
 	"frischweg.de/server/internal/access"
 	"frischweg.de/server/internal/apitypes"
-	"frischweg.de/server/internal/database"
 	"frischweg.de/server/internal/model"
 )
-
-// staffOrderColumns are the columns that convertStaffOrder and the LineCache read.
-const staffOrderColumns = `id, branch_id, order_number, customer_name, mode, status, due_at, paid_at, address_snapshot,
-	items_cents, fee_cents, total_cents, refunded_cents, lines_version`
 
 // queueSQL reads the system column xmin, which PostgreSQL changes with every update of the row.
 // It covers the order's lines too, because their trigger updates the order.
@@ -34,8 +29,8 @@ type queueRow struct {
 	RowVersion uint32
 	DueAt      time.Time
 	// RefundID and RefundLineID belong to the order's pending refund.
-	RefundID     *uuid.UUID
-	RefundLineID *uuid.UUID
+	RefundID     uuid.NullUUID
+	RefundLineID uuid.NullUUID
 }
 
 // GetQueue returns all open orders of a branch by due time, each encoded as an apitypes.StaffOrder.
@@ -46,7 +41,7 @@ func (s *Service) GetQueue(ctx context.Context, caller model.Profile, branchID u
 		return nil, err
 	}
 	db := s.DB.WithContext(ctx)
-	branch, err := findBranchHours(db, branchID)
+	branch, err := s.Cache.findBranch(db, branchID)
 	if err != nil {
 		return nil, err
 	}
@@ -55,11 +50,13 @@ func (s *Service) GetQueue(ctx context.Context, caller model.Profile, branchID u
 		return nil, fmt.Errorf("list queue of branch %s: %w", branchID, err)
 	}
 
-	view := queueView{caller: caller, branch: &branch, now: s.Now()}
+	now := s.Now()
+	keys := make([]queueKey, len(rows))
 	encodedOrders := make([][]byte, len(rows))
 	uncachedIndexByID := map[uuid.UUID]int{}
 	for index, row := range rows {
-		if encodedOrders[index] = s.queue.findOrder(row, view); encodedOrders[index] == nil {
+		keys[index] = row.buildKey(getCounterActor(caller), getTimeState(&branch, row.DueAt, now))
+		if encodedOrders[index] = s.Cache.findQueueOrder(keys[index]); encodedOrders[index] == nil {
 			uncachedIndexByID[row.ID] = index
 		}
 	}
@@ -73,7 +70,7 @@ func (s *Service) GetQueue(ctx context.Context, caller model.Profile, branchID u
 	}
 	for _, order := range orders {
 		index := uncachedIndexByID[order.ID]
-		if encodedOrders[index], err = s.queue.addOrder(rows[index], view, order); err != nil {
+		if encodedOrders[index], err = s.Cache.addQueueOrder(keys[index], *order); err != nil {
 			return nil, err
 		}
 	}
@@ -81,25 +78,22 @@ func (s *Service) GetQueue(ctx context.Context, caller model.Profile, branchID u
 	return slices.DeleteFunc(encodedOrders, func(encoded []byte) bool { return encoded == nil }), nil
 }
 
-// findBranchHours returns a branch with only the fields that decide its opening ranges.
-func findBranchHours(db *gorm.DB, branchID uuid.UUID) (model.Branch, error) {
-	query := db.Select("opening_hours", "hours_overrides").Joins("Town", db.Select("federal_state"))
-	return database.FindByID[model.Branch](query, "branch", branchID)
-}
-
 // listOpenOrders returns the open orders that query selects by due time, with their lines.
-func (s *Service) listOpenOrders(ctx context.Context, query *gorm.DB) ([]model.Order, error) {
-	var orders []model.Order
-	err := query.Select(staffOrderColumns).Where(isOpenSQL).Order("due_at, order_number").Find(&orders).Error
-	if err != nil {
+func (s *Service) listOpenOrders(ctx context.Context, query *gorm.DB) ([]*model.Order, error) {
+	var orders []*model.Order
+	if err := query.Where(isOpenSQL).Order("due_at, order_number").Find(&orders).Error; err != nil {
 		return nil, fmt.Errorf("list open orders: %w", err)
 	}
-	return orders, s.Lines.loadLines(s.DB.WithContext(ctx), orders)
+	return orders, s.Cache.loadLines(s.DB.WithContext(ctx), orders...)
 }
 
-func (r queueRow) listPendingRefunds() []model.Refund {
-	if r.RefundID == nil {
-		return nil
+func (r queueRow) buildKey(actor apitypes.Actor, state timeState) queueKey {
+	return queueKey{
+		orderID:      r.ID,
+		rowVersion:   r.RowVersion,
+		refundID:     r.RefundID,
+		refundLineID: r.RefundLineID,
+		actor:        actor,
+		timeState:    state,
 	}
-	return []model.Refund{{ID: *r.RefundID, Status: apitypes.RefundStatusPending, OrderLineID: r.RefundLineID}}
 }

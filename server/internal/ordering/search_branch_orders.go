@@ -19,7 +19,7 @@ const branchSearchPeriod = 30 * 24 * time.Hour
 // an order number or parts of the customer's name.
 func (s *Service) SearchBranchOrders(ctx context.Context, caller model.Profile, branchID uuid.UUID, params apitypes.SearchBranchOrdersParams) (apitypes.StaffOrderList, error) {
 	db := s.DB.WithContext(ctx)
-	branch, err := findManagedBranch(db, caller, branchID)
+	branch, err := s.findManagedBranch(db, caller, branchID)
 	if err != nil {
 		return apitypes.StaffOrderList{}, err
 	}
@@ -43,6 +43,10 @@ func (s *Service) SearchBranchOrders(ctx context.Context, caller model.Profile, 
 	if err != nil {
 		return apitypes.StaffOrderList{}, err
 	}
-	setBranch(page.Rows, &branch)
-	return apitypes.StaffOrderList{Data: convertStaffOrders(page.Rows, caller, s.Now()), NextCursor: page.NextCursor}, nil
+	now := s.Now()
+	orders := database.ConvertRows(page.Rows, func(order model.Order) apitypes.StaffOrder {
+		order.Branch = &branch
+		return convertStaffOrder(&order, caller, now)
+	})
+	return apitypes.StaffOrderList{Data: orders, NextCursor: page.NextCursor}, nil
 }

@@ -30,11 +30,9 @@ type Service struct {
 	Events  *events.Broker
 	Catalog *catalog.Service
 	PayPal  *paypal.Client
-	Lines   *LineCache
+	Cache   *Cache
 	// PublicURL is the address of this server, without a trailing slash. PayPal redirects to it.
 	PublicURL string
-
-	queue queueCache
 }
 
 // getCounterActor returns the actor that an order event records for a staff member or operator.

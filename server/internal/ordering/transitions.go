@@ -9,7 +9,6 @@ import (
 	"frischweg.de/server/internal/apitypes"
 	"frischweg.de/server/internal/apperror"
 	"frischweg.de/server/internal/model"
-	"frischweg.de/server/internal/schedule"
 )
 
 // Short names keep each row of the transition table on one line.
@@ -45,7 +44,7 @@ type transition struct {
 	actors []apitypes.Actor
 	// action names the transition in allowedActions. It is empty if the app has no button for it.
 	action apitypes.OrderAction
-	guard  func(order *model.Order, now time.Time) bool
+	guard  func(order *model.Order, state timeState) bool
 }
 
 var transitions = []transition{
@@ -91,25 +90,26 @@ var transitions = []transition{
 	{from: refundableStatuses, to: refunded, actors: bySystem, cause: apitypes.OrderEventCauseProviderRefund},
 }
 
-func isPickup(order *model.Order, _ time.Time) bool { return order.Mode == apitypes.OrderModePickup }
-func isDelivery(order *model.Order, _ time.Time) bool {
+func isPickup(order *model.Order, _ timeState) bool {
+	return order.Mode == apitypes.OrderModePickup
+}
+
+func isDelivery(order *model.Order, _ timeState) bool {
 	return order.Mode == apitypes.OrderModeDelivery
 }
-func wasPaid(order *model.Order, _ time.Time) bool { return order.PaidAt != nil }
 
-func hasOpeningRangeEnded(order *model.Order, now time.Time) bool {
-	if now.Before(order.DueAt) {
-		return false
-	}
-	// After a change of hours, no range may contain the due time any more.
-	openingRange, exists := schedule.FindOpeningRange(*order.Branch, order.DueAt)
-	return !exists || !now.Before(openingRange.End)
+func wasPaid(order *model.Order, _ timeState) bool {
+	return order.PaidAt != nil
 }
 
-func (t transition) isAllowed(order *model.Order, actor apitypes.Actor, now time.Time) bool {
+func hasOpeningRangeEnded(_ *model.Order, state timeState) bool {
+	return state.hasOpeningRangeEnded
+}
+
+func (t transition) isAllowed(order *model.Order, actor apitypes.Actor, state timeState) bool {
 	return slices.Contains(t.from, order.Status) &&
 		slices.Contains(t.actors, actor) &&
-		(t.guard == nil || t.guard(order, now))
+		(t.guard == nil || t.guard(order, state))
 }
 
 // statusChange requests the transition that to and cause identify.
@@ -124,8 +124,9 @@ func validateTransition(order *model.Order, change statusChange, now time.Time) 
 	if isFullRefundPending(order) {
 		return newRefundPendingError(order.ID)
 	}
+	state := getTimeState(order.Branch, order.DueAt, now)
 	for _, candidate := range transitions {
-		if candidate.to == change.to && candidate.cause == change.cause && candidate.isAllowed(order, change.actor, now) {
+		if candidate.to == change.to && candidate.cause == change.cause && candidate.isAllowed(order, change.actor, state) {
 			return nil
 		}
 	}
@@ -133,8 +134,8 @@ func validateTransition(order *model.Order, change statusChange, now time.Time) 
 		"%s cannot change %s order %s from %s to %s", change.actor, order.Mode, order.ID, order.Status, change.to)
 }
 
-// listAllowedActions returns the actions that actor can take now. The result is never nil.
-func listAllowedActions(order *model.Order, actor apitypes.Actor, now time.Time) []apitypes.OrderAction {
+// listAllowedActions returns the actions that actor can take. The result is never nil.
+func listAllowedActions(order *model.Order, actor apitypes.Actor, state timeState) []apitypes.OrderAction {
 	actions := []apitypes.OrderAction{}
 	if isFullRefundPending(order) {
 		return actions
@@ -142,7 +143,7 @@ func listAllowedActions(order *model.Order, actor apitypes.Actor, now time.Time)
 	// A pending line refund blocks other refunds only.
 	canStartRefund := findPendingRefund(order) == nil
 	for _, candidate := range transitions {
-		if candidate.action != "" && candidate.isAllowed(order, actor, now) && (candidate.to != refunded || canStartRefund) {
+		if candidate.action != "" && candidate.isAllowed(order, actor, state) && (candidate.to != refunded || canStartRefund) {
 			actions = append(actions, candidate.action)
 		}
 	}

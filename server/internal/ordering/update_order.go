@@ -50,12 +50,9 @@ func (s *Service) lockOrder(tx *gorm.DB, loaded *model.Order) (*orderUpdate, err
 	if err != nil {
 		return nil, err
 	}
-	// The lock does not cover the branch and a draft's lines never change, so neither is read twice.
+	// The lock does not cover the branch, so it is not read twice.
 	order.Branch = loaded.Branch
-	if order.Status == draft {
-		order.Lines = loaded.Lines
-	}
-	if err := loadDetails(tx, &order); err != nil {
+	if err := s.loadDetails(tx, &order); err != nil {
 		return nil, err
 	}
 	return &orderUpdate{
