@@ -211,6 +211,12 @@ test('cancelled order', async ({ api, token, openApp, captureScreen, t }) => {
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await captureScreen(page, 'order-refund-pending');
 
+  await getButton(page, t('common.back')).click();
+  await openTab(page, t('common.tabs.orders'));
+  await expect(getText(page, t('orders.list.open'))).toBeVisible();
+  await captureScreen(page, 'orders-refund-pending');
+  await getButton(page, t('orders.list.details')).click();
+
   await api.send('POST /dev/paypal/settle', { body: { outcome: 'completed' } });
   await expect(
     getText(page, t('orders.cause.customer_cancelled')),

@@ -32,6 +32,14 @@ it('omits the steps that a refunded order never reached', () => {
   ]);
 });
 
+it('ends with a pending step while a full refund is pending', () => {
+  const steps = listTimelineSteps(buildOrder({ isFullRefundPending: true }));
+
+  expect(steps.slice(1)).toEqual([
+    { status: 'refunded', reachedAt: undefined },
+  ]);
+});
+
 it('keeps the time of a step when a line refund repeats its status', () => {
   const steps = listTimelineSteps(
     buildOrderWithEvents(['paid', 'accepted', 'accepted']),
@@ -44,6 +52,7 @@ it.each([
   { mode: 'delivery' },
   { status: 'collected' },
   { status: 'refunded' },
+  { isFullRefundPending: true },
 ])('has no usable pickup code for %j', overrides => {
   expect(getUsablePickupCode(buildOrder(overrides))).toBeUndefined();
 });

@@ -1,6 +1,6 @@
 import type { Order, OrderMode, OrderStatus } from '../api';
 
-const maxStepCount = 4;
+export const maxStepCount = 4;
 
 const statusPaths: Record<OrderMode, OrderStatus[]> = {
   pickup: ['paid', 'accepted', 'ready', 'collected'],
@@ -24,6 +24,11 @@ export function isOpenOrder({ status }: Pick<Order, 'status'>): boolean {
   return openStatuses.includes(status);
 }
 
+/** An order with a pending full refund is still open, but the server blocks its handover. */
+export function isAwaitingHandover(order: Order): boolean {
+  return isOpenOrder(order) && !order.isFullRefundPending;
+}
+
 export function isAbortedStatus(status: OrderStatus): boolean {
   return status === 'refunded' || status === 'cancelled';
 }
@@ -42,7 +47,7 @@ export function getDisplayStatus({
 
 /** Returns the pickup code while the counter can still ask for it. */
 export function getUsablePickupCode(order: Order): string | undefined {
-  return order.mode === 'pickup' && isOpenOrder(order)
+  return order.mode === 'pickup' && isAwaitingHandover(order)
     ? order.pickupCode
     : undefined;
 }
@@ -52,6 +57,7 @@ export function listTimelineSteps({
   mode,
   status,
   events,
+  isFullRefundPending,
 }: Order): TimelineStep[] {
   function buildStep(stepStatus: OrderStatus): TimelineStep {
     return {
@@ -61,10 +67,12 @@ export function listTimelineSteps({
   }
 
   const steps = statusPaths[mode].map(buildStep);
-  if (!isAbortedStatus(status)) {
+  const finalStatus = isFullRefundPending ? 'refunded' : status;
+  if (!isAbortedStatus(finalStatus)) {
     return steps;
   }
-  return [...steps.filter(step => step.reachedAt), buildStep(status)].slice(
-    -maxStepCount,
-  );
+  return [
+    ...steps.filter(step => step.reachedAt),
+    buildStep(finalStatus),
+  ].slice(-maxStepCount);
 }

@@ -2,6 +2,7 @@ import { cleanupAsync, screen, waitFor } from '@testing-library/react-native';
 import { buildProfile } from '../../dev/fakeApi/fixtures/account';
 import { buildOrder } from '../../dev/fakeApi/fixtures/orders';
 import { fakeApi, renderApp, services } from '../../dev/testing/renderApp';
+import { renderShops } from '../../dev/testing/shoppingActions';
 
 const order = buildOrder({ dueAt: '2036-07-06T05:30:00Z' });
 const reminderId = 'order-reminder-order-1';
@@ -106,6 +107,21 @@ it('cancels the reminder when the order ends', async () => {
   );
 });
 
+it('cancels the reminder when a full refund is pending', async () => {
+  await renderWithOpenOrder();
+  fakeApi.setResponse('GET /orders', {
+    data: [{ ...order, isFullRefundPending: true }],
+  });
+
+  services.push.emitEvent({ type: 'order_changed' });
+
+  await waitFor(() =>
+    expect(services.notifications.cancelNotification).toHaveBeenCalledWith(
+      reminderId,
+    ),
+  );
+});
+
 it('keeps the reminder when the app closes', async () => {
   await renderWithOpenOrder();
 
@@ -147,4 +163,15 @@ it('opens the order of the notification that launched the app', async () => {
   await renderApp({ profile: buildProfile() });
 
   expect(await screen.findByText('Your pickup code')).toBeOnTheScreen();
+});
+
+it('asks a guest who presses a notification to sign in', async () => {
+  await renderShops();
+  await screen.findByText(order.branch.name);
+
+  services.pressNotification(target);
+
+  expect(
+    await screen.findByText(/^Sign in to see your orders/),
+  ).toBeOnTheScreen();
 });

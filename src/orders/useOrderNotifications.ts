@@ -12,6 +12,7 @@ import {
   buildStatusNotification,
   getReminderId,
 } from './orderNotifications';
+import { isAwaitingHandover } from './orderState';
 
 async function updateReminders(
   notifications: NotificationService,
@@ -42,7 +43,7 @@ async function updateReminders(
   }
 }
 
-/** Announces each status change, and keeps one reminder scheduled for each open order. */
+/** Announces each status change, and keeps one reminder scheduled for each order that awaits its handover. */
 export function useOrderNotifications(): void {
   const { notifications, crashReports } = useServices();
   const language = useLanguage();
@@ -64,7 +65,9 @@ export function useOrderNotifications(): void {
   // No cleanup function: the reminders must outlive the app.
   useEffect(() => {
     const previousOrders = remindedOrdersRef.current;
-    const orders = isEnabled ? (openOrders ?? []) : [];
+    const orders = isEnabled
+      ? (openOrders ?? []).filter(isAwaitingHandover)
+      : [];
     remindedOrdersRef.current = orders;
     // Updates run in sequence, so that a cancellation cannot overtake the scheduling.
     lastUpdateRef.current = lastUpdateRef.current

@@ -13,7 +13,7 @@ import { countDaysFromNow } from '../../i18n/berlinTime';
 import { useFormatters } from '../../i18n/formatters';
 import { useOpenOrders } from '../../store/cachedQueries';
 import { colors, durationsMs, radii, shadows, spacing } from '../../theme';
-import { getDisplayStatus } from '../orderState';
+import { getDisplayStatus, isAwaitingHandover } from '../orderState';
 
 /** The `bottomClearance` of a list that lies under the card. */
 export const liveOrderCardClearance = 72;
@@ -25,7 +25,8 @@ const maxTextScale = 1.3;
 export function LiveOrderCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const order = useOpenOrders().data?.data[0];
+  const orders = useOpenOrders().data?.data ?? [];
+  const order = orders.find(isAwaitingHandover) ?? orders[0];
   if (!order) {
     return null;
   }
@@ -69,7 +70,7 @@ export function LiveOrderCard(): ReactNode {
               </Text>
             </Row>
           </Column>
-          <DueTime order={order} />
+          {isAwaitingHandover(order) && <DueTime order={order} />}
         </Row>
       </Touchable>
     </Animated.View>

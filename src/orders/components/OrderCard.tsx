@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Order, OrderLine } from '../../api';
+import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { spellCode } from '../../components/CodeSquares';
@@ -13,7 +14,7 @@ import { Touchable } from '../../components/Touchable';
 import { useStackNavigation } from '../../components/useStackNavigation';
 import { useIsTextLarge } from '../../components/useIsTextLarge';
 import { capitalizeFirstLetter, useFormatters } from '../../i18n/formatters';
-import { getUsablePickupCode, isOpenOrder } from '../orderState';
+import { getUsablePickupCode, isAwaitingHandover } from '../orderState';
 import { ReorderButton } from './ReorderButton';
 
 const maxThumbnailCount = 3;
@@ -39,12 +40,16 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
               <Column style={isTextLarge ? styles.fullWidth : styles.title}>
                 <Text variant="label">{order.branch.name}</Text>
                 <Text variant="caption" color="textSecondary">
-                  {isOpenOrder(order)
+                  {isAwaitingHandover(order)
                     ? `${t(`common.orderMode.${order.mode}`)} ${dueTime}`
                     : capitalizeFirstLetter(dueTime)}
                 </Text>
               </Column>
-              <OrderStatusBadge status={order.status} />
+              {order.isFullRefundPending ? (
+                <Badge label={t('orders.headline.refunding')} tone="info" />
+              ) : (
+                <OrderStatusBadge status={order.status} />
+              )}
             </Row>
           </Row>
           <Row wrap gap="sm" justify="space-between">
@@ -99,7 +104,7 @@ function OrderCardActions({
       />
     );
   }
-  if (isOpenOrder(order)) {
+  if (isAwaitingHandover(order)) {
     return (
       <Button label={t('orders.list.track')} size="medium" onPress={onOpen} />
     );

@@ -28,13 +28,18 @@ const illustrationKeys: Partial<Record<OrderStatus, StateIllustrationKey>> = {
   refunded: 'paper-bag-empty',
 };
 
+function useHeroLayout(): { isNarrow: boolean; artworkSize: number } {
+  const isNarrow = useWindowDimensions().width < narrowScreenWidth;
+  return { isNarrow, artworkSize: isNarrow ? 96 : 116 };
+}
+
 export function OrderHero({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const { formatDayAndTime, formatPrice } = useFormatters();
-  const isNarrow = useWindowDimensions().width < narrowScreenWidth;
+  const { isNarrow, artworkSize } = useHeroLayout();
   const status = getDisplayStatus(order);
   return (
-    <BrandGradient style={styles.hero}>
+    <HeroBackground>
       <Row gap="sm">
         <Column fill gap="xxs" style={styles.text}>
           <LiveText
@@ -56,9 +61,22 @@ export function OrderHero({ order }: { order: Order }): ReactNode {
           source={
             stateIllustrations[illustrationKeys[order.status] ?? 'paper-bag']
           }
-          style={[styles.artwork, isNarrow && styles.narrowArtwork]}
+          style={[styles.artwork, { width: artworkSize, height: artworkSize }]}
         />
       </Row>
+    </HeroBackground>
+  );
+}
+
+export function HeroBackground({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
+  const minHeight = useHeroLayout().artworkSize - spacing.lg + heroOverlap;
+  return (
+    <BrandGradient style={[styles.hero, { minHeight }]}>
+      {children}
     </BrandGradient>
   );
 }
@@ -71,11 +89,5 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radii.sheet,
   },
   text: { paddingBottom: spacing.lg },
-  artwork: {
-    width: 116,
-    height: 116,
-    alignSelf: 'flex-end',
-    marginBottom: -spacing.lg,
-  },
-  narrowArtwork: { width: 96, height: 96 },
+  artwork: { alignSelf: 'flex-end', marginBottom: -spacing.lg },
 });

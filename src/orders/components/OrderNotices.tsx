@@ -19,12 +19,11 @@ const explainedCauses = [
 export function OrderNotices({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
-  const hasPartialRefund =
-    order.refundedCents > 0 && order.status !== 'refunded';
+  const isAborted = isAbortedStatus(order.status);
   const hasMissingUnits = order.lines.some(line => line.refundedQty > 0);
   return (
     <>
-      {isAbortedStatus(order.status) && <AbortNotice order={order} />}
+      {isAborted && <AbortNotice order={order} />}
       {order.isRefundPending && (
         <Notice
           tone="info"
@@ -42,7 +41,7 @@ export function OrderNotices({ order }: { order: Order }): ReactNode {
           }}
         />
       )}
-      {hasPartialRefund && (
+      {!isAborted && order.refundedCents > 0 && (
         <Notice
           tone="info"
           message={t(

@@ -40,7 +40,7 @@ export function OrderSummary({ order }: { order: Order }): ReactNode {
           value={`−\u00a0${formatPrice(order.refundedCents)}`}
         />
       )}
-      {order.pointsExpected > 0 && (
+      {order.pointsExpected > 0 && !order.isFullRefundPending && (
         <SummaryRow
           label={t(`orders.detail.pointsExpected.${order.mode}`)}
           value={`+\u00a0${order.pointsExpected}`}

@@ -46,7 +46,7 @@ export function OrderTimeline({ order }: { order: Order }): ReactNode {
             aria-label={`${label}: ${time ?? t('orders.detail.stepPending')}`}
             style={[
               styles.step,
-              isAbortedStatus(step.status) && styles.abortedStep,
+              label.includes(' ') && styles.multiWordStep,
               hasEqualSteps && styles.equalStep,
             ]}
           >
@@ -126,8 +126,8 @@ function StepMarker({
 const styles = StyleSheet.create({
   timeline: { paddingHorizontal: spacing.xs, paddingVertical: spacing.lg },
   step: { flexGrow: 1, flexShrink: 1, minWidth: '17%' },
-  // Wraps its long label, which would otherwise shrink the other steps below their longest word.
-  abortedStep: { flexBasis: '25%' },
+  // Wraps its label, which would otherwise shrink the other steps below their longest word.
+  multiWordStep: { flexBasis: '25%' },
   equalStep: { flexBasis: 0 },
   track: { marginBottom: spacing.xs },
   connector: { flex: 1, height: 2 },

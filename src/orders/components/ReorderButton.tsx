@@ -38,6 +38,9 @@ export function ReorderButton({
     const { data: menu, error } = await request;
     request.unsubscribe();
     setIsLoading(false);
+    if (!navigation.isFocused()) {
+      return;
+    }
     if (error || !menu) {
       showErrorToast(error);
       return;

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { buildProfile } from '../../../dev/fakeApi/fixtures/account';
+import { branch, menu } from '../../../dev/fakeApi/fixtures/catalog';
 import { buildQuote } from '../../../dev/fakeApi/fixtures/checkout';
 import {
   buildOrder,
@@ -61,12 +62,39 @@ it('shows the date of a step before the due date', async () => {
   expect(screen.getByLabelText(/^Paid: 6 Jul/)).toBeOnTheScreen();
 });
 
-it('shows a pending cancellation on the live order card', async () => {
-  setOrder(buildOrder({ isRefundPending: true, isFullRefundPending: true }));
+describe('while a full refund is pending', () => {
+  const order = buildOrder({
+    isRefundPending: true,
+    isFullRefundPending: true,
+  });
 
-  await renderApp({ profile: buildProfile() });
+  beforeEach(async () => {
+    setOrder(order);
+    await renderApp({ profile: buildProfile() });
+  });
 
-  expect(await screen.findByText('Refund started')).toBeOnTheScreen();
+  it('shows the refund on the live order card', async () => {
+    expect(await screen.findByText('Refund started')).toBeOnTheScreen();
+  });
+
+  it('prefers a later order on the live order card', async () => {
+    await screen.findByText('Refund started');
+    fakeApi.setResponse('GET /orders', {
+      data: [order, buildOrder({ id: 'order-2' })],
+    });
+
+    services.push.emitEvent({ type: 'order_changed' });
+
+    expect(await screen.findByText('Order placed!')).toBeOnTheScreen();
+  });
+
+  it('does not list the order as paid', async () => {
+    await pressButton('Orders');
+
+    await screen.findByText('Active');
+    expect(screen.getByText('Refund started')).toBeOnTheScreen();
+    expect(screen.queryByText('Paid')).toBeNull();
+  });
 });
 
 it('offers no Cancel button once the order is accepted', async () => {
@@ -160,4 +188,19 @@ it('names in Cart the line that a reorder left out', async () => {
   expect(
     await screen.findByText('Not available now, so not in your cart: Stollen'),
   ).toBeOnTheScreen();
+});
+
+it('discards a reorder when its screen is closed before the menu has loaded', async () => {
+  let resolveMenu;
+  const menuResponse = new Promise(resolve => (resolveMenu = resolve));
+  fakeApi.setResponse('GET /branches/:id/menu', () => menuResponse);
+  await openOrder(buildChangedOrder('collected'));
+  await pressButton('Order this again');
+  await pressButton('Back');
+  await pressButton('Shops');
+  await userEvent.press(await screen.findByText(branch.name));
+
+  resolveMenu(menu);
+
+  expect(await screen.findByLabelText('Add Laugenbrezel')).toBeOnTheScreen();
 });

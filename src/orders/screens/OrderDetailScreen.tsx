@@ -11,24 +11,30 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Text } from '../../components/Text';
 import type { RefreshHandler } from '../../components/useRefreshControl';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsSignedIn } from '../../store/slices/sessionSlice';
 import { colors, minTouchSize, spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 import { CancelOrderButton } from '../components/CancelOrderButton';
 import { OrderBranchCard } from '../components/OrderBranchCard';
+import { OrderDetailSkeleton } from '../components/OrderDetailSkeleton';
 import { heroOverlap, OrderHero } from '../components/OrderHero';
 import { OrderNotices } from '../components/OrderNotices';
+import { OrdersSignInPrompt } from '../components/OrdersSignInPrompt';
 import { OrderStatusCard } from '../components/OrderStatusCard';
 import { OrderSummary } from '../components/OrderSummary';
 import { ReorderButton } from '../components/ReorderButton';
-import { getDisplayStatus, isOpenOrder } from '../orderState';
+import { getDisplayStatus, isAwaitingHandover } from '../orderState';
 import { useOrderDetail } from '../useOrderDetail';
 
 export function OrderDetailScreen({
   route,
 }: ScreenProps<'OrderDetail'>): ReactNode {
   const { t } = useTranslation();
+  const isSignedIn = useAppSelector(selectIsSignedIn);
   const query = useOrderDetail(route.params.orderId);
   const orderNumber = query.data?.orderNumber;
+  const hasHero = isSignedIn && (query.data !== undefined || !query.error);
   return (
     <Screen>
       <GradientHeader
@@ -46,17 +52,21 @@ export function OrderDetailScreen({
               : t('orders.detail.title')}
           </Text>
         }
-        style={query.data && styles.joinedHeader}
+        style={hasHero && styles.joinedHeader}
       />
-      <QueryContent query={query}>
-        {order => (
-          <OrderContent
-            key={order.id}
-            order={order}
-            onRefresh={query.refetch}
-          />
-        )}
-      </QueryContent>
+      {isSignedIn ? (
+        <QueryContent query={query} skeleton={<OrderDetailSkeleton />}>
+          {order => (
+            <OrderContent
+              key={order.id}
+              order={order}
+              onRefresh={query.refetch}
+            />
+          )}
+        </QueryContent>
+      ) : (
+        <OrdersSignInPrompt />
+      )}
     </Screen>
   );
 }
@@ -94,7 +104,7 @@ function OrderContent({
           <OrderBranchCard order={order} />
           <OrderSummary order={order} />
           {!order.isAcceptanceLate && cancelButton}
-          {!isOpenOrder(order) && (
+          {!isAwaitingHandover(order) && (
             <ReorderButton order={order} label={t('orders.reorder.label')} />
           )}
         </Column>

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePastOrdersInfiniteQuery, type Order } from '../../api';
-import { SignInPrompt } from '../../auth/components/SignInPrompt';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { GradientHeader } from '../../components/GradientHeader';
@@ -18,6 +17,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectIsSignedIn } from '../../store/slices/sessionSlice';
 import { spacing } from '../../theme';
 import { OrderCard } from '../components/OrderCard';
+import { OrdersSignInPrompt } from '../components/OrdersSignInPrompt';
 
 /** An order, or the title of a section. */
 type ListEntry = Order | string;
@@ -32,15 +32,7 @@ export function OrdersScreen(): ReactNode {
   return (
     <Screen>
       <GradientHeader title={t('common.tabs.orders')} />
-      {isSignedIn ? (
-        <OrderList />
-      ) : (
-        <SignInPrompt
-          illustration="receipt"
-          title={t('orders.list.guestTitle')}
-          message={t('orders.list.guestMessage')}
-        />
-      )}
+      {isSignedIn ? <OrderList /> : <OrdersSignInPrompt />}
     </Screen>
   );
 }
