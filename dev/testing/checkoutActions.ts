@@ -3,11 +3,11 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
-import type { NewOrder, Order, Profile } from '../../src/api';
+import type { NewOrder, Order, Profile, Quote } from '../../src/api';
 import type { CartLine } from '../../src/store/slices/cartSlice';
 import type { Settings } from '../../src/store/slices/settingsSlice';
 import { buildProfile } from '../fakeApi/fixtures/account';
-import { branch } from '../fakeApi/fixtures/catalog';
+import { branch, items, menu } from '../fakeApi/fixtures/catalog';
 import {
   approval,
   buildCartLine,
@@ -47,6 +47,29 @@ export function setCheckoutResponses(): void {
   fakeApi.setResponse('POST /orders', buildDraft());
   fakeApi.setResponse('POST /payments/paypal', approval);
   setServerOrder(buildDraft());
+}
+
+/** Changes the price of the default cart line's item, in the menu and in the quote. */
+export function setPretzelPrice(
+  priceCents: number,
+  quoteOverrides: Partial<Quote> = {},
+): void {
+  const item = { ...items.pretzel, priceCents };
+  const itemsCents = buildCartLine().qty * priceCents;
+  fakeApi.setResponse('GET /branches/:id/menu', {
+    ...menu,
+    categories: [{ ...menu.categories[0], items: [item] }],
+  });
+  fakeApi.setResponse(
+    'POST /orders/quote',
+    buildQuote({ itemsCents, ...quoteOverrides }),
+  );
+}
+
+export function findPayButton(state: {
+  disabled: boolean;
+}): ReturnType<typeof screen.findByRole> {
+  return screen.findByRole('button', { name: 'Order and pay', ...state });
 }
 
 export async function navigateToCart(): Promise<void> {

@@ -56,19 +56,36 @@ test('at 10:00 a delivery is rejected for 11:00 and accepted for 11:30', async (
   await expect(getText(page, 'Delivery today, 11:30').first()).toBeVisible();
 });
 
-test('the slot sheet keeps its height for a date with fewer slots', async ({
+for (const { date, description } of [
+  { date: '10 Mar', description: 'more slots' },
+  { date: '14 Mar', description: 'fewer slots' },
+]) {
+  test(`the slot sheet keeps its height for a date with ${description}`, async ({
+    openCart,
+  }) => {
+    const page = await openCart();
+    await getText(page, 'Later').click();
+    await page.getByRole('radio', { name: '11:00' }).click();
+    const title = getText(page, 'Pickup time');
+    const expectedBox = await title.boundingBox();
+
+    await getText(page, date).click();
+    await page.getByRole('radio', { name: '07:00' }).click();
+
+    expect(await title.boundingBox()).toEqual(expectedBox);
+  });
+}
+
+test('a small phone shows the due time of a long cart without scrolling', async ({
   openCart,
 }) => {
   const page = await openCart();
-  await getText(page, 'Later').click();
-  await page.getByRole('radio', { name: '11:00' }).click();
-  const title = getText(page, 'Pickup time');
-  const expectedBox = await title.boundingBox();
 
-  await getText(page, '14 Mar').click();
-  await page.getByRole('radio', { name: '07:00' }).click();
+  await page.setViewportSize({ width: 320, height: 568 });
 
-  expect(await title.boundingBox()).toEqual(expectedBox);
+  await expect(getText(page, 'Today, about 10:15')).toBeInViewport({
+    ratio: 1,
+  });
 });
 
 test('a branch without delivery shows no delivery option', async ({

@@ -39,6 +39,10 @@ function findFix({ code }: Problem): PayBlockerFix | undefined {
   return dueTimeCodes.includes(code) ? 'chooseTime' : undefined;
 }
 
+function countFlaggedLines(problems: Problem[]): number {
+  return new Set(problems.flatMap(({ lineIndex }) => lineIndex ?? [])).size;
+}
+
 export function findPayBlocker({
   isOffline,
   isCheckingPayment,
@@ -51,7 +55,12 @@ export function findPayBlocker({
   if (isOffline) {
     return { message: i18n.t('cart.pay.offline') };
   }
-  const problem = quote?.problems[0];
+  const problems = quote?.problems ?? [];
+  const lineCount = countFlaggedLines(problems);
+  if (lineCount > 1) {
+    return { message: i18n.t('cart.pay.flaggedLines', { lineCount }) };
+  }
+  const [problem] = problems;
   if (problem) {
     return { message: i18n.t(`errors.${problem.code}`), fix: findFix(problem) };
   }

@@ -15,7 +15,7 @@ interface Selection {
 }
 
 interface SlotPicker {
-  /** Keeps the previous date's slots while `isStale`, so that the sheet keeps its height. */
+  /** Keeps the previous date's response while `isStale`, so that the date tiles stay mounted. */
   query: QueryState<SlotList>;
   isStale: boolean;
   selectedDate?: string;

@@ -35,6 +35,7 @@ export const IsInSheetContext = createContext(false);
 
 const animationConfig = { duration: durationsMs.long };
 const expandedIndex = 0;
+const fullHeightSnapPoints = ['100%'];
 const maxWidth = 560;
 
 interface SheetProps extends SheetContentProps {
@@ -43,13 +44,14 @@ interface SheetProps extends SheetContentProps {
   hasUnsavedChanges?: boolean;
 }
 
-/** A bottom sheet as tall as its content. The content is mounted only while the sheet is visible. */
+/** A bottom sheet, by default as tall as its content. The content is mounted only while the sheet is visible. */
 export function Sheet({
   isOpen,
   hasUnsavedChanges = false,
   onClose,
   ...contentProps
 }: SheetProps): ReactNode {
+  const { isFullHeight } = contentProps;
   const modalRef = useRef<BottomSheetModal>(null);
   const contentRef = useRef<SheetContentHandle>(null);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -112,6 +114,8 @@ export function Sheet({
         stackBehavior="push"
         style={{ marginHorizontal: Math.max(windowWidth - maxWidth, 0) / 2 }}
         topInset={topInset}
+        snapPoints={isFullHeight ? fullHeightSnapPoints : undefined}
+        enableDynamicSizing={!isFullHeight}
         maxDynamicContentSize={windowHeight - topInset}
         animationConfigs={animationConfig}
         enablePanDownToClose={!hasUnsavedChanges}

@@ -14,6 +14,8 @@ export interface SheetContentProps {
   hero?: ReactNode;
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
+  /** Fills the window, so that content of changing height does not move the sheet. */
+  isFullHeight?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -29,6 +31,7 @@ export function SheetContent({
   title,
   hero,
   footer,
+  isFullHeight,
   onClose,
   children,
 }: SheetContentProps & { ref: Ref<SheetContentHandle> }): ReactNode {
@@ -36,6 +39,7 @@ export function SheetContent({
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const [isClosing, setIsClosing] = useState(false);
+  const fillStyle = isFullHeight ? styles.fill : undefined;
   useImperativeHandle(ref, () => ({ setIsClosing }), []);
 
   return (
@@ -45,7 +49,11 @@ export function SheetContent({
       aria-label={title}
       style={[styles.dialog, isClosing && styles.closing]}
     >
-      <BottomSheetScrollView focusable keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        focusable
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={fillStyle}
+      >
         {hero ?? (
           <View style={styles.header}>
             <View style={styles.handle} />
@@ -54,7 +62,7 @@ export function SheetContent({
             </Text>
           </View>
         )}
-        <Column gap="md" style={styles.content}>
+        <Column gap="md" style={[styles.content, fillStyle]}>
           {children}
         </Column>
         <View style={{ height: footerHeight }} />
@@ -91,6 +99,7 @@ export const sheetCorners = {
 const styles = StyleSheet.create({
   dialog: { ...sheetCorners, flex: 1, overflow: 'hidden' },
   closing: { pointerEvents: 'box-only' },
+  fill: { flexGrow: 1 },
   header: {
     gap: spacing.sm,
     paddingTop: spacing.sm,

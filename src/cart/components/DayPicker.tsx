@@ -68,7 +68,7 @@ export function DayPicker({
 }
 
 const styles = StyleSheet.create({
-  bar: { marginHorizontal: -spacing.lg },
+  bar: { flexGrow: 0, marginHorizontal: -spacing.lg },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   tile: {
     minWidth: minTileWidth,

@@ -96,7 +96,7 @@ function PickupOptions({
           {t('cart.time.asap')}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {quote ? asapText : '…'}
+          {quote ? asapText : t('cart.time.asapUnknown')}
         </Text>
       </OptionTile>
       <OptionTile

@@ -3,17 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { DockedBar } from '../../components/DockedBar';
-import { Row } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { openLink } from '../../components/openLink';
 import { LiveText } from '../../components/LiveText';
 import { Text, type TextProps } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../i18n/formatters';
 import { useConfig } from '../../store/cachedQueries';
-import { maxBarFontScale, minTouchSize, spacing } from '../../theme';
+import {
+  maxBarFontScale,
+  minTouchSize,
+  spacing,
+  typography,
+} from '../../theme';
 import type { PayBlocker, PayBlockerFix } from '../payBlocker';
 import type { CartQuote } from '../useCartQuote';
 import { useCheckout } from '../useCheckout';
+import { DueTimeButton } from './DueTimeButton';
 
 const captionProps = {
   variant: 'caption',
@@ -30,24 +36,37 @@ interface PayBarProps {
 }
 
 export function PayBar({ cartQuote, blocker, fixes }: PayBarProps): ReactNode {
-  const { quote, totals } = cartQuote;
+  const { quote, latestQuote, totals } = cartQuote;
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const { startCheckout, isSubmitting, contactSheet } = useCheckout(cartQuote);
   return (
     <DockedBar>
-      <Row gap="md" justify="space-between" style={styles.caption}>
-        {blocker && <BlockerText blocker={blocker} fixes={fixes} />}
-        {!blocker && quote && <TermsLink />}
-        {!blocker && !quote && (
-          <Text fill {...captionProps}>
-            {t('cart.pay.checkingCart')}
-          </Text>
-        )}
-        {!blocker && totals.totalCents !== undefined && (
-          <Text variant="label">{formatPrice(totals.totalCents)}</Text>
-        )}
-      </Row>
+      {blocker ? (
+        <Row gap="md" style={styles.summary}>
+          <BlockerText blocker={blocker} fixes={fixes} />
+        </Row>
+      ) : (
+        <Row gap="sm" align="flex-start" style={styles.summary}>
+          <DueTimeButton
+            asapAt={latestQuote?.asapAt}
+            disabled={isSubmitting}
+            onPress={fixes.chooseTime}
+          />
+          <Column align="flex-end">
+            {totals.totalCents !== undefined && (
+              <Text variant="label" maxFontSizeMultiplier={maxBarFontScale}>
+                {formatPrice(totals.totalCents)}
+              </Text>
+            )}
+            {quote ? (
+              <TermsLink />
+            ) : (
+              <Text {...captionProps}>{t('cart.pay.checkingCart')}</Text>
+            )}
+          </Column>
+        </Row>
+      )}
       <Button
         label={t('cart.pay.submit')}
         disabled={blocker !== undefined}
@@ -78,7 +97,7 @@ function BlockerText({
         {message}
       </LiveText>
       {fix && (
-        <Touchable onPress={() => fixes[fix]()} style={styles.link}>
+        <Touchable onPress={() => fixes[fix]()} style={styles.fixButton}>
           <Text
             variant="bodyStrong"
             color="primaryText"
@@ -100,23 +119,32 @@ function TermsLink(): ReactNode {
       role="link"
       disabled={!config}
       onPress={() => config && openLink(config.termsUrl)}
-      style={styles.link}
+      style={styles.termsLink}
     >
       <Text {...captionProps}>
         {t('cart.pay.termsPrefix')}
         <Text {...captionProps} style={styles.underlined}>
           {t('cart.pay.terms')}
         </Text>
-        .
+        {t('cart.pay.termsSuffix')}
       </Text>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  // The row is as tall as a touch target, and takes that height out of the bar's padding.
-  caption: { minHeight: minTouchSize, marginVertical: -spacing.sm },
-  message: { paddingVertical: spacing.sm },
-  link: { flexShrink: 1, minHeight: minTouchSize, justifyContent: 'center' },
+  summary: { minHeight: minTouchSize, marginBottom: -spacing.xs },
+  message: { paddingVertical: spacing.xs },
+  fixButton: {
+    flexShrink: 1,
+    minHeight: minTouchSize,
+    justifyContent: 'center',
+  },
+  // The touch target reaches `minTouchSize` by extending over the total.
+  termsLink: {
+    minHeight: minTouchSize,
+    marginTop: -typography.label.lineHeight,
+    paddingTop: typography.label.lineHeight,
+  },
   underlined: { textDecorationLine: 'underline' },
 });

@@ -3,22 +3,17 @@ import { useTranslation } from 'react-i18next';
 import type { QuoteRequest, SlotList } from '../../api';
 import { Button } from '../../components/Button';
 import { getErrorText } from '../../components/errorText';
-import type { IconName } from '../../components/Icon';
-import { IconCircle } from '../../components/IconCircle';
-import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { GridSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { capitalizeFirstLetter, useFormatters } from '../../i18n/formatters';
-import { useMeasuredHeight } from '../../menu/useMeasuredHeight';
 import { useAppDispatch } from '../../store/hooks';
 import { fulfillmentChanged } from '../../store/slices/cartSlice';
 import { useSlotPicker } from '../useSlotPicker';
 import { DayPicker } from './DayPicker';
 import { SlotGrid } from './SlotGrid';
-
-const minSlotsHeight = 232;
+import { SlotMessage } from './SlotMessage';
 
 interface SlotSheetProps {
   request: QuoteRequest;
@@ -36,8 +31,6 @@ export function SlotSheet({
   const dispatch = useAppDispatch();
   const { query, isStale, selectedDate, selectedSlot, setSelection } =
     useSlotPicker(request, isOpen);
-  // The slots keep their largest height, or a date with fewer slots would move the date tiles.
-  const [slotsHeight, measureSlots] = useMeasuredHeight(minSlotsHeight);
   const freeDueAt = selectedSlot?.reason ? undefined : selectedSlot?.dueAt;
   const hasFailed = isStale && query.error !== undefined && !query.isFetching;
 
@@ -72,6 +65,7 @@ export function SlotSheet({
 
   return (
     <Sheet
+      isFullHeight
       isOpen={isOpen}
       onClose={closeSheet}
       title={t(`cart.slots.title.${request.mode}`)}
@@ -84,81 +78,72 @@ export function SlotSheet({
           onSelect={date => setSelection({ date })}
         />
       )}
-      <Column
-        gap="md"
-        onLayout={measureSlots}
-        style={{ minHeight: slotsHeight }}
-      >
-        {hasFailed && (
-          <SlotMessage
-            icon="alert-circle-outline"
-            message={getErrorText(query.error)}
-          >
-            <Button
-              label={t('common.retry')}
-              icon="refresh"
-              variant="tint"
-              size="medium"
-              onPress={query.refetch}
-            />
-          </SlotMessage>
-        )}
-        {!hasFailed && !query.data && (
-          <GridSkeleton columnCount={4} rowCount={5} tileHeight={44} gap="sm" />
-        )}
-        {!hasFailed && query.data && (
-          <>
-            <DaySummary slotList={query.data} />
-            <SlotGrid
-              slots={query.data.data}
-              selectedSlot={selectedSlot}
-              disabled={isStale}
-              onSelect={({ dueAt }) => setSelection({ dueAt })}
-            />
-          </>
-        )}
-      </Column>
+      {hasFailed && (
+        <SlotMessage
+          role="alert"
+          illustration="counter-bell"
+          message={getErrorText(query.error)}
+        >
+          <Button
+            label={t('common.retry')}
+            icon="refresh"
+            size="medium"
+            onPress={query.refetch}
+          />
+        </SlotMessage>
+      )}
+      {!hasFailed && !query.data && (
+        <GridSkeleton columnCount={4} rowCount={11} tileHeight={44} gap="sm" />
+      )}
+      {!hasFailed && query.data && (
+        <DaySlots slotList={query.data}>
+          <SlotGrid
+            slots={query.data.data}
+            selectedSlot={selectedSlot}
+            disabled={isStale}
+            onSelect={({ dueAt }) => setSelection({ dueAt })}
+          />
+        </DaySlots>
+      )}
     </Sheet>
   );
 }
 
-function DaySummary({ slotList }: { slotList: SlotList }): ReactNode {
+/** Puts a date's grid between its opening hours and an end marker, or replaces an empty grid. */
+function DaySlots({
+  slotList,
+  children,
+}: {
+  slotList: SlotList;
+  children: ReactNode;
+}): ReactNode {
   const { t } = useTranslation();
   const { formatPattern } = useFormatters();
   if (slotList.data.length === 0) {
-    return <SlotMessage icon="moon-outline" message={t('cart.slots.empty')} />;
+    return (
+      <SlotMessage
+        role="alert"
+        illustration="paper-bag-empty"
+        message={t('cart.slots.empty')}
+      />
+    );
   }
   const ranges = slotList.openingRanges.map(([open, close]) =>
     t('cart.slots.range', { open, close }),
   );
-  // A closed date can still have slots, from the previous evening's range.
   return (
-    ranges.length > 0 && (
-      <Text color="textSecondary">
-        {t('cart.slots.openingHours', {
-          weekday: formatPattern(slotList.date, 'dddd'),
-          ranges: ranges.join(t('cart.slots.rangeSeparator')),
-        })}
-      </Text>
-    )
-  );
-}
-
-interface SlotMessageProps {
-  icon: IconName;
-  message: string;
-  children?: ReactNode;
-}
-
-/** Replaces the grid when there are no slots to show. */
-function SlotMessage({ icon, message, children }: SlotMessageProps): ReactNode {
-  return (
-    <Column gap="md" align="center" padding="lg">
-      <IconCircle icon={icon} size={72} />
-      <Text role="alert" color="textSecondary" align="center">
-        {message}
-      </Text>
+    <>
+      {/* A closed date can still have slots, from the previous evening's range. */}
+      {ranges.length > 0 && (
+        <Text color="textSecondary">
+          {t('cart.slots.openingHours', {
+            weekday: formatPattern(slotList.date, 'dddd'),
+            ranges: ranges.join(t('cart.slots.rangeSeparator')),
+          })}
+        </Text>
+      )}
       {children}
-    </Column>
+      <SlotMessage illustration="storefront" message={t('cart.slots.end')} />
+    </>
   );
 }

@@ -5,6 +5,7 @@ import {
   buildSlotList,
 } from '../../../dev/fakeApi/fixtures/checkout';
 import {
+  findPayButton,
   listSentOrders,
   openCart,
   setCheckoutResponses,
@@ -59,6 +60,44 @@ it('sends no due time for ASAP', async () => {
   await openCart();
 
   expect(await submitOrder()).not.toHaveProperty('dueAt');
+});
+
+describe('the due time above Pay', () => {
+  function findDueTimeButton() {
+    return screen.findByRole('button', { name: 'Change pickup time' });
+  }
+
+  it('shows the estimate for ASAP', async () => {
+    await openCart();
+    await findPayButton({ disabled: false });
+
+    expect(await findDueTimeButton()).toHaveTextContent(/, about 07:30/);
+  });
+
+  it('changes to the slot that is chosen from it', async () => {
+    fakeApi.setResponse(
+      'GET /branches/:id/slots',
+      buildSlotList('2036-07-06', [{ dueAt: '2036-07-06T06:00:00Z' }]),
+    );
+    await openCart();
+
+    await pressButton('Change pickup time');
+    await pressControl('radio', '08:00');
+    await pressButton(/^Confirm /);
+
+    expect(await findDueTimeButton()).toHaveTextContent(
+      /^Sun, 6 Jul 2036, 08:00/,
+    );
+  });
+
+  it('is disabled while the order is being submitted', async () => {
+    fakeApi.setResponse('POST /orders', () => new Promise(() => {}));
+    await openCart();
+
+    await pressButton('Order and pay');
+
+    expect(await findDueTimeButton()).toBeDisabled();
+  });
 });
 
 describe('when ASAP lies after closing time', () => {

@@ -52,6 +52,7 @@ export const cart = {
   time: {
     asap: 'So bald wie möglich',
     asapAt: 'ca. {{time}}\u00a0Uhr',
+    asapUnknown: 'Uhrzeit folgt',
     asapUnavailable: 'Gerade nicht möglich',
     later: 'Später',
     choose: 'Tag und Zeit wählen',
@@ -72,6 +73,7 @@ export const cart = {
     range: 'von {{open}} bis {{close}}',
     rangeSeparator: ' und ',
     empty: 'An diesem Tag gibt es keine Zeiten. Wähl einen anderen.',
+    end: 'Das sind alle Zeiten an diesem Tag.',
     prompt: 'Wähl eine Zeit',
     confirm: '{{time}}\u00a0Uhr übernehmen',
     reason: {
@@ -99,9 +101,16 @@ export const cart = {
   },
   pay: {
     submit: 'Zahlungspflichtig bestellen',
+    asapAt: '{{day}}, ca.\u00a0{{time}}',
+    changeTime: {
+      pickup: 'Abholzeit ändern',
+      delivery: 'Lieferzeit ändern',
+    },
     termsPrefix: 'Es gelten unsere ',
     terms: 'AGB',
-    checkingCart: 'Wir prüfen deinen Warenkorb …',
+    termsSuffix: '.',
+    checkingCart: 'Wir prüfen kurz …',
+    flaggedLines: 'Bitte prüf die {{lineCount}} markierten Artikel.',
     offline: 'Zum Bestellen brauchst du eine Verbindung.',
     fix: {
       retry: 'Neu laden',

@@ -52,6 +52,7 @@ export const cart: typeof de = {
   time: {
     asap: 'ASAP',
     asapAt: 'about {{time}}',
+    asapUnknown: 'Time to follow',
     asapUnavailable: 'Not right now',
     later: 'Later',
     choose: 'Pick a time',
@@ -72,6 +73,7 @@ export const cart: typeof de = {
     range: 'from {{open}} to {{close}}',
     rangeSeparator: ' and ',
     empty: 'There are no times on this day. Choose another one.',
+    end: 'These are all the times on this day.',
     prompt: 'Choose a time',
     confirm: 'Confirm {{time}}',
     reason: {
@@ -99,9 +101,16 @@ export const cart: typeof de = {
   },
   pay: {
     submit: 'Order and pay',
-    termsPrefix: 'You agree to our ',
+    asapAt: '{{day}}, about\u00a0{{time}}',
+    changeTime: {
+      pickup: 'Change pickup time',
+      delivery: 'Change delivery time',
+    },
+    termsPrefix: 'Our ',
     terms: 'terms',
+    termsSuffix: ' apply.',
     checkingCart: 'Checking your cart…',
+    flaggedLines: 'Please check the {{lineCount}} marked items.',
     offline: 'You need a connection to order.',
     fix: {
       retry: 'Reload',
