@@ -9,6 +9,7 @@ info:
     Staff reach only their own branch. `x-error-code` is the code for a value that breaks its schema,
     in place of `validation_failed`.
 
+    A JSON body with an undeclared property is refused.
     In a PATCH body an absent property is unchanged and `null` clears it.
 security:
   - sessionToken: []
@@ -127,6 +128,11 @@ paths:
           description: Found
           headers:
             Location: { required: true, schema: { type: string } }
+        '410':
+          description: A page that leads back to the app, because `state` is unknown or used.
+          content:
+            text/html:
+              schema: { type: string }
         default: { $ref: '#/components/responses/Failure' }
     post:
       operationId: completeSignInByForm
@@ -144,6 +150,11 @@ paths:
           description: Found
           headers:
             Location: { required: true, schema: { type: string } }
+        '410':
+          description: A page that leads back to the app, because `state` is unknown or used.
+          content:
+            text/html:
+              schema: { type: string }
         default: { $ref: '#/components/responses/Failure' }
 
   /payments/return:
@@ -2112,6 +2123,7 @@ components:
           }
     NewSession:
       type: object
+      additionalProperties: false
       required: [code, codeVerifier]
       properties:
         code: { $ref: '#/components/schemas/Token' }
@@ -2835,6 +2847,7 @@ components:
       description: >-
         No `dueAt` means as soon as possible.
       type: object
+      additionalProperties: false
       required: [branchId, mode, lines]
       properties:
         branchId: { $ref: '#/components/schemas/Id' }

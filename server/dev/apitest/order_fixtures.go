@@ -26,6 +26,11 @@ func NewOrderRequest(item model.Item, qty int) apitypes.NewOrder {
 	}
 }
 
+// NewQuoteRequest returns the cart of order.
+func NewQuoteRequest(order apitypes.NewOrder) apitypes.QuoteRequest {
+	return apitypes.QuoteRequest{BranchID: order.BranchID, Mode: order.Mode, DueAt: order.DueAt, AddressID: order.AddressID, Lines: order.Lines}
+}
+
 // CreateDraft creates an unpaid order.
 func (c *Client) CreateDraft(request apitypes.NewOrder) apitypes.Order {
 	c.t.Helper()

@@ -163,7 +163,9 @@ var rows = map[string]Row{
 	"listSlots": {everyone, func(f *Fixture) Input {
 		return Input{ID: f.Branch.ID, Query: url.Values{"mode": {"pickup"}}}
 	}},
-	"quoteOrder":  {everyone, func(f *Fixture) Input { return Input{Body: apitest.NewOrderRequest(f.Item, 1)} }},
+	"quoteOrder": {everyone, func(f *Fixture) Input {
+		return Input{Body: apitest.NewQuoteRequest(apitest.NewOrderRequest(f.Item, 1))}
+	}},
 	"createOrder": {signedIn, func(f *Fixture) Input { return Input{Body: apitest.NewOrderRequest(f.Item, 1)} }},
 	"listOrders":  {signedIn, buildEmptyInput},
 	"getOrder":    {owner, buildPaidOrderInput},

@@ -13,7 +13,6 @@ import (
 	"gorm.io/gorm/clause"
 
 	"frischweg.de/server/internal/apitypes"
-	"frischweg.de/server/internal/apperror"
 	"frischweg.de/server/internal/codes"
 	"frischweg.de/server/internal/database"
 	"frischweg.de/server/internal/model"
@@ -22,6 +21,9 @@ import (
 )
 
 const oneTimeCodeLifetime = 2 * time.Minute
+
+// ErrUnknownState means that a callback names no open attempt, so there is no return address.
+var ErrUnknownState = errors.New("state is unknown or was already used")
 
 // cancellationErrors are the OAuth error and Apple's error for a person who declines to sign in.
 var cancellationErrors = []string{"access_denied", "user_cancelled_authorize"}
@@ -37,7 +39,7 @@ func (s *Service) CompleteSignIn(ctx context.Context, callback apitypes.SignInCa
 		return "", fmt.Errorf("consume sign-in attempt: %w", result.Error)
 	}
 	if result.RowsAffected == 0 {
-		return "", apperror.New(apitypes.ErrorCodeSignInFailed, "state is unknown or was already used")
+		return "", ErrUnknownState
 	}
 	if callback.Error != nil && slices.Contains(cancellationErrors, *callback.Error) {
 		return buildReturnURL(attempt, "error", "cancelled"), nil

@@ -129,12 +129,15 @@ func TestStartSignInRejectsUnconfiguredProvider(t *testing.T) {
 	apitest.NewServer(t).Guest.Get("/auth/start?" + apitest.BuildSignInQuery("oidc").Encode()).RequireInvalidField("provider")
 }
 
-func TestCallbackRejectsReplayedState(t *testing.T) {
+func TestReplayedCallbackShowsExpiredPage(t *testing.T) {
 	server := apitest.NewServer(t)
 	callbackPath := "/auth/callback?" + server.AuthorizeAtIssuer("google", fakeissuer.Customer.Subject).Encode()
 	server.Guest.Get(callbackPath).RequireRedirect()
 
-	server.Guest.Get(callbackPath).RequireError(apitypes.ErrorCodeSignInFailed)
+	response := server.Guest.Get(callbackPath)
+
+	response.RequireStatus(http.StatusGone)
+	assert.Contains(t, string(response.Body), "Dieser Link gilt nicht mehr")
 }
 
 func TestCallbackOfExpiredAttemptReachesAppAsFailed(t *testing.T) {

@@ -151,11 +151,10 @@ func buildMalformedValues(schema *openapi3.Schema, validValue any) object {
 	validObject, _ := validValue.(object)
 	for propertyName, property := range schema.Properties {
 		for name, value := range buildMalformedValues(property.Value, validObject[propertyName]) {
-			variant := object{}
-			maps.Copy(variant, validObject)
-			variant[propertyName] = value
-			values[propertyName+" "+name] = variant
+			values[propertyName+" "+name] = replaceProperty(validObject, propertyName, value)
 		}
+		// encoding/json ignores the case of a key, so an accepted variant would skip the property's limits.
+		values[propertyName+" in upper case"] = replaceProperty(validObject, strings.ToUpper(propertyName), validObject[propertyName])
 	}
 	return values
 }
@@ -166,6 +165,13 @@ func buildMalformedStrings(schema *openapi3.Schema) map[string]string {
 		texts["unknown id"] = uuid.NewString()
 	}
 	return texts
+}
+
+func replaceProperty(properties object, name string, value any) object {
+	replaced := object{}
+	maps.Copy(replaced, properties)
+	replaced[name] = value
+	return replaced
 }
 
 func replaceValue(values url.Values, name, value string) url.Values {

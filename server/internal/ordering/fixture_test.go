@@ -150,7 +150,7 @@ func (f *orderFixture) cancelWithFault(fault fakepaypal.Fault) apitypes.Order {
 
 func (f *orderFixture) getQuote(request apitypes.NewOrder) apitypes.Quote {
 	f.t.Helper()
-	return apitest.Decode[apitypes.Quote](f.customer.Post("/orders/quote", request))
+	return apitest.Decode[apitypes.Quote](f.customer.Post("/orders/quote", apitest.NewQuoteRequest(request)))
 }
 
 func (f *orderFixture) buildBranchPath(suffix string) string {

@@ -12,7 +12,7 @@ import (
 func TestGuestGetsQuoteWithFlatFee(t *testing.T) {
 	f := newOrderFixture(t)
 
-	quote := apitest.Decode[apitypes.Quote](f.Guest.Post("/orders/quote", f.newRequest()))
+	quote := apitest.Decode[apitypes.Quote](f.Guest.Post("/orders/quote", apitest.NewQuoteRequest(f.newRequest())))
 
 	assert.Equal(t, 750, quote.ItemsCents)
 	assert.Equal(t, 29, quote.FeeCents)
