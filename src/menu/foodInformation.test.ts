@@ -1,5 +1,8 @@
 import { components, items } from '../../dev/fakeApi/fixtures/catalog';
-import { combineFoodInformation } from './foodInformation';
+import {
+  combineFoodInformation,
+  findFilteredAllergens,
+} from './foodInformation';
 
 const { wheatRoll, gouda, ham } = components;
 
@@ -25,3 +28,15 @@ it.each([
     expect(combineFoodInformation(items.snack, selections).diet).toBe(expected);
   },
 );
+
+it.each(['spelt', 'khorasan'])('finds %s with a filter for wheat', allergen => {
+  expect(
+    findFilteredAllergens({ allergens: [allergen, 'oats'] }, ['wheat']),
+  ).toEqual([allergen]);
+});
+
+it('does not find wheat with a filter for spelt', () => {
+  expect(findFilteredAllergens({ allergens: ['wheat'] }, ['spelt'])).toEqual(
+    [],
+  );
+});

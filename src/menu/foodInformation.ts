@@ -10,6 +10,8 @@ import { i18n } from '../i18n';
 /** The food information of an item, a component or an order line. */
 export type FoodDeclaration = Pick<Item, 'allergens' | 'additives' | 'diet'>;
 
+const wheatVarieties: Allergen[] = ['spelt', 'khorasan'];
+
 /** Reports whether food of `diet` suits `requiredDiet`. Vegan food is also vegetarian. */
 export function matchesDiet(diet: Diet, requiredDiet: Diet): boolean {
   return requiredDiet === 'none' || diet === 'vegan' || diet === requiredDiet;
@@ -36,11 +38,16 @@ export function combineFoodInformation(
   };
 }
 
+/** A filter for wheat also matches the `wheatVarieties`. */
 export function findFilteredAllergens(
   food: Pick<FoodDeclaration, 'allergens'>,
   allergenFilter: Allergen[],
 ): Allergen[] {
-  return food.allergens.filter(allergen => allergenFilter.includes(allergen));
+  return food.allergens.filter(
+    allergen =>
+      allergenFilter.includes(allergen) ||
+      (allergenFilter.includes('wheat') && wheatVarieties.includes(allergen)),
+  );
 }
 
 export function formatAllergens(allergens: Allergen[]): string {

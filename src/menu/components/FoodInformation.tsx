@@ -6,7 +6,11 @@ import { Text } from '../../components/Text';
 import { capitalizeFirstLetter } from '../../i18n/formatters';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/slices/settingsSlice';
-import { formatAdditives, type FoodDeclaration } from '../foodInformation';
+import {
+  findFilteredAllergens,
+  formatAdditives,
+  type FoodDeclaration,
+} from '../foodInformation';
 
 /** Lists allergens and additives, and marks the allergens that are in the person's filter. */
 export function FoodInformation({
@@ -16,6 +20,7 @@ export function FoodInformation({
 }): ReactNode {
   const { t } = useTranslation();
   const { allergenFilter } = useAppSelector(selectSettings);
+  const filteredAllergens = findFilteredAllergens(food, allergenFilter);
   const additives = formatAdditives(food.additives);
   return (
     <Column gap="md">
@@ -26,7 +31,7 @@ export function FoodInformation({
         ) : (
           <Row wrap gap="sm">
             {food.allergens.map(allergen => {
-              const isFiltered = allergenFilter.includes(allergen);
+              const isFiltered = filteredAllergens.includes(allergen);
               return (
                 <Badge
                   key={allergen}
