@@ -1,4 +1,5 @@
-import { waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import type { CartLine } from '../../src/store/slices/cartSlice';
 import { branch } from '../fakeApi/fixtures/catalog';
 import { renderApp, services } from './renderApp';
@@ -23,6 +24,12 @@ export async function renderShops(
 export async function openMenu(persistedState?: PersistedState): Promise<void> {
   await renderShops(persistedState);
   await pressButton(branch.name);
+}
+
+/** Pulls the list of the topmost screen. */
+export async function pullToRefresh(): Promise<void> {
+  const [control] = screen.UNSAFE_getAllByType(RefreshControl).slice(-1);
+  await fireEventAsync(control, 'refresh');
 }
 
 /** Fails unless the persisted cart comes to match `expectedLines`. */

@@ -25,6 +25,9 @@ test('shops', async ({ api, context, openApp, captureScreen, t }) => {
 
   await getCheckbox(page, t('shops.filter.favorites')).click();
   await expect(getText(page, t('shops.noFavorites.title'))).toBeVisible();
+  await expect(getButton(page, t('shops.filter.reset'))).toBeInViewport({
+    ratio: 1,
+  });
   await captureScreen(page, 'shops-no-favorites');
 
   await getButton(page, t('shops.filter.reset')).click();
@@ -52,6 +55,14 @@ test('shops', async ({ api, context, openApp, captureScreen, t }) => {
   await context.setOffline(true);
   await expect(page.getByRole('alert')).toContainText(t('common.offline'));
   await captureScreen(page, 'shops-offline');
+});
+
+test('shops without a match', async ({ api, openApp, captureScreen, t }) => {
+  const page = await openApp(await createGuestOptions(api));
+  await page.getByRole('radio', { name: t('shops.category.butcher') }).click();
+  await getCheckbox(page, t('shops.filter.open')).click();
+  await expect(getText(page, t('shops.noFilterMatch.title'))).toBeVisible();
+  await captureScreen(page, 'shops-no-filter-match');
 });
 
 test('shops without branches', async ({ api, openApp, captureScreen, t }) => {

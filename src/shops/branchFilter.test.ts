@@ -59,6 +59,14 @@ it('lists a favorite from another town', () => {
   ]);
 });
 
+it('prefers the town’s copy of a favorite', () => {
+  const staleFavorite = { ...bakery, isOpen: false };
+
+  expect(applyFilter({ isFavoritesOnly: true }, [staleFavorite])).toEqual([
+    bakery,
+  ]);
+});
+
 it('sorts an open branch before a closed one', () => {
   expect(sortOpenFirst([butcher, bakery])).toEqual([bakery, butcher]);
 });

@@ -53,7 +53,11 @@ export function filterBranches(
   favorites: Branch[],
   filter: BranchFilter,
 ): Branch[] {
-  return (filter.isFavoritesOnly ? favorites : townBranches).filter(
+  // Only `townBranches` is polled, so its copy has the current opening status.
+  const currentFavorites = favorites.map(
+    favorite => townBranches.find(({ id }) => id === favorite.id) ?? favorite,
+  );
+  return (filter.isFavoritesOnly ? currentFavorites : townBranches).filter(
     branch =>
       matchesCategory(branch, filter.category) &&
       (branch.isOpen || !filter.isOpenOnly) &&

@@ -1,4 +1,4 @@
-import { api, type Branch } from '../api';
+import { api, type Branch, type BranchList, type QueryState } from '../api';
 import { showErrorToast } from '../components/Toast';
 import { useStackNavigation } from '../components/useStackNavigation';
 import { useFavorites } from '../store/cachedQueries';
@@ -7,6 +7,8 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectIsSignedIn } from '../store/slices/sessionSlice';
 
 export interface FavoriteBranches {
+  /** Undefined for a guest. */
+  query: QueryState<BranchList> | undefined;
   branches: Branch[];
   isFavorite: (branch: Branch) => boolean;
   /** Opens Sign-in for a guest. */
@@ -44,7 +46,8 @@ export function useFavoriteBranches(): FavoriteBranches {
   const dispatch = useAppDispatch();
   const navigation = useStackNavigation();
   const isSignedIn = useAppSelector(selectIsSignedIn);
-  const branches = useFavorites().data?.data ?? [];
+  const query = useFavorites();
+  const branches = query.data?.data ?? [];
 
   function isFavorite(branch: Branch): boolean {
     return branches.some(({ id }) => id === branch.id);
@@ -58,5 +61,10 @@ export function useFavoriteBranches(): FavoriteBranches {
     }
   }
 
-  return { branches, isFavorite, toggleFavorite };
+  return {
+    query: isSignedIn ? query : undefined,
+    branches,
+    isFavorite,
+    toggleFavorite,
+  };
 }

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import type { Branch } from '../../api';
 import { Badge } from '../../components/Badge';
 import { cardStyles } from '../../components/Card';
+import { IconCircle } from '../../components/IconCircle';
 import { Column, Row } from '../../components/Layout';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
@@ -21,8 +23,11 @@ import type { FavoriteBranches } from '../useFavoriteBranches';
 import { FavoriteButton } from './FavoriteButton';
 
 const skeletonCardCount = 3;
-const coverHeightFraction = 0.165;
+/** The height of the header, the filters, a card's text, the live order card and the tab bar. */
+const reservedHeight = 488;
+const minCoverHeight = 80;
 const maxCoverHeight = 138;
+const minWidthForDeliveryLabel = 360;
 
 interface BranchCardProps {
   branch: Branch;
@@ -30,10 +35,10 @@ interface BranchCardProps {
   position: Coordinates | null;
 }
 
-/** In a short window, a lower cover keeps the first branch's name above the live order card. */
+/** In a short window, a lower cover keeps the first branch's text above the live order card. */
 function useCoverHeight(): number {
   const { height } = useWindowDimensions();
-  return Math.min(Math.round(height * coverHeightFraction), maxCoverHeight);
+  return clamp(height - reservedHeight, minCoverHeight, maxCoverHeight);
 }
 
 export function BranchCard({
@@ -72,13 +77,7 @@ export function BranchCard({
             <Text variant="label" style={styles.shrinking}>
               {branch.name}
             </Text>
-            {branch.offersDelivery && (
-              <Badge
-                label={t('common.orderMode.delivery')}
-                tone="primary"
-                icon="bicycle"
-              />
-            )}
+            {branch.offersDelivery && <DeliveryBadge />}
           </Row>
           <Text color="textSecondary">
             {details.filter(Boolean).join(' · ')}
@@ -93,6 +92,20 @@ export function BranchCard({
         style={styles.favoriteButton}
       />
     </View>
+  );
+}
+
+/** A narrow window shows only the icon, which fits beside the branch's name. */
+function DeliveryBadge(): ReactNode {
+  const { t } = useTranslation();
+  const label = t('common.orderMode.delivery');
+  const isNarrow = useWindowDimensions().width < minWidthForDeliveryLabel;
+  return isNarrow ? (
+    <View role="img" aria-label={label}>
+      <IconCircle icon="bicycle" size={28} />
+    </View>
+  ) : (
+    <Badge label={label} tone="primary" icon="bicycle" />
   );
 }
 

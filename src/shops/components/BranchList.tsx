@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useSharedValue,
@@ -8,8 +8,6 @@ import Animated, {
 import type { Branch, QueryState } from '../../api';
 import { List } from '../../components/List';
 import { QueryContent } from '../../components/QueryContent';
-import { useAppSelector } from '../../store/hooks';
-import { selectTownId } from '../../store/selectors';
 import { radii } from '../../theme';
 import {
   emptyBranchFilter,
@@ -23,12 +21,17 @@ import { BranchCard, BranchListSkeleton } from './BranchCard';
 import { BranchFilterChips } from './BranchFilterChips';
 import { EmptyBranchList } from './EmptyBranchList';
 import { RecommendCard } from './RecommendCard';
-import { ShopCategories, shopCategoriesHeight } from './ShopCategories';
+import { ShopCategories } from './ShopCategories';
 
 const AnimatedList = Animated.createAnimatedComponent(List<Branch>);
 
+/** Keeps the indicator below the categories. */
+const refreshIndicatorOffset = 116;
+/** The window height that fits an empty state below the categories. */
+const minHeightForEmptyState = 830;
+
 interface BranchListProps {
-  query: QueryState<{ data: Branch[] }>;
+  townQuery: QueryState<{ data: Branch[] }>;
   /** The branches that match `filter`. */
   branches: Branch[];
   favorites: FavoriteBranches;
@@ -38,7 +41,7 @@ interface BranchListProps {
 }
 
 export function BranchList({
-  query,
+  townQuery,
   branches,
   favorites,
   filter,
@@ -46,7 +49,7 @@ export function BranchList({
   bottomClearance,
 }: BranchListProps): ReactNode {
   const listRef = useRef<FlashListRef<Branch>>(null);
-  const townId = useAppSelector(selectTownId);
+  const isWindowShort = useWindowDimensions().height < minHeightForEmptyState;
   const distanceOrder = useDistanceOrder();
   const { position } = distanceOrder;
   const scrollOffset = useSharedValue(0);
@@ -54,14 +57,18 @@ export function BranchList({
     scrollOffset.set(event.contentOffset.y);
   });
 
-  // Leaves room for the retry button, and for search results above the keyboard.
+  const listQuery =
+    filter.isFavoritesOnly && favorites.query ? favorites.query : townQuery;
+  const hasFailed = townQuery.error && !townQuery.data;
+  const hasNoMatch = townQuery.data && branches.length === 0;
+  // Leaves room for search results above the keyboard, and for the button of an empty or error state.
+  const needsRoom = filter.search !== '' || (hasNoMatch && isWindowShort);
   const areCategoriesHidden =
-    (query.error && !query.data) ||
-    (filter.search !== '' && filter.category === 'all');
+    hasFailed || (needsRoom && filter.category === 'all');
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
-  }, [filter.search, townId]);
+  }, [filter.search]);
 
   return (
     <View style={styles.container}>
@@ -91,7 +98,7 @@ export function BranchList({
                 scrollOffset={scrollOffset}
               />
             )}
-            {query.data && (
+            {townQuery.data && (
               <BranchFilterChips
                 filter={filter}
                 onChange={onFilterChange}
@@ -101,10 +108,10 @@ export function BranchList({
           </>
         }
         ListEmptyComponent={
-          <QueryContent query={query} skeleton={<BranchListSkeleton />}>
-            {({ data: townBranches }) => (
+          <QueryContent query={listQuery} skeleton={<BranchListSkeleton />}>
+            {() => (
               <EmptyBranchList
-                townBranches={townBranches}
+                townBranches={townQuery.data?.data ?? []}
                 hasFavorites={favorites.branches.length > 0}
                 filter={filter}
                 onResetFilter={() => onFilterChange(emptyBranchFilter)}
@@ -114,8 +121,8 @@ export function BranchList({
         }
         ListFooterComponent={branches.length > 0 ? RecommendCard : null}
         onScroll={handleScroll}
-        onRefresh={query.refetch}
-        progressViewOffset={shopCategoriesHeight}
+        onRefresh={listQuery.refetch}
+        progressViewOffset={refreshIndicatorOffset}
         bottomClearance={bottomClearance}
         contentContainerStyle={styles.content}
       />

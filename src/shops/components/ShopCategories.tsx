@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Extrapolation,
   interpolate,
@@ -20,7 +20,8 @@ import {
 } from '../../theme';
 import { shopCategories, type ShopCategory } from '../branchFilter';
 
-export const shopCategoriesHeight = 116;
+const circleHeightFraction = 0.08;
+const maxCircleSize = 58;
 const fadeDistance = 56;
 
 const illustrations = {
@@ -43,6 +44,11 @@ export function ShopCategories({
   scrollOffset,
 }: ShopCategoriesProps): ReactNode {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const circleSize = Math.min(
+    Math.round(height * circleHeightFraction),
+    maxCircleSize,
+  );
   // Cancels the overscroll of a pull, which would separate this from the header.
   const overscrollStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: Math.min(scrollOffset.get(), 0) }],
@@ -70,6 +76,7 @@ export function ShopCategories({
               <View
                 style={[
                   styles.circle,
+                  { width: circleSize, height: circleSize },
                   category === value && styles.selectedCircle,
                 ]}
               >
@@ -96,16 +103,14 @@ export function ShopCategories({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   background: {
-    height: shopCategoriesHeight,
     paddingTop: radii.sheet,
+    paddingBottom: spacing.md,
     paddingHorizontal: spacing.sm,
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,
   },
   category: { flex: 1, alignItems: 'center', gap: spacing.xs },
   circle: {
-    width: 58,
-    height: 58,
     padding: spacing.xs,
     borderRadius: radii.round,
     backgroundColor: colors.overlayLight,

@@ -2,8 +2,15 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildProfile } from '../../../dev/fakeApi/fixtures/account';
 import { branch } from '../../../dev/fakeApi/fixtures/catalog';
 import { fakeApi, renderApp, services } from '../../../dev/testing/renderApp';
-import { renderShops } from '../../../dev/testing/shoppingActions';
-import { pressButton, pressControl } from '../../../dev/testing/userActions';
+import {
+  pullToRefresh,
+  renderShops,
+} from '../../../dev/testing/shoppingActions';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../../dev/testing/userActions';
 
 const addFavoriteLabel = `Add ${branch.name} to favourites`;
 const removeFavoriteLabel = `Remove ${branch.name} from favourites`;
@@ -39,6 +46,37 @@ it('restores a favorite when the request fails', async () => {
 
   await screen.findByText(/can’t be reached/);
   expect(await screen.findByLabelText(removeFavoriteLabel)).toBeOnTheScreen();
+});
+
+it('refreshes the favorites on a pull', async () => {
+  await renderWithFavorite();
+  await screen.findByLabelText(removeFavoriteLabel);
+  await pressControl('checkbox', 'Favourites');
+  fakeApi.setResponse('GET /favorites', { data: [] });
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('No favourites yet')).toBeOnTheScreen();
+});
+
+it('shows an error when the favorites fail to load', async () => {
+  fakeApi.setError('GET /favorites', 500, 'internal_error');
+  await renderApp({ profile: buildProfile() });
+
+  await pressControl('checkbox', 'Favourites');
+
+  expect(await screen.findByText('That didn’t work')).toBeOnTheScreen();
+});
+
+it('clears the search when the town changes', async () => {
+  fakeApi.setResponse('GET /branches', { data: [branch] });
+  await renderShops();
+  await fillField(/^Search/, 'Goldkruste');
+
+  await pressButton(/change town$/);
+  await pressButton('Kemnath');
+
+  expect(await screen.findByText(branch.name)).toBeOnTheScreen();
 });
 
 it('requests the position only when distance order is chosen', async () => {

@@ -17,12 +17,18 @@ import { BranchList } from '../components/BranchList';
 import { MissingShopState } from '../components/EmptyBranchList';
 import { ShopsHeader } from '../components/ShopsHeader';
 import { useFavoriteBranches } from '../useFavoriteBranches';
-import { useTownBranches } from '../useTown';
+import { useTownBranches, useTownId } from '../useTown';
 
 /** A window width, divided by the font scale. */
 const minWidthForLongPlaceholder = 340;
 
 export function ShopsScreen(): ReactNode {
+  const townId = useTownId();
+  // The key resets the filter and the scroll position when the town changes.
+  return <TownShops key={townId} />;
+}
+
+function TownShops(): ReactNode {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < minWidthForLongPlaceholder;
@@ -63,7 +69,7 @@ export function ShopsScreen(): ReactNode {
         </View>
       ) : (
         <BranchList
-          query={branchesQuery}
+          townQuery={branchesQuery}
           branches={branches}
           favorites={favorites}
           filter={filter}
