@@ -77,3 +77,9 @@ export function createMenuEntries(categories: Category[]): MenuEntry[] {
     })),
   ]);
 }
+
+/** Returns the copy of `item` in `entries`. An item that is no longer listed becomes unavailable. */
+export function refreshItem(entries: MenuEntry[], item: Item): Item {
+  const entry = entries.find(({ key }) => key === item.id);
+  return entry?.type === 'item' ? entry.item : { ...item, available: false };
+}

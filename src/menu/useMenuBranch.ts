@@ -1,11 +1,11 @@
 import { getErrorCode, type Branch, type QueryState } from '../api';
-import { useTownBranches } from '../shops/useTown';
-import { useBranch } from '../store/cachedQueries';
+import { useTownId } from '../shops/useTown';
+import { useBranch, usePersistedBranches } from '../store/cachedQueries';
 
 /** Uses the town's copy of the branch until its own response arrives, and no copy of a deleted branch. */
 export function useMenuBranch(branchId: string): QueryState<Branch> {
   const query = useBranch(branchId);
-  const listedBranch = useTownBranches().data?.data.find(
+  const listedBranch = usePersistedBranches(useTownId())?.data.find(
     ({ id }) => id === branchId,
   );
   const isDeleted = getErrorCode(query.error) === 'not_found';

@@ -30,7 +30,7 @@ export function useMenuScroll(
   { collapseOffset, pinOffset, titleBarHeight, chipsHeight }: MenuHeaderLayout,
 ): MenuScroll {
   const listRef = useRef<FlashListRef<MenuEntry>>(null);
-  const requestedIndexRef = useRef(-1);
+  const requestedKeyRef = useRef<string>(null);
   const isMotionReduced = useReducedMotion();
   const scrollOffset = useSharedValue(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
@@ -64,11 +64,11 @@ export function useMenuScroll(
       return topHeading?.key;
     }
     // The last categories can be too short to reach the top.
-    const isRequestedVisible =
-      requestedIndexRef.current >= (topHeading?.index ?? 0);
-    return isRequestedVisible
-      ? entries[requestedIndexRef.current]?.key
-      : headings.at(-1)?.key;
+    const requestedHeading = headings.find(
+      ({ key, index }) =>
+        key === requestedKeyRef.current && index >= (topHeading?.index ?? 0),
+    );
+    return (requestedHeading ?? headings.at(-1))?.key;
   }
 
   function updateScrollState(offset: number, isAtEnd: boolean): void {
@@ -90,7 +90,7 @@ export function useMenuScroll(
 
   function scrollToCategory(categoryId: string): void {
     const index = entries.findIndex(({ key }) => key === categoryId);
-    requestedIndexRef.current = index;
+    requestedKeyRef.current = categoryId;
     setActiveKey(categoryId);
     void listRef.current?.scrollToIndex({
       index,

@@ -80,6 +80,14 @@ export function useBranches(townId: string): QueryState<BranchList> {
   return useCacheFallback('listBranches', { townId }, query);
 }
 
+/** Returns the persisted response of `useBranches`, and sends no request. */
+export function usePersistedBranches(townId: string): BranchList | undefined {
+  const key = createCacheKey('listBranches', { townId });
+  return useAppSelector(
+    state => selectCachedData(state, key) as BranchList | undefined,
+  );
+}
+
 export function useBranch(id: string): QueryState<Branch> {
   const query = useGetBranchQuery({ id }, pollingOptions);
   return useCacheFallback('getBranch', { id }, query);
@@ -119,6 +127,9 @@ export function useAddresses(): QueryState<AddressList> {
 }
 
 export function useFavorites(): QueryState<BranchList> {
-  const query = useListFavoritesQuery(undefined, useAccountOptions());
+  const query = useListFavoritesQuery(undefined, {
+    ...useAccountOptions(),
+    refetchOnMountOrArgChange: false,
+  });
   return useCacheFallback('listFavorites', undefined, query);
 }

@@ -20,6 +20,7 @@ export function BranchHours({ branch }: { branch: Branch }): ReactNode {
   const upcomingOverrides = branch.hoursOverrides.filter(
     ({ date }) => date >= today,
   );
+  const hasOverrideToday = upcomingOverrides.some(({ date }) => date === today);
   return (
     <Column gap="md">
       <Column gap="sm">
@@ -32,7 +33,7 @@ export function BranchHours({ branch }: { branch: Branch }): ReactNode {
             key={dayKey}
             label={t(`common.weekday.${dayKey}`)}
             ranges={branch.openingHours[dayKey]}
-            isToday={dayKey === todayKey}
+            isToday={dayKey === todayKey && !hasOverrideToday}
           />
         ))}
       </Column>

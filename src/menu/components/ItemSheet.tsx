@@ -84,7 +84,7 @@ export function ItemSheet({
     <Sheet
       isOpen={isOpen}
       onClose={resetAndClose}
-      hasUnsavedChanges={note.trim() !== ''}
+      hasUnsavedChanges={item.available && note.trim() !== ''}
       title={item.name}
       hero={<ItemImage item={item} />}
       footer={item.available && footer}

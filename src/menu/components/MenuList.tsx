@@ -17,7 +17,7 @@ import { Text } from '../../components/Text';
 import { useDisclosure } from '../../components/useDisclosure';
 import type { CartBranch } from '../../store/slices/cartSlice';
 import { spacing } from '../../theme';
-import type { MenuEntry } from '../menuEntries';
+import { refreshItem, type MenuEntry } from '../menuEntries';
 import { useToday } from '../useToday';
 import { CartBar, cartBarClearance } from './CartBar';
 import { ItemRow } from './ItemRow';
@@ -27,17 +27,25 @@ const AnimatedList = Animated.createAnimatedComponent(List<MenuEntry>);
 
 interface MenuListProps extends Omit<
   ComponentProps<typeof AnimatedList>,
-  'renderItem'
+  'data' | 'renderItem'
 > {
   branch: CartBranch;
+  entries: MenuEntry[];
 }
 
 /** The rows of a menu, with the item sheet and the cart bar. */
-export function MenuList({ branch, ...listProps }: MenuListProps): ReactNode {
+export function MenuList({
+  branch,
+  entries,
+  ...listProps
+}: MenuListProps): ReactNode {
   const { addToCart, otherBranchDialog } = useAddToCart();
   const { fontScale } = useWindowDimensions();
   const today = useToday();
-  const { value: sheetItem, isOpen, open, close } = useDisclosure<Item>();
+  const { value: pressedItem, isOpen, open, close } = useDisclosure<Item>();
+  const sheetItem = pressedItem && refreshItem(entries, pressedItem);
+  // A fresh response replaces `branch`, which must not render every row again.
+  const { id, name } = branch;
 
   const renderEntry = useCallback(
     ({ item: entry }: ListRenderItemInfo<MenuEntry>): ReactElement => {
@@ -53,20 +61,23 @@ export function MenuList({ branch, ...listProps }: MenuListProps): ReactNode {
               isSoldOut={item.soldOutDate === today}
               onPress={() => open(item)}
               onAdd={() =>
-                addToCart(branch, [{ item, components: [], note: '', qty: 1 }])
+                addToCart({ id, name }, [
+                  { item, components: [], note: '', qty: 1 },
+                ])
               }
             />
           </CardSegment>
         </View>
       );
     },
-    [addToCart, branch, open, today],
+    [addToCart, id, name, open, today],
   );
 
   return (
     <View style={styles.container}>
       <AnimatedList
         {...listProps}
+        data={entries}
         keyExtractor={getEntryKey}
         getItemType={getEntryType}
         renderItem={renderEntry}

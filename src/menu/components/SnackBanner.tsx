@@ -14,7 +14,10 @@ import { Touchable } from '../../components/Touchable';
 import { useStackNavigation } from '../../components/useStackNavigation';
 import { useFormatters } from '../../i18n/formatters';
 import { productIllustrations, radii, spacing } from '../../theme';
-import { calculateMinimumCents } from '../configurator/selections';
+import {
+  calculateMinimumCents,
+  isSnackAvailable,
+} from '../configurator/selections';
 import { findSnackItem } from '../menuEntries';
 
 const illustrationKey = 'cheese-roll';
@@ -28,7 +31,7 @@ export function SnackBanner({ menu }: { menu: Menu }): ReactNode {
   if (!item) {
     return null;
   }
-  if (!item.available) {
+  if (!isSnackAvailable(item, menu.componentGroups)) {
     return (
       <View style={[styles.container, cardStyles.card]}>
         <ListRow

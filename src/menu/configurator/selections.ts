@@ -9,6 +9,20 @@ export interface Snack {
 type ToggleResult =
   { selections: Component[] } | { error: 'unavailable' | 'maximum' };
 
+/** Reports whether `item` is available, with enough available components for every group's `minPick`. */
+export function isSnackAvailable(
+  item: Item,
+  groups: ComponentGroup[],
+): boolean {
+  return (
+    item.available &&
+    groups.every(
+      ({ minPick, components }) =>
+        components.filter(({ available }) => available).length >= minPick,
+    )
+  );
+}
+
 /** Leaves out the optional groups that offer no choice. */
 export function getStepGroups(groups: ComponentGroup[]): ComponentGroup[] {
   return groups.filter(

@@ -12,7 +12,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCartLines, type CartBranch } from '../../store/slices/cartSlice';
 import type { ScreenProps } from '../../types/navigation';
 import { Configurator } from '../configurator/Configurator';
-import type { Snack } from '../configurator/selections';
+import { isSnackAvailable, type Snack } from '../configurator/selections';
 import { findSnackItem } from '../menuEntries';
 import { useMenuBranch } from '../useMenuBranch';
 
@@ -54,7 +54,12 @@ export function ConfiguratorScreen({
     }
   }
 
-  if (!branch || !menu || !item?.available) {
+  if (
+    !branch ||
+    !menu ||
+    !item ||
+    !isSnackAvailable(item, menu.componentGroups)
+  ) {
     return (
       <Screen>
         <ScreenHeader title={t('configurator.title')} />

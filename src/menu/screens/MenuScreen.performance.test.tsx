@@ -68,6 +68,13 @@ it('mounts fewer than 30 rows of 1,200', async () => {
   expect(screen.getAllByText(/^Item \d+$/).length).toBeLessThan(30);
 });
 
+it('opens without refetching the town’s branches', async () => {
+  await openMenu();
+
+  await screen.findByText('Kaiserbrötchen');
+  expect(fakeApi.getRequests('GET /branches')).toHaveLength(1);
+});
+
 it('adds an item without waiting for a response', async () => {
   await openCachedMenu();
 

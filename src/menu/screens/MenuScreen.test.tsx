@@ -9,6 +9,7 @@ import { fakeApi, services } from '../../../dev/testing/renderApp';
 import {
   openMenu,
   expectCartLines,
+  pullToRefresh,
 } from '../../../dev/testing/shoppingActions';
 import { fillField, pressButton } from '../../../dev/testing/userActions';
 import { toBerlinDate } from '../../i18n/berlinTime';
@@ -102,6 +103,26 @@ it('names the country of origin in the item sheet', async () => {
   expect(await screen.findByText('Origin: Deutschland')).toBeOnTheScreen();
 });
 
+it('updates an open item sheet when the menu changes', async () => {
+  await openMenu();
+  await pressButton('Roggenmischbrot');
+  setMenuItems({ ...items.loaf, priceCents: 450 });
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('Add · €4.50')).toBeOnTheScreen();
+});
+
+it('marks a deleted item as unavailable in its open sheet', async () => {
+  await openMenu();
+  await pressButton('Roggenmischbrot');
+  setMenuItems(items.roll);
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('Currently unavailable')).toBeOnTheScreen();
+});
+
 it('offers no Add button for an unavailable item', async () => {
   setMenuItems({ ...items.roll, available: false });
 
@@ -173,6 +194,29 @@ it('explains an empty menu', async () => {
   expect(
     await screen.findByText('This shop has not listed any items yet.'),
   ).toBeOnTheScreen();
+});
+
+it('shows no empty state for a menu that has only the snack', async () => {
+  setMenuItems(items.snack);
+
+  await openMenu();
+
+  await screen.findByText('Build your snack');
+  expect(
+    screen.queryByText('This shop has not listed any items yet.'),
+  ).toBeNull();
+});
+
+it('offers no snack while a required group has no available component', async () => {
+  const [bread, filling] = menu.componentGroups;
+  fakeApi.setResponse('GET /branches/:id/menu', {
+    ...menu,
+    componentGroups: [{ ...bread, components: [] }, filling],
+  });
+
+  await openMenu();
+
+  expect(await screen.findByText('Currently unavailable')).toBeOnTheScreen();
 });
 
 it('shows an error for a branch that no longer exists', async () => {

@@ -1,13 +1,13 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Branch, Menu, QueryState } from '../../api';
+import type { Branch, Menu } from '../../api';
 import { ErrorState } from '../../components/ErrorState';
-import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ListSkeleton } from '../../components/Skeleton';
 import { useDisclosure } from '../../components/useDisclosure';
+import type { RefreshHandler } from '../../components/useRefreshControl';
 import { useStackNavigation } from '../../components/useStackNavigation';
 import { useMenu } from '../../store/cachedQueries';
 import { colors, spacing } from '../../theme';
@@ -21,6 +21,7 @@ import { MenuList } from '../components/MenuList';
 import { HiddenItemsNotice, PriceNotice } from '../components/MenuNotices';
 import { MenuTitleBar } from '../components/MenuTitleBar';
 import { SnackBanner } from '../components/SnackBanner';
+import { findSnackItem } from '../menuEntries';
 import { useFilteredMenu } from '../useFilteredMenu';
 import { useMenuBranch } from '../useMenuBranch';
 import { useMenuHeaderLayout } from '../useMenuHeaderLayout';
@@ -34,7 +35,13 @@ export function MenuScreen({ route }: ScreenProps<'Menu'>): ReactNode {
     query => query.error && !query.data,
   );
   if (branchQuery.data && !failedQuery) {
-    return <BranchMenu branch={branchQuery.data} menuQuery={menuQuery} />;
+    return (
+      <BranchMenu
+        branch={branchQuery.data}
+        menu={menuQuery.data}
+        onRefresh={menuQuery.refetch}
+      />
+    );
   }
   return (
     <Screen>
@@ -46,13 +53,19 @@ export function MenuScreen({ route }: ScreenProps<'Menu'>): ReactNode {
 
 interface BranchMenuProps {
   branch: Branch;
-  menuQuery: QueryState<Menu>;
+  /** Undefined while it loads. */
+  menu: Menu | undefined;
+  onRefresh: RefreshHandler;
 }
 
-function BranchMenu({ branch, menuQuery }: BranchMenuProps): ReactNode {
-  const { categories, entries, itemCount, hiddenItemCount } = useFilteredMenu(
-    menuQuery.data,
-  );
+/** Memoized, because the start and the end of every request render `MenuScreen`. */
+const BranchMenu = memo(function BranchMenuContent({
+  branch,
+  menu,
+  onRefresh,
+}: BranchMenuProps): ReactNode {
+  const { categories, entries, itemCount, hiddenItemCount } =
+    useFilteredMenu(menu);
   const navigation = useStackNavigation();
   const layout = useMenuHeaderLayout();
   const {
@@ -90,7 +103,7 @@ function BranchMenu({ branch, menuQuery }: BranchMenuProps): ReactNode {
       <View style={[styles.chips, isPinned && { height: layout.chipsHeight }]}>
         {!isPinned && categoryChips}
       </View>
-      {menuQuery.data && <SnackBanner menu={menuQuery.data} />}
+      {menu && <SnackBanner menu={menu} />}
       {hasItems && (
         <HiddenItemsNotice
           count={hiddenItemCount}
@@ -99,10 +112,20 @@ function BranchMenu({ branch, menuQuery }: BranchMenuProps): ReactNode {
       )}
     </>
   );
-  const emptyMenu =
-    hiddenItemCount > 0 ? (
-      <EmptyMenu cause="noFilterMatch" onPressAction={filterSheet.open} />
-    ) : (
+
+  function renderEmptyList(): ReactElement {
+    if (!menu) {
+      return <ListSkeleton />;
+    }
+    if (hiddenItemCount > 0) {
+      return (
+        <EmptyMenu cause="noFilterMatch" onPressAction={filterSheet.open} />
+      );
+    }
+    if (findSnackItem(menu)) {
+      return <PriceNotice />;
+    }
+    return (
       <EmptyMenu
         cause="noItems"
         onPressAction={() =>
@@ -110,6 +133,7 @@ function BranchMenu({ branch, menuQuery }: BranchMenuProps): ReactNode {
         }
       />
     );
+  }
 
   return (
     <Screen>
@@ -126,14 +150,12 @@ function BranchMenu({ branch, menuQuery }: BranchMenuProps): ReactNode {
       <MenuList
         ref={listRef}
         branch={branch}
-        data={entries}
+        entries={entries}
         ListHeaderComponent={listHeader}
-        ListEmptyComponent={
-          <QueryContent query={menuQuery}>{() => emptyMenu}</QueryContent>
-        }
+        ListEmptyComponent={renderEmptyList()}
         ListFooterComponent={hasItems ? PriceNotice : null}
         onScroll={handleScroll}
-        onRefresh={menuQuery.refetch}
+        onRefresh={onRefresh}
         progressViewOffset={layout.titleBarHeight}
       />
       <BranchSheet
@@ -148,7 +170,7 @@ function BranchMenu({ branch, menuQuery }: BranchMenuProps): ReactNode {
       />
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', top: 0, right: 0, left: 0, zIndex: 1 },

@@ -53,7 +53,7 @@ export function MenuSearchScreen({
           <MenuList
             ref={listRef}
             branch={branch}
-            data={entries}
+            entries={entries}
             ListHeaderComponent={
               itemCount > 0 ? (
                 <HiddenItemsNotice
