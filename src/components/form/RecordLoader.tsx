@@ -6,6 +6,7 @@ import { EmptyState } from '../EmptyState';
 import { QueryContent } from '../QueryContent';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
+import { FormSkeleton } from './FormSkeleton';
 
 interface RecordLoaderProps<Entry> {
   /** Undefined when the form creates a record. */
@@ -37,7 +38,7 @@ export function RecordLoader<Entry extends { id: string }>({
   return (
     <Screen>
       <ScreenHeader title={t('common.edit')} />
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<FormSkeleton />}>
         {() => (
           <EmptyState
             illustration="paper-bag-empty"
