@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import {
   buildItem,
   components,
@@ -68,6 +69,15 @@ it('finds an item whose umlaut is typed as two letters', async () => {
   expect(screen.queryByText('Laugenbrezel')).toBeNull();
 });
 
+it('returns to all items from a search without results', async () => {
+  await openMenuAdmin();
+  await fillField('Search items', 'Kaviar');
+
+  await pressButton('Show all');
+
+  expect(await screen.findByText('Laugenbrezel')).toBeOnTheScreen();
+});
+
 it('renders only the visible rows of 1,200 items', async () => {
   const manyItems = Array.from({ length: 1200 }, (_, index) =>
     buildItem({ id: `item-${index}`, name: `Item ${index}`, priceCents: 100 }),
@@ -82,19 +92,31 @@ it('renders only the visible rows of 1,200 items', async () => {
   expect((await screen.findAllByRole('switch')).length).toBeLessThan(50);
 });
 
-it('saves the sort order after a move', async () => {
-  fakeApi.setResponse('PUT /branches/:id/menu/sort');
-  await openMenuAdmin();
-  await pressButton('Organise the menu');
-  await pressButton(/Reorder groups/);
+// The Jest preset has a fontScale of 2, which hides the arrows.
+describe('with a fontScale of 1', () => {
+  let getDimensions;
 
-  await pressButton('Move Belag up');
+  beforeEach(() => {
+    const dimensions = { ...Dimensions.get('window'), fontScale: 1 };
+    getDimensions = jest.spyOn(Dimensions, 'get').mockReturnValue(dimensions);
+  });
 
-  await waitFor(() =>
-    expect(listBodies('PUT /branches/:id/menu/sort')).toEqual([
-      { kind: 'component_groups', ids: ['group-filling', 'group-bread'] },
-    ]),
-  );
+  afterEach(() => getDimensions.mockRestore());
+
+  it('saves the sort order after a move', async () => {
+    fakeApi.setResponse('PUT /branches/:id/menu/sort');
+    await openMenuAdmin();
+    await pressButton('Organise the menu');
+    await pressButton(/Reorder groups/);
+
+    await pressButton('Move Belag up');
+
+    await waitFor(() =>
+      expect(listBodies('PUT /branches/:id/menu/sort')).toEqual([
+        { kind: 'component_groups', ids: ['group-filling', 'group-bread'] },
+      ]),
+    );
+  });
 });
 
 it('moves an item to the position chosen in its sheet', async () => {
