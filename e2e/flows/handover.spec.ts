@@ -98,7 +98,7 @@ test('a retry confirms a handover whose response was lost', async ({
   ).toBeVisible();
 });
 
-test('a code retyped in a reopened screen leads to the order that a lost response collected', async ({
+test('after a lost response, the code leads from a reopened screen to the collected order', async ({
   counter,
   openApp,
 }) => {
@@ -113,7 +113,7 @@ test('a code retyped in a reopened screen leads to the order that a lost respons
   await getButton(staff, 'Enter code').click();
   await typeCode(staff, order.pickupCode);
 
-  await getButton(staff, 'Search by name').click();
+  await getButton(staff, 'Search').click();
   await staff.getByRole('searchbox').fill('Vogel');
 
   await expect(getOrderCard(staff, order)).toContainText('Collected');

@@ -16,8 +16,8 @@ export const handover = {
     alreadyPaid: 'Bereits bezahlt',
     completeSteps: 'Übergeben',
     unknownCodeHint:
-      'Kein Tippfehler? Vielleicht ist die Abholung schon gebucht, auch trotz eines Verbindungsfehlers.',
-    searchByName: 'Nach Namen suchen',
+      'Kein Tippfehler? Vielleicht ist sie schon als abgeholt gebucht, auch nach einem Verbindungsfehler.',
+    search: 'Suchen',
   },
   withoutCode: {
     open: 'Ohne Code übergeben',

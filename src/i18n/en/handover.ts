@@ -19,7 +19,7 @@ export const handover: typeof de = {
     completeSteps: 'Hand over now',
     unknownCodeHint:
       'No typo? It may already be marked as collected, even after a connection error.',
-    searchByName: 'Search by name',
+    search: 'Search',
   },
   withoutCode: {
     open: 'Hand over without a code',

@@ -42,7 +42,7 @@ export function PickupHandover({
   // A code is also unknown when a request whose response was lost has handed its order over.
   const isCodeUnknown = getErrorCode(handover.error) === 'pickup_code_unknown';
   const searchAction = {
-    label: t('handover.pickup.searchByName'),
+    label: t('handover.pickup.search'),
     onPress: () => navigation.navigate('QueueSearch', { branchId }),
   };
 

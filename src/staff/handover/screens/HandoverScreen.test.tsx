@@ -67,7 +67,7 @@ describe('pickup code', () => {
     fakeApi.setResponse('GET /branches/:id/orders', { data: [collectedOrder] });
     await fillField(codeLabel, 'K7M4XP');
 
-    await pressButton('Search by name');
+    await pressButton('Search');
 
     expect(await screen.findByText('Collected')).toBeOnTheScreen();
   });
