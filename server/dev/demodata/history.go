@@ -39,6 +39,7 @@ func insertHistory(ctx context.Context, tx *gorm.DB, server *devserver.Server, o
 			Catalog:   &catalog.Service{DB: tx},
 			PayPal:    paypal.NewClient(fakepaypal.NewClientConfig(payPalServer.URL)),
 			PublicURL: server.URL,
+			Cache:     ordering.NewCache(),
 		},
 	}
 	for index, definition := range orders {
