@@ -52,6 +52,7 @@ export function BranchCard({
   const isInOtherTown = useAppSelector(selectTownId) !== branch.townId;
   const status = useBranchStatus(branch);
   const coverHeight = useCoverHeight();
+  const isNarrow = useWindowDimensions().width < minWidthForDeliveryLabel;
   const distance =
     position && roundDistance(calculateDistanceMeters(position, branch));
   const details = [
@@ -73,11 +74,11 @@ export function BranchCard({
           style={[styles.cover, { height: coverHeight }]}
         />
         <Column gap="xxs" style={styles.body}>
-          <Row wrap justify="space-between" style={styles.titleRow}>
+          <Row wrap={!isNarrow} justify="space-between" style={styles.titleRow}>
             <Text variant="label" style={styles.shrinking}>
               {branch.name}
             </Text>
-            {branch.offersDelivery && <DeliveryBadge />}
+            {branch.offersDelivery && <DeliveryBadge isCompact={isNarrow} />}
           </Row>
           <Text color="textSecondary">
             {details.filter(Boolean).join(' · ')}
@@ -95,12 +96,11 @@ export function BranchCard({
   );
 }
 
-/** A narrow window shows only the icon, which fits beside the branch's name. */
-function DeliveryBadge(): ReactNode {
+/** `isCompact` shows only the icon, which fits beside the branch's name. */
+function DeliveryBadge({ isCompact }: { isCompact: boolean }): ReactNode {
   const { t } = useTranslation();
   const label = t('common.orderMode.delivery');
-  const isNarrow = useWindowDimensions().width < minWidthForDeliveryLabel;
-  return isNarrow ? (
+  return isCompact ? (
     <View role="img" aria-label={label}>
       <IconCircle icon="bicycle" size={28} />
     </View>
