@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import {
   buildItem,
   components,
@@ -92,31 +91,19 @@ it('renders only the visible rows of 1,200 items', async () => {
   expect((await screen.findAllByRole('switch')).length).toBeLessThan(50);
 });
 
-// The Jest preset has a fontScale of 2, which hides the arrows.
-describe('with a fontScale of 1', () => {
-  let getDimensions;
+it('saves the sort order after a move', async () => {
+  fakeApi.setResponse('PUT /branches/:id/menu/sort');
+  await openMenuAdmin();
+  await pressButton('Organise the menu');
+  await pressButton(/Reorder groups/);
 
-  beforeEach(() => {
-    const dimensions = { ...Dimensions.get('window'), fontScale: 1 };
-    getDimensions = jest.spyOn(Dimensions, 'get').mockReturnValue(dimensions);
-  });
+  await pressButton('Move Belag up');
 
-  afterEach(() => getDimensions.mockRestore());
-
-  it('saves the sort order after a move', async () => {
-    fakeApi.setResponse('PUT /branches/:id/menu/sort');
-    await openMenuAdmin();
-    await pressButton('Organise the menu');
-    await pressButton(/Reorder groups/);
-
-    await pressButton('Move Belag up');
-
-    await waitFor(() =>
-      expect(listBodies('PUT /branches/:id/menu/sort')).toEqual([
-        { kind: 'component_groups', ids: ['group-filling', 'group-bread'] },
-      ]),
-    );
-  });
+  await waitFor(() =>
+    expect(listBodies('PUT /branches/:id/menu/sort')).toEqual([
+      { kind: 'component_groups', ids: ['group-filling', 'group-bread'] },
+    ]),
+  );
 });
 
 it('moves an item to the position chosen in its sheet', async () => {
