@@ -17,6 +17,8 @@ const (
 	// uniqueTTL is how long a queued or running job makes asynq drop the copies that the other
 	// replicas enqueue. It also bounds the delay after a replica is killed during a run.
 	uniqueTTL = time.Minute
+	// shutdownTimeout exceeds the timeout of a run's PayPal calls, which ignore cancellation.
+	shutdownTimeout = 20 * time.Second
 )
 
 // redisConnection implements asynq.RedisConnOpt, so that asynq opens and closes its own clients.
@@ -48,8 +50,9 @@ func RunPeriodically(ctx context.Context, redisOptions redis.Options, jobs []Job
 
 	server := asynq.NewServer(connection, asynq.Config{
 		// Enough workers for every run that can overlap, so that a slow job never delays another.
-		Concurrency: len(jobs) * int(runTimeout/uniqueTTL),
-		Logger:      logger,
+		Concurrency:     len(jobs) * int(runTimeout/uniqueTTL),
+		Logger:          logger,
+		ShutdownTimeout: shutdownTimeout,
 	})
 	if err := server.Start(mux); err != nil {
 		return fmt.Errorf("start job workers: %w", err)

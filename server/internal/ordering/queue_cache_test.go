@@ -13,7 +13,7 @@ import (
 	"frischweg.de/server/internal/paypal"
 )
 
-// requireCurrentQueue compares the queue with the branch search, which uses no cache. The branch
+// requireCurrentQueue compares the queue with the branch search, which caches no order. The branch
 // must have exactly one order.
 func (f *orderFixture) requireCurrentQueue(client *apitest.Client) {
 	f.t.Helper()
