@@ -36,6 +36,10 @@ UNION ALL (
 	JOIN payments ON payments.id = failed.payment_id
 	JOIN orders ON orders.id = failed.order_id
 	WHERE failed.status = 'failed' AND payments.refunded_cents < payments.captured_cents
+		AND failed.amount_cents > (
+			SELECT coalesce(sum(returned.amount_cents), 0) FROM refunds AS returned
+			WHERE returned.order_id = failed.order_id AND returned.payment_id = failed.payment_id
+				AND returned.created_at >= failed.created_at AND returned.cause = 'provider_refund')
 		AND NOT (orders.status IN ('collected', 'delivered')
 			AND failed.cause IN ('customer_cancelled', 'rejected', 'not_accepted'))
 		AND NOT EXISTS (

@@ -115,3 +115,15 @@ func TestSuccessfulRetryEndsIncidentOfFailedLineRefund(t *testing.T) {
 
 	assert.Empty(t, f.listIncidentKinds())
 }
+
+func TestIncidentOfFailedLineRefundEndsOnceRefundsAtPayPalReachItsAmount(t *testing.T) {
+	f := newOrderFixture(t)
+	orderID, _ := f.createOrderWithFailedLineRefund()
+	f.staff.AdvanceOrder(orderID, "accept", "ready", "collect")
+
+	f.refundAtPayPal(fakepaypal.ProviderRefund{OrderID: orderID, AmountCents: 249})
+	assert.Equal(t, incidentKinds{apitypes.IncidentKindRefundFailed}, f.listIncidentKinds())
+
+	f.refundAtPayPal(fakepaypal.ProviderRefund{OrderID: orderID, AmountCents: 1})
+	assert.Empty(t, f.listIncidentKinds())
+}
