@@ -28,7 +28,7 @@ export function PickupHandover({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const handover = usePickupHandover(branchId);
-  const { data: orders = [] } = useQueue(branchId);
+  const { data: orders = [], error: queueError } = useQueue(branchId);
   const readyOrders = orders.filter(order =>
     order.allowedActions.includes('collect'),
   );
@@ -118,6 +118,7 @@ export function PickupHandover({
       <ReadyOrdersSheet
         disclosure={ordersSheet}
         orders={readyOrders}
+        hasQueueError={queueError !== undefined}
         onSelect={confirmWithoutCode}
       />
       <StatusChangeDialog

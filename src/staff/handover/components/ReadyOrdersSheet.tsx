@@ -12,16 +12,34 @@ import { countRemainingUnits } from '../../queue/queueRules';
 interface ReadyOrdersSheetProps {
   disclosure: Disclosure;
   orders: StaffOrder[];
+  /** The latest request for the queue failed, so `orders` may be incomplete. */
+  hasQueueError: boolean;
   onSelect: (order: StaffOrder) => void;
 }
 
 export function ReadyOrdersSheet({
   disclosure,
   orders,
+  hasQueueError,
   onSelect,
 }: ReadyOrdersSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
+
+  function renderHint(): ReactNode {
+    if (hasQueueError) {
+      return <Notice tone="danger" message={t('queue.alerts.queueStale')} />;
+    }
+    if (orders.length === 0) {
+      return (
+        <Notice tone="info" message={t('handover.withoutCode.noneReady')} />
+      );
+    }
+    return (
+      <Text color="textSecondary">{t('handover.withoutCode.onlyReady')}</Text>
+    );
+  }
+
   return (
     <ActionSheet
       sheet={disclosure}
@@ -36,11 +54,7 @@ export function ReadyOrdersSheet({
         onPress: () => onSelect(order),
       }))}
     >
-      {orders.length > 0 ? (
-        <Text color="textSecondary">{t('handover.withoutCode.onlyReady')}</Text>
-      ) : (
-        <Notice tone="info" message={t('handover.withoutCode.noneReady')} />
-      )}
+      {renderHint()}
     </ActionSheet>
   );
 }

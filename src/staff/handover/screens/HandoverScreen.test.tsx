@@ -5,7 +5,7 @@ import {
   paidOrder,
   readyOrder,
 } from '../../../../dev/fakeApi/fixtures/queue';
-import { fakeApi } from '../../../../dev/testing/renderApp';
+import { fakeApi, services } from '../../../../dev/testing/renderApp';
 import {
   renderCounter,
   setOrderResponse,
@@ -120,6 +120,18 @@ describe('pickup code', () => {
     expect(
       await screen.findByText('Marked as collected without a code'),
     ).toBeOnTheScreen();
+  });
+
+  it('warns that ready orders may be missing when the queue request fails', async () => {
+    fakeApi.setError('GET /branches/:id/queue', 500, 'internal_error');
+    services.push.emitEvent({
+      type: 'queue_changed',
+      branchId: readyOrder.branchId,
+    });
+
+    await pressButton('Hand over without a code');
+
+    expect(await screen.findByText(/Orders may be missing/)).toBeOnTheScreen();
   });
 });
 
