@@ -44,7 +44,7 @@ export function listSecondaryActions(order: StaffOrder): SecondaryAction[] {
 }
 
 /**
- * No step can be undone. `deliver` also ends every refund by staff, and finishing the order of a
+ * No step can be undone. After `deliver`, staff can no longer refund. Finishing the order of a
  * later day notifies its customer too early and removes it from the open production totals.
  */
 export function needsConfirmation(

@@ -13,7 +13,7 @@ import { formatOpeningRange } from '../openingRanges';
 interface HoursRowProps {
   title: string;
   ranges?: OpeningRanges;
-  /** Sets the ranges below `title`, even if they would fit beside it. */
+  /** Renders the ranges below `title`, even if they would fit beside it. */
   isStacked?: boolean;
   onPress: () => void;
 }

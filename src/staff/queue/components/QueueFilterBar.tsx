@@ -24,7 +24,7 @@ interface QueueFilterBarProps {
   onChange: (filter: QueueFilter) => void;
 }
 
-/** Sets each count above its label, so that all four filters fit a narrow phone without scrolling. */
+/** Renders each count above its label, so that all four filters fit a narrow phone without scrolling. */
 export function QueueFilterBar({
   groups,
   value,

@@ -1,12 +1,17 @@
 import { screen } from '@testing-library/react-native';
-import { collectedOrder } from '../../../../dev/fakeApi/fixtures/queue';
+import {
+  collectedOrder,
+  otherPaidOrder,
+} from '../../../../dev/fakeApi/fixtures/queue';
 import { fakeApi } from '../../../../dev/testing/renderApp';
 import { renderCounter } from '../../../../dev/testing/renderCounter';
 import { fillField, pressButton } from '../../../../dev/testing/userActions';
 
+const ordersBySearch = { '': [otherPaidOrder], '14': [collectedOrder] };
+
 beforeEach(async () => {
   fakeApi.setResponse('GET /branches/:id/orders', ({ query }) => ({
-    data: query.search === '14' ? [collectedOrder] : [],
+    data: ordersBySearch[query.search ?? ''] ?? [],
   }));
   await renderCounter();
   await pressButton('Find an order');
