@@ -53,7 +53,7 @@ export function PayBar({ cartQuote, blocker, fixes }: PayBarProps): ReactNode {
             disabled={isSubmitting}
             onPress={fixes.chooseTime}
           />
-          <Column align="flex-end">
+          <Column align="flex-end" style={styles.totalColumn}>
             {totals.totalCents !== undefined && (
               <Text variant="label" maxFontSizeMultiplier={maxBarFontScale}>
                 {formatPrice(totals.totalCents)}
@@ -62,7 +62,9 @@ export function PayBar({ cartQuote, blocker, fixes }: PayBarProps): ReactNode {
             {quote ? (
               <TermsLink />
             ) : (
-              <Text {...captionProps}>{t('cart.pay.checkingCart')}</Text>
+              <Text {...captionProps} align="right">
+                {t('cart.pay.checkingCart')}
+              </Text>
             )}
           </Column>
         </Row>
@@ -121,7 +123,7 @@ function TermsLink(): ReactNode {
       onPress={() => config && openLink(config.termsUrl)}
       style={styles.termsLink}
     >
-      <Text {...captionProps}>
+      <Text {...captionProps} align="right">
         {t('cart.pay.termsPrefix')}
         <Text {...captionProps} style={styles.underlined}>
           {t('cart.pay.terms')}
@@ -134,6 +136,8 @@ function TermsLink(): ReactNode {
 
 const styles = StyleSheet.create({
   summary: { minHeight: minTouchSize, marginBottom: -spacing.xs },
+  // At a large font scale the caption wraps, so that the due time keeps most of the row.
+  totalColumn: { maxWidth: '45%' },
   message: { paddingVertical: spacing.xs },
   fixButton: {
     flexShrink: 1,

@@ -106,7 +106,7 @@ export const cart = {
       pickup: 'Abholzeit ändern',
       delivery: 'Lieferzeit ändern',
     },
-    termsPrefix: 'Es gelten unsere ',
+    termsPrefix: 'Es gelten die ',
     terms: 'AGB',
     termsSuffix: '.',
     checkingCart: 'Wir prüfen kurz …',
