@@ -24,23 +24,17 @@ const reasonLabels: Partial<
 interface SlotGridProps {
   slots: Slot[];
   selectedSlot?: Slot;
-  disabled: boolean;
   onSelect: (slot: Slot) => void;
 }
 
 export function SlotGrid({
   slots,
   selectedSlot,
-  disabled,
   onSelect,
 }: SlotGridProps): ReactNode {
   const width = useIsTextLarge() ? '50%' : '25%';
   return (
-    <Row
-      wrap
-      align="stretch"
-      style={[styles.grid, disabled && styles.disabled]}
-    >
+    <Row wrap align="stretch" style={styles.grid}>
       {slots.map(slot => (
         <View key={slot.dueAt} style={[styles.cell, { width }]}>
           <SlotTile
@@ -94,7 +88,6 @@ function SlotTile({ slot, isSelected, onPress }: SlotTileProps): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { margin: -spacing.xs },
-  disabled: { opacity: 0.4, pointerEvents: 'none' },
   cell: { padding: spacing.xs },
   tile: {
     flexGrow: 1,

@@ -92,15 +92,14 @@ export function SlotSheet({
           />
         </SlotMessage>
       )}
-      {!hasFailed && !query.data && (
+      {isStale && !hasFailed && (
         <GridSkeleton columnCount={4} rowCount={11} tileHeight={44} gap="sm" />
       )}
-      {!hasFailed && query.data && (
+      {!isStale && query.data && (
         <DaySlots slotList={query.data}>
           <SlotGrid
             slots={query.data.data}
             selectedSlot={selectedSlot}
-            disabled={isStale}
             onSelect={({ dueAt }) => setSelection({ dueAt })}
           />
         </DaySlots>

@@ -174,6 +174,22 @@ it('names both opening ranges of a day with a lunch break', async () => {
   ).toBeOnTheScreen();
 });
 
+it('hides the empty state of a closed date while the next date is loading', async () => {
+  await openSlotSheet({
+    ...buildSlotList('2027-01-10', []),
+    days: [
+      { date: '2027-01-10', isOpen: false },
+      { date: '2027-01-11', isOpen: true },
+    ],
+  });
+  await screen.findByText(/^There are no times on this day/);
+  fakeApi.setResponse('GET /branches/:id/slots', () => new Promise(() => {}));
+
+  await pressControl('radio', /^Tomorrow/);
+
+  expect(screen.queryByText(/^There are no times on this day/)).toBeNull();
+});
+
 it('explains on a tap why a slot is too soon', async () => {
   await openSlotSheet(
     buildSlotList('2027-01-12', [
