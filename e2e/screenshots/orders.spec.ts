@@ -117,6 +117,24 @@ test('order list of a guest', async ({ api, openApp, captureScreen, t }) => {
   await captureScreen(page, 'orders-guest');
 });
 
+test('order of a guest', async ({ api, token, openApp, captureScreen, t }) => {
+  const order = await placeOrder(api, token);
+  const page = await openApp({ ...(await createGuestOptions(api)), token });
+  await expect(getText(page, t('orders.headline.paid'))).toBeVisible();
+  await page.clock.fastForward('15:00');
+  // Only a notification opens an order for a guest. The handle outlives its removal from the page.
+  const reminder = await page
+    .getByText(t('orders.reminder.title.pickup'))
+    .elementHandle();
+  await api.send('DELETE /auth/session', { token });
+  await getButton(page, t('auth.browse')).click();
+  await expect(getText(page, order.branch.name)).toBeVisible();
+
+  await reminder?.evaluate((element: HTMLElement) => element.click());
+  await expect(getText(page, t('orders.list.guestTitle'))).toBeVisible();
+  await captureScreen(page, 'order-guest');
+});
+
 test('pickup order', async ({
   api,
   token,

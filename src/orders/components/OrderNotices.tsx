@@ -48,9 +48,7 @@ export function OrderNotices({ order }: { order: Order }): ReactNode {
             hasMissingUnits
               ? 'orders.notice.missingUnits'
               : 'orders.notice.partialRefund',
-            {
-              amount: formatPrice(order.refundedCents),
-            },
+            { amount: formatPrice(order.refundedCents) },
           )}
         />
       )}
