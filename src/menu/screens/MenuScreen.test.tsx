@@ -5,13 +5,18 @@ import {
   menu,
   shop,
 } from '../../../dev/fakeApi/fixtures/catalog';
-import { fakeApi, services } from '../../../dev/testing/renderApp';
+import { buildCartLine } from '../../../dev/fakeApi/fixtures/checkout';
+import { fakeApi, restartApp, services } from '../../../dev/testing/renderApp';
 import {
   openMenu,
   expectCartLines,
   pullToRefresh,
 } from '../../../dev/testing/shoppingActions';
-import { fillField, pressButton } from '../../../dev/testing/userActions';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../../dev/testing/userActions';
 import { toBerlinDate } from '../../i18n/berlinTime';
 
 function setMenuItems(...menuItems) {
@@ -226,6 +231,42 @@ it('shows an error for a branch that no longer exists', async () => {
 
   await screen.findByText('That didn’t work');
   expect(screen.queryByText(branch.name)).toBeNull();
+});
+
+it('does not show the opening status of an earlier visit while the branch loads', async () => {
+  fakeApi.setResponse('GET /branches/:id', { ...branch, isOpen: false });
+  await openMenu();
+  await screen.findByText('Closed');
+  fakeApi.setResponse('GET /branches/:id', () => new Promise(() => {}));
+  await restartApp();
+
+  await pressButton(branch.name);
+
+  await screen.findByText('Kaiserbrötchen');
+  expect(screen.queryByText('Closed')).toBeNull();
+});
+
+it('starts at the first category when the cart opens another branch’s menu', async () => {
+  const cartBranch = { ...branch, id: 'branch-2', name: 'Eichenhof' };
+  const [category] = menu.categories;
+  fakeApi.setResponse('GET /branches', { data: [branch, cartBranch] });
+  fakeApi.setResponse('GET /branches/:id/menu', {
+    ...menu,
+    categories: [
+      { ...category, items: [items.roll] },
+      { ...category, id: 'category-2', name: 'Brot', items: [items.loaf] },
+    ],
+  });
+  fakeApi.setResponse('POST /orders/quote', () => new Promise(() => {}));
+  await openMenu({ cart: { branch: cartBranch, lines: [buildCartLine()] } });
+  await pressControl('radio', 'Brot');
+  await pressButton(/^Cart/);
+
+  await pressButton('Add more items');
+
+  expect(
+    await screen.findByRole('radio', { name: category.name }),
+  ).toBeChecked();
 });
 
 it('names the seller in the branch sheet', async () => {

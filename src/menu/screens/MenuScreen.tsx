@@ -29,14 +29,17 @@ import { useMenuScroll } from '../useMenuScroll';
 
 export function MenuScreen({ route }: ScreenProps<'Menu'>): ReactNode {
   const { t } = useTranslation();
-  const branchQuery = useMenuBranch(route.params.branchId);
-  const menuQuery = useMenu(route.params.branchId);
+  const { branchId } = route.params;
+  const branchQuery = useMenuBranch(branchId);
+  const menuQuery = useMenu(branchId);
   const failedQuery = [branchQuery, menuQuery].find(
     query => query.error && !query.data,
   );
   if (branchQuery.data && !failedQuery) {
+    // The key resets the scroll position when the cart returns here with another `branchId`.
     return (
       <BranchMenu
+        key={branchId}
         branch={branchQuery.data}
         menu={menuQuery.data}
         onRefresh={menuQuery.refetch}
