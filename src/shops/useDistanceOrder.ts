@@ -27,13 +27,20 @@ export function useDistanceOrder(): DistanceOrder {
       if (!isEnabled) {
         return;
       }
+      let isActive = true;
       void location.getPosition().then(currentPosition => {
+        if (!isActive) {
+          return;
+        }
         setPosition(currentPosition);
         if (!currentPosition) {
           dispatch(settingsChanged({ isDistanceOrderEnabled: false }));
           showToast(t('shops.noLocation'), 'info');
         }
       });
+      return () => {
+        isActive = false;
+      };
     }, [dispatch, isEnabled, location, t]),
   );
 

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildProfile } from '../../../dev/fakeApi/fixtures/account';
 import { branch } from '../../../dev/fakeApi/fixtures/catalog';
 import { fakeApi, renderApp, services } from '../../../dev/testing/renderApp';
@@ -89,6 +89,20 @@ it('requests the position only when distance order is chosen', async () => {
   await waitFor(() =>
     expect(services.location.getPosition).toHaveBeenCalledTimes(1),
   );
+});
+
+it('ignores a position request that fails after the screen was left', async () => {
+  let resolvePosition;
+  services.location.getPosition.mockReturnValue(
+    new Promise(resolve => (resolvePosition = resolve)),
+  );
+  await renderShops({ settings: { isDistanceOrderEnabled: true } });
+  await pressButton(branch.name);
+  await screen.findByText('Kaiserbrötchen');
+
+  await act(async () => resolvePosition(null));
+
+  expect(screen.queryByText(/can’t sort by distance/)).toBeNull();
 });
 
 it('offers no map in a build without one', async () => {
