@@ -26,7 +26,10 @@ export function RecordLoader<Entry extends { id: string }>({
 }: RecordLoaderProps<Entry>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const currentRecord = records?.find(record => record.id === id);
+  // During the refetch that follows a save, `records` still has the values from before it.
+  const currentRecord = query.isFetching
+    ? undefined
+    : records?.find(record => record.id === id);
   const [initialRecord, setInitialRecord] = useState(currentRecord);
   if (currentRecord && !initialRecord) {
     setInitialRecord(currentRecord);
@@ -39,14 +42,18 @@ export function RecordLoader<Entry extends { id: string }>({
     <Screen>
       <ScreenHeader title={t('common.edit')} />
       <QueryContent query={query} skeleton={<FormSkeleton />}>
-        {() => (
-          <EmptyState
-            illustration="paper-bag-empty"
-            title={t('forms.noResultsTitle')}
-            message={t('errors.not_found')}
-            action={{ label: t('common.close'), onPress: navigation.goBack }}
-          />
-        )}
+        {() =>
+          query.isFetching ? (
+            <FormSkeleton />
+          ) : (
+            <EmptyState
+              illustration="paper-bag-empty"
+              title={t('forms.noResultsTitle')}
+              message={t('errors.not_found')}
+              action={{ label: t('common.close'), onPress: navigation.goBack }}
+            />
+          )
+        }
       </QueryContent>
     </Screen>
   );
