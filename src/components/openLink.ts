@@ -10,8 +10,6 @@ export function openLink(url: string): void {
 }
 
 export function callPhoneNumber(phone: string): void {
-  // "+49 (0) 211" is dialled without the bracketed zero.
-  openLink(
-    `tel:${phone.replace(/^(\+\d+\s*)\(0\)/, '$1').replace(/[^\d+]/g, '')}`,
-  );
+  // After a country code, as in "+49 (0) 211", the bracketed zero is not dialled.
+  openLink(`tel:${phone.replace(/(.)\(0\)/, '$1').replace(/[^\d+]/g, '')}`);
 }
