@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import {
   colors,
+  maxFontScale as defaultMaxFontScale,
   minTouchSize,
   radii,
   shadows,
@@ -46,6 +47,8 @@ export interface ButtonProps {
   isBusy?: boolean;
   disabled?: boolean;
   accessibilityLabel?: string;
+  /** Limits the growth of a label whose longest word would not fit at a large text size. */
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -66,6 +69,7 @@ export function Button({
   isBusy = false,
   disabled = false,
   accessibilityLabel = label,
+  maxFontScale = defaultMaxFontScale,
   style,
 }: ButtonProps): ReactNode {
   const { fill, text } = disabled
@@ -93,6 +97,7 @@ export function Button({
           variant={isLarge ? 'label' : 'bodyStrong'}
           color={text}
           align="center"
+          maxFontSizeMultiplier={maxFontScale}
           style={styles.label}
         >
           {label}
