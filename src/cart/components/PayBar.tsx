@@ -71,6 +71,7 @@ export function PayBar({ cartQuote, blocker, fixes }: PayBarProps): ReactNode {
       )}
       <Button
         label={t('cart.pay.submit')}
+        maxFontScale={maxBarFontScale}
         disabled={blocker !== undefined}
         isBusy={isSubmitting || (!blocker && !quote)}
         onPress={() => quote && startCheckout(quote.totalCents)}
