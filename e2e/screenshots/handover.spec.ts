@@ -1,6 +1,6 @@
 import { test, typeCode } from '../support/counter';
 import { expect } from '../support/fixtures';
-import { holdRequests } from '../support/network';
+import { failRequests, holdRequests } from '../support/network';
 import { getButton, getText } from '../support/userActions';
 
 test('pickup code', async ({ counter, openApp, captureScreen, context, t }) => {
@@ -72,6 +72,13 @@ test('without a code', async ({ counter, openApp, captureScreen, t }) => {
     getText(page, t('handover.withoutCode.noneReady')),
   ).toBeInViewport();
   await captureScreen(page, 'handover-ready-orders-empty');
+
+  await failRequests(page, /queue$/);
+  await counter.createOrder();
+  await expect(page.getByRole('dialog')).toContainText(
+    t('queue.alerts.queueStale'),
+  );
+  await captureScreen(page, 'handover-ready-orders-error');
 });
 
 test('voucher', async ({ counter, openApp, captureScreen, t }) => {

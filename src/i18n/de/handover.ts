@@ -16,7 +16,7 @@ export const handover = {
     alreadyPaid: 'Bereits bezahlt',
     completeSteps: 'Übergeben',
     unknownCodeHint:
-      'Kein Tippfehler? Vielleicht ist sie schon als abgeholt gebucht, auch nach einem Verbindungsfehler.',
+      'Kein Tippfehler? Vielleicht ist die Bestellung schon als abgeholt gebucht, auch nach einem Verbindungsfehler.',
     search: 'Suchen',
   },
   withoutCode: {

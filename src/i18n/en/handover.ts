@@ -18,7 +18,7 @@ export const handover: typeof de = {
     alreadyPaid: 'Already paid',
     completeSteps: 'Hand over now',
     unknownCodeHint:
-      'No typo? It may already be marked as collected, even after a connection error.',
+      'No typo? The order may already be marked as collected, even after a connection error.',
     search: 'Search',
   },
   withoutCode: {
