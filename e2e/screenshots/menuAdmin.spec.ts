@@ -47,6 +47,10 @@ test('menu admin lists', async ({
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await getButton(page, t('common.back')).click();
+  await page.getByRole('searchbox').fill('Gouda');
+  await expect(page.getByRole('switch')).toHaveCount(1);
+  await captureScreen(page, 'menu-admin-search');
+
   await page.getByRole('searchbox').fill('Kaviar');
   await expect(getText(page, t('forms.noResultsTitle'))).toBeVisible();
   await captureScreen(page, 'menu-admin-no-results');

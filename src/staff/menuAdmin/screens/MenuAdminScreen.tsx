@@ -33,8 +33,8 @@ export function MenuAdminScreen({
   const [segment, setSegment] = useState<'items' | 'components'>('items');
   const [search, setSearch] = useState('');
   const deferredSearch = useDeferredValue(search.trim());
-  const isTextLarge = useIsTextLarge();
-  // With large text, a pinned notice would leave no room for the list.
+  // With large text or the search's keyboard, a pinned notice would leave no room for the list.
+  const isNoticePinned = !useIsTextLarge() && deferredSearch === '';
   const notice = <AffectedOrdersNotice branchId={branchId} />;
   const SegmentList = segment === 'items' ? ItemList : ComponentList;
 
@@ -71,7 +71,7 @@ export function MenuAdminScreen({
           value={segment}
           onChange={setSegment}
         />
-        {!isTextLarge && notice}
+        {isNoticePinned && notice}
       </ListToolbar>
       <QueryContent query={menuQuery}>
         {menu => (
@@ -80,7 +80,7 @@ export function MenuAdminScreen({
               menu={menu}
               search={deferredSearch}
               editor={editor}
-              notice={isTextLarge && notice}
+              notice={!isNoticePinned && notice}
               onClearSearch={() => setSearch('')}
               onRefresh={menuQuery.refetch}
             />
