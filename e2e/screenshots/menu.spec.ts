@@ -78,6 +78,25 @@ test('menu of a closed branch', async ({ api, openApp, captureScreen, t }) => {
   await captureScreen(page, 'menu-branch');
 });
 
+test('special opening hours', async ({ api, openApp, captureScreen, t }) => {
+  const branch = await api.findBranch();
+  await api.send(`PATCH /branches/${branch.id}`, {
+    token: await api.createSession({ role: 'operator' }),
+    body: {
+      hoursOverrides: [
+        { date: '2027-03-09', ranges: [['06:00', '12:00']] },
+        { date: '2027-03-19', ranges: [] },
+      ],
+    },
+  });
+  const page = await openApp(await createGuestOptions(api));
+  await getRow(page, branch.name).click();
+  await getButton(page, t('menu.branch.open')).click();
+  await expect(getButton(page, t('common.close'))).toBeInViewport();
+  await getText(page, t('menu.branch.seller')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'menu-branch-special-hours');
+});
+
 test('menu with long text', async ({
   api,
   context,
