@@ -1,3 +1,4 @@
+import type { Store } from '@reduxjs/toolkit';
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
@@ -12,6 +13,46 @@ import {
 } from './slices/connectivitySlice';
 
 const probeIntervalMs = 3_000;
+export const minReconnectIntervalMs = 3_000;
+
+/**
+ * Calls `onChange(false)` at most once per `minReconnectIntervalMs`. A reconnect refetches every
+ * query, so one query that keeps getting no response would otherwise cause a request loop.
+ */
+function subscribeToOfflineState(
+  store: Store<RootState>,
+  onChange: (isOffline: boolean) => void,
+): () => void {
+  let wasOffline = selectIsOffline(store.getState());
+  let lastReconnectAtMs = 0;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function reportReconnect(): void {
+    lastReconnectAtMs = Date.now();
+    onChange(false);
+  }
+
+  const unsubscribe = store.subscribe(() => {
+    const isOffline = selectIsOffline(store.getState());
+    if (isOffline === wasOffline) {
+      return;
+    }
+    wasOffline = isOffline;
+    clearTimeout(reconnectTimer);
+    if (isOffline) {
+      onChange(true);
+    } else if (Date.now() - lastReconnectAtMs < minReconnectIntervalMs) {
+      reconnectTimer = setTimeout(reportReconnect, minReconnectIntervalMs);
+    } else {
+      reportReconnect();
+    }
+  });
+
+  return () => {
+    clearTimeout(reconnectTimer);
+    unsubscribe();
+  };
+}
 
 /** Tracks whether the app is offline, and refetches when it returns online or to the foreground. */
 export function useConnectivitySync(): void {
@@ -43,14 +84,10 @@ export function useConnectivitySync(): void {
       setupListeners(
         dispatch,
         (_dispatch, { onFocus, onFocusLost, onOnline, onOffline }) => {
-          let wasOffline = selectIsOffline(store.getState());
-          const unsubscribeFromStore = store.subscribe(() => {
-            const isOffline = selectIsOffline(store.getState());
-            if (isOffline !== wasOffline) {
-              wasOffline = isOffline;
-              dispatch(isOffline ? onOffline() : onOnline());
-            }
-          });
+          const unsubscribeFromStore = subscribeToOfflineState(
+            store,
+            isOffline => dispatch(isOffline ? onOffline() : onOnline()),
+          );
           const appStateSubscription = AppState.addEventListener(
             'change',
             appState =>
