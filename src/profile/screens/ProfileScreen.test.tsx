@@ -127,6 +127,19 @@ it('removes the token at sign-out even when the server is unreachable', async ()
   );
 });
 
+it('enables sign-in when the server returns after an offline sign-out', async () => {
+  await openProfile();
+  fakeApi.setReachable(false);
+  await signOut();
+  await screen.findByRole('button', { name: /Google/, disabled: true });
+
+  fakeApi.setReachable(true);
+
+  expect(
+    await screen.findByRole('button', { name: /Google/, disabled: false }),
+  ).toBeOnTheScreen();
+});
+
 it('removes cached pickup codes from the phone at sign-out', async () => {
   const order = buildOrder();
   const readAccountCache = () =>
