@@ -42,7 +42,10 @@ export function EmptyState({
       focusable
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.container}
+      contentContainerStyle={[
+        styles.container,
+        freeHeight < minArtworkSize && styles.compact,
+      ]}
     >
       <View
         style={[
@@ -76,6 +79,7 @@ const styles = StyleSheet.create({
     gap: 20,
     padding: spacing.xl,
   },
+  compact: { gap: spacing.md, paddingVertical: spacing.xs },
   circle: { borderRadius: radii.round, backgroundColor: colors.primaryTint },
   artwork: { flex: 1 },
   text: { maxWidth: 340 },
