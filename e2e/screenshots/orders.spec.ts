@@ -241,3 +241,24 @@ test('cancelled order', async ({ api, token, openApp, captureScreen, t }) => {
   ).toBeVisible();
   await captureScreen(page, 'order-refunded');
 });
+
+test('accepted order for a later date', async ({
+  api,
+  token,
+  openApp,
+  captureScreen,
+  t,
+}) => {
+  const order = await placeOrder(api, token, {
+    dueAt: '2027-03-13T08:00:00+01:00',
+  });
+  await advanceOrder(api, order, ['accept']);
+  const page = await openApp({ token, path });
+
+  await getText(page, t('orders.headline.scheduled')).click();
+
+  await expect(
+    page.getByRole('heading', { name: t('orders.headline.scheduled') }),
+  ).toBeVisible();
+  await captureScreen(page, 'order-scheduled');
+});

@@ -1,5 +1,9 @@
 import { buildOrder } from '../../dev/fakeApi/fixtures/orders';
-import { getUsablePickupCode, listTimelineSteps } from './orderState';
+import {
+  getDisplayStatus,
+  getUsablePickupCode,
+  listTimelineSteps,
+} from './orderState';
 
 function buildOrderWithEvents(statuses) {
   return buildOrder({
@@ -55,4 +59,16 @@ it.each([
   { isFullRefundPending: true },
 ])('has no usable pickup code for %j', overrides => {
   expect(getUsablePickupCode(buildOrder(overrides))).toBeUndefined();
+});
+
+it.each([
+  ['scheduled', '2027-07-05T23:59:00+02:00'],
+  ['accepted', '2027-07-06T00:00:00+02:00'],
+])('displays an accepted order for 6 July as %s at %s', (expected, now) => {
+  const order = buildOrder({
+    status: 'accepted',
+    dueAt: '2027-07-06T07:00:00+02:00',
+  });
+
+  expect(getDisplayStatus(order, Date.parse(now))).toBe(expected);
 });

@@ -1,4 +1,5 @@
 import type { Order, OrderMode, OrderStatus } from '../api';
+import { countDaysFromNow } from '../i18n/berlinTime';
 
 export const maxStepCount = 4;
 
@@ -34,13 +35,15 @@ export function isAbortedStatus(status: OrderStatus): boolean {
 }
 
 /** Refines the status for the texts in `orders.headline` and `orders.subline`. */
-export function getDisplayStatus({
-  status,
-  mode,
-  isFullRefundPending,
-}: Order): OrderStatus | 'undelivered' | 'refunding' {
+export function getDisplayStatus(
+  { status, mode, dueAt, isFullRefundPending }: Order,
+  nowMs: number,
+): OrderStatus | 'scheduled' | 'undelivered' | 'refunding' {
   if (isFullRefundPending) {
     return 'refunding';
+  }
+  if (status === 'accepted' && countDaysFromNow(dueAt, nowMs) > 0) {
+    return 'scheduled';
   }
   return status === 'cancelled' && mode === 'delivery' ? 'undelivered' : status;
 }

@@ -58,7 +58,7 @@ it('only updates the screen when notifications are off', async () => {
 
   services.push.emitEvent(acceptedEvent);
 
-  await screen.findByText('Being prepared');
+  await screen.findByText('Confirmed!');
   expect(services.notifications.showNotification).not.toHaveBeenCalled();
   expect(services.notifications.scheduleNotification).not.toHaveBeenCalled();
 });

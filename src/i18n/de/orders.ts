@@ -16,6 +16,7 @@ export const orders = {
   headline: {
     draft: 'Nicht bezahlt',
     paid: 'Bestellt!',
+    scheduled: 'Eingeplant!',
     accepted: 'Wird zubereitet',
     ready: 'Abholbereit!',
     out_for_delivery: 'Unterwegs!',
@@ -29,6 +30,7 @@ export const orders = {
   subline: {
     draft: 'Die Zahlung ist noch nicht bestätigt.',
     paid: '{{mode}} {{time}} Uhr',
+    scheduled: '{{mode}} {{time}} Uhr',
     accepted: '{{mode}} {{time}} Uhr',
     ready: 'Geh direkt zur App-Theke.',
     out_for_delivery: 'Deine Bestellung kommt zu dir.',

@@ -17,6 +17,7 @@ export const orders: typeof de = {
   headline: {
     draft: 'Not paid',
     paid: 'Order placed!',
+    scheduled: 'Confirmed!',
     accepted: 'Being prepared',
     ready: 'Ready for you!',
     out_for_delivery: 'On its way!',
@@ -30,6 +31,7 @@ export const orders: typeof de = {
   subline: {
     draft: 'The payment is not confirmed yet.',
     paid: '{{mode}} {{time}}',
+    scheduled: '{{mode}} {{time}}',
     accepted: '{{mode}} {{time}}',
     ready: 'Go straight to the app counter.',
     out_for_delivery: 'Your order is coming to you.',

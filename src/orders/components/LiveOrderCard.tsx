@@ -25,6 +25,7 @@ const maxTextScale = 1.3;
 export function LiveOrderCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const nowMs = useNow();
   const orders = useOpenOrders().data?.data ?? [];
   const order = orders.find(isAwaitingHandover) ?? orders[0];
   if (!order) {
@@ -48,7 +49,7 @@ export function LiveOrderCard(): ReactNode {
               numberOfLines={1}
               maxFontSizeMultiplier={maxTextScale}
             >
-              {t(`orders.headline.${getDisplayStatus(order)}`)}
+              {t(`orders.headline.${getDisplayStatus(order, nowMs)}`)}
             </Text>
             <Row gap="xs">
               <Text

@@ -7,6 +7,7 @@ import { BrandGradient } from '../../components/BrandGradient';
 import { Column, Row } from '../../components/Layout';
 import { LiveText } from '../../components/LiveText';
 import { Text } from '../../components/Text';
+import { useNow } from '../../components/useNow';
 import { useFormatters } from '../../i18n/formatters';
 import {
   radii,
@@ -37,7 +38,7 @@ export function OrderHero({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const { formatDayAndTime, formatPrice } = useFormatters();
   const { isNarrow, artworkSize } = useHeroLayout();
-  const status = getDisplayStatus(order);
+  const status = getDisplayStatus(order, useNow());
   return (
     <HeroBackground>
       <Row gap="sm">

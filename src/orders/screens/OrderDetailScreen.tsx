@@ -24,7 +24,7 @@ import { OrdersSignInPrompt } from '../components/OrdersSignInPrompt';
 import { OrderStatusCard } from '../components/OrderStatusCard';
 import { OrderSummary } from '../components/OrderSummary';
 import { ReorderButton } from '../components/ReorderButton';
-import { getDisplayStatus, isAwaitingHandover } from '../orderState';
+import { isAwaitingHandover } from '../orderState';
 import { useOrderDetail } from '../useOrderDetail';
 
 export function OrderDetailScreen({
@@ -80,13 +80,12 @@ function OrderContent({
 }): ReactNode {
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
-  const displayStatus = getDisplayStatus(order);
   const cancelButton = <CancelOrderButton order={order} />;
 
   // A new status appears at the top, which a small phone has scrolled away to reach Cancel.
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [displayStatus]);
+  }, [order.status, order.isFullRefundPending]);
 
   return (
     <Column fill>
