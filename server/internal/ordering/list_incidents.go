@@ -18,9 +18,27 @@ const (
 	pendingIncidentDelay = 5 * time.Minute
 )
 
+// failedRefundsSQL selects the amount that failed for each line, and for each whole payment. It
+// omits a refund that was repeated without failing, and one that was meant to cancel an order that
+// the customer has since received.
+const failedRefundsSQL = `
+SELECT failed.order_id, max(failed.amount_cents) AS amount_cents, min(failed.created_at) AS since
+FROM refunds AS failed
+JOIN payments ON payments.id = failed.payment_id
+JOIN orders ON orders.id = failed.order_id
+WHERE failed.status = 'failed' AND payments.refunded_cents < payments.captured_cents
+	AND NOT (orders.status IN ('collected', 'delivered')
+		AND failed.cause IN ('customer_cancelled', 'rejected', 'not_accepted'))
+	AND NOT EXISTS (
+		SELECT FROM refunds AS retry
+		WHERE retry.order_id = failed.order_id AND retry.payment_id = failed.payment_id
+			AND retry.order_line_id IS NOT DISTINCT FROM failed.order_line_id
+			AND retry.created_at >= failed.created_at
+			AND retry.status <> 'failed' AND retry.cause <> 'provider_refund')
+GROUP BY failed.order_id, failed.payment_id, failed.order_line_id`
+
 // incidentsSQL derives the incidents from the current state, so one disappears with its cause.
-// A failed refund ends when the money is returned, a new attempt is under way, or the customer has
-// received the order that the refund was meant to cancel.
+// An order's failed refunds are one incident, until refunds made at PayPal reach their sum.
 const incidentsSQL = `
 SELECT 'order_open' AS kind, id, id AS order_id, due_at AS since FROM orders
 WHERE ` + isOpenSQL + ` AND due_at <= @openCutoff
@@ -30,26 +48,14 @@ WHERE status = 'pending' AND created_at <= @pendingCutoff
 UNION ALL
 SELECT 'refund_pending', id, order_id, created_at FROM refunds
 WHERE status = 'pending' AND created_at <= @pendingCutoff
-UNION ALL (
-	SELECT DISTINCT ON (failed.order_id) 'refund_failed', failed.id, failed.order_id, failed.created_at
-	FROM refunds AS failed
-	JOIN payments ON payments.id = failed.payment_id
-	JOIN orders ON orders.id = failed.order_id
-	WHERE failed.status = 'failed' AND payments.refunded_cents < payments.captured_cents
-		AND failed.amount_cents > (
-			SELECT coalesce(sum(returned.amount_cents), 0) FROM refunds AS returned
-			WHERE returned.order_id = failed.order_id AND returned.payment_id = failed.payment_id
-				AND returned.created_at >= failed.created_at AND returned.cause = 'provider_refund')
-		AND NOT (orders.status IN ('collected', 'delivered')
-			AND failed.cause IN ('customer_cancelled', 'rejected', 'not_accepted'))
-		AND NOT EXISTS (
-			SELECT FROM refunds AS retry
-			WHERE retry.order_id = failed.order_id AND retry.payment_id = failed.payment_id
-				AND retry.order_line_id IS NOT DISTINCT FROM failed.order_line_id
-				AND retry.created_at >= failed.created_at
-				AND retry.status <> 'failed' AND retry.cause <> 'provider_refund')
-	ORDER BY failed.order_id, failed.created_at, failed.id
-)`
+UNION ALL
+SELECT 'refund_failed', order_id, order_id, since FROM (
+	SELECT order_id, sum(amount_cents) AS amount_cents, min(since) AS since
+	FROM (` + failedRefundsSQL + `) AS failed GROUP BY order_id
+) AS owed
+WHERE owed.amount_cents > (
+	SELECT coalesce(sum(refunds.amount_cents), 0) FROM refunds
+	WHERE refunds.order_id = owed.order_id AND refunds.created_at >= owed.since AND refunds.cause = 'provider_refund')`
 
 type incidentRow struct {
 	Kind apitypes.IncidentKind

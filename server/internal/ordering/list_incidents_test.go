@@ -127,3 +127,27 @@ func TestIncidentOfFailedLineRefundEndsOnceRefundsAtPayPalReachItsAmount(t *test
 	f.refundAtPayPal(fakepaypal.ProviderRefund{OrderID: orderID, AmountCents: 1})
 	assert.Empty(t, f.listIncidentKinds())
 }
+
+func TestIncidentOfTwoFailedLinesEndsOnceRefundsAtPayPalReachTheirSum(t *testing.T) {
+	f := newOrderFixture(t)
+	order, _ := f.createMixedOrder(180)
+	for _, line := range order.Lines {
+		f.requestDeclinedRefund(f.staff, order.ID, "line-refunds", newLineRefund(line, 1))
+	}
+
+	f.refundAtPayPal(fakepaypal.ProviderRefund{OrderID: order.ID, AmountCents: 570})
+	assert.Equal(t, incidentKinds{apitypes.IncidentKindRefundFailed}, f.listIncidentKinds())
+
+	f.refundAtPayPal(fakepaypal.ProviderRefund{OrderID: order.ID, AmountCents: 180})
+	assert.Empty(t, f.listIncidentKinds())
+}
+
+func TestIncidentCountsRepeatedlyFailedLineRefundOnce(t *testing.T) {
+	f := newOrderFixture(t)
+	orderID, request := f.createOrderWithFailedLineRefund()
+	f.requestDeclinedRefund(f.staff, orderID, "line-refunds", request)
+
+	f.refundAtPayPal(fakepaypal.ProviderRefund{OrderID: orderID, AmountCents: 250})
+
+	assert.Empty(t, f.listIncidentKinds())
+}
