@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     gap: 20,
     padding: spacing.xl,
   },
-  compact: { gap: spacing.md, paddingVertical: spacing.xs },
+  compact: { gap: spacing.md, paddingTop: spacing.xs },
   circle: { borderRadius: radii.round, backgroundColor: colors.primaryTint },
   artwork: { flex: 1 },
   text: { maxWidth: 340 },
