@@ -87,3 +87,13 @@ test.describe('without rewards', () => {
     await captureScreen(page, 'bonus-empty');
   });
 });
+
+test('failed voucher request', async ({ api, openApp, captureScreen, t }) => {
+  const page = await openApp({ token: await api.createSession() });
+  await failRequests(page, /^\/redemptions$/);
+
+  await openTab(page, t('common.tabs.bonus'));
+
+  await expect(getText(page, t('bonus.vouchersUnavailable'))).toBeVisible();
+  await captureScreen(page, 'bonus-vouchers-error');
+});

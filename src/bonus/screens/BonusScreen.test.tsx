@@ -185,3 +185,14 @@ it('loads the next page of the ledger at its end', async () => {
 
   expect(await screen.findByText('Second page')).toBeOnTheScreen();
 });
+
+it('offers a retry when the vouchers fail to load', async () => {
+  fakeApi.setError('GET /redemptions', 500, 'internal_error');
+  await openBonus();
+  await screen.findByText('Your vouchers could not be loaded.');
+  fakeApi.setResponse('GET /redemptions', { data: [voucher] });
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText(voucher.code)).toBeVisible();
+});

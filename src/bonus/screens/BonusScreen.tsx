@@ -5,6 +5,7 @@ import { api, usePointEntriesInfiniteQuery } from '../../api';
 import { CardSegment } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { List } from '../../components/List';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { StatusBarBackdrop } from '../../components/StatusBarBackdrop';
@@ -29,7 +30,7 @@ export function BonusScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const profile = useAppSelector(selectProfile);
   const rewardsQuery = useRewards();
-  const vouchers = useVouchers().data?.data ?? [];
+  const vouchersQuery = useVouchers();
   const ledgerQuery = usePointEntriesInfiniteQuery(undefined, {
     skip: !profile,
   });
@@ -50,7 +51,14 @@ export function BonusScreen(): ReactNode {
           rewards={rewardsQuery.data?.data ?? []}
         />
       </View>
-      {vouchers.map(voucher => (
+      {!vouchersQuery.data && vouchersQuery.error !== undefined && (
+        <Notice
+          tone="neutral"
+          message={t('bonus.vouchersUnavailable')}
+          action={{ label: t('common.retry'), onPress: vouchersQuery.refetch }}
+        />
+      )}
+      {vouchersQuery.data?.data.map(voucher => (
         <VoucherCard
           key={voucher.id}
           voucher={voucher}

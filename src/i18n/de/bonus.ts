@@ -6,6 +6,7 @@ export const bonus = {
   signIn: 'Anmelden und Punkte sammeln',
   voucherHint: 'An der Theke vorzeigen',
   voucherUsed: 'Gutschein eingelöst. Viel Freude damit!',
+  vouchersUnavailable: 'Wir konnten deine Gutscheine nicht laden.',
   rewards: 'Prämien',
   emptyTitle: 'Bald gibt es Prämien',
   emptyMessage: 'Sammle schon jetzt, deine Punkte bleiben dir erhalten.',

@@ -8,6 +8,7 @@ export const bonus: typeof de = {
   signIn: 'Sign in to collect points',
   voucherHint: 'Show it to staff',
   voucherUsed: 'Voucher used. Enjoy!',
+  vouchersUnavailable: 'Your vouchers could not be loaded.',
   rewards: 'Rewards',
   emptyTitle: 'Rewards are coming',
   emptyMessage: 'Start collecting now. You keep every point.',
