@@ -78,6 +78,19 @@ test('menu of a closed branch', async ({ api, openApp, captureScreen, t }) => {
   await captureScreen(page, 'menu-branch');
 });
 
+test('deactivated branch', async ({ api, openApp, captureScreen, t }) => {
+  const branch = await api.findBranch();
+  const page = await openApp(await createGuestOptions(api));
+  await expect(getRow(page, branch.name)).toBeVisible();
+  await api.send(`PATCH /branches/${branch.id}`, {
+    token: await api.createSession({ role: 'operator' }),
+    body: { active: false },
+  });
+  await getRow(page, branch.name).click();
+  await expect(getText(page, t('errors.branch_inactive'))).toBeVisible();
+  await captureScreen(page, 'menu-deactivated');
+});
+
 test('special opening hours', async ({ api, openApp, captureScreen, t }) => {
   const branch = await api.findBranch();
   await api.send(`PATCH /branches/${branch.id}`, {

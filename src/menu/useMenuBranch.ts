@@ -2,7 +2,7 @@ import { api, getErrorCode, type Branch, type QueryState } from '../api';
 import { useTownId } from '../shops/useTown';
 import { useBranch, usePersistedBranches } from '../store/cachedQueries';
 
-/** Uses the town's copy of the branch until its own response arrives, and no copy of a deleted branch. */
+/** Uses the town's copy of the branch until its own response arrives, and no copy of a deleted or deactivated branch. */
 export function useMenuBranch(branchId: string): QueryState<Branch> {
   const query = useBranch(branchId);
   // `query.data` can be a persisted copy, with the opening status of an earlier day.
@@ -12,9 +12,13 @@ export function useMenuBranch(branchId: string): QueryState<Branch> {
   const listedBranch = usePersistedBranches(useTownId())?.data.find(
     ({ id }) => id === branchId,
   );
-  const isDeleted = getErrorCode(query.error) === 'not_found';
+  const errorCode = getErrorCode(query.error);
+  const isUnavailable =
+    errorCode === 'not_found' || errorCode === 'branch_inactive';
   return {
     ...query,
-    data: isDeleted ? undefined : (fetchedBranch ?? listedBranch ?? query.data),
+    data: isUnavailable
+      ? undefined
+      : (fetchedBranch ?? listedBranch ?? query.data),
   };
 }

@@ -233,6 +233,16 @@ it('shows an error for a branch that no longer exists', async () => {
   expect(screen.queryByText(branch.name)).toBeNull();
 });
 
+it('says that a deactivated branch takes no orders', async () => {
+  fakeApi.setError('GET /branches/:id', 422, 'branch_inactive');
+
+  await openMenu();
+
+  expect(
+    await screen.findByText('This shop is not taking orders at the moment.'),
+  ).toBeOnTheScreen();
+});
+
 it('does not show the opening status of an earlier visit while the branch loads', async () => {
   fakeApi.setResponse('GET /branches/:id', { ...branch, isOpen: false });
   await openMenu();
