@@ -3,6 +3,14 @@ import { fillFields, getButtonByPrefix } from '../support/forms';
 import { test } from '../support/operator';
 import { getButton, getText, openTab, signIn } from '../support/userActions';
 
+async function refundOrder(page, reason) {
+  await page.getByRole('searchbox').fill('clara vogel');
+  await getButton(page, /Clara Vogel/).click();
+  await getButton(page, 'Refund order').click();
+  await fillFields(page, { Reason: reason });
+  await getButton(page, 'Refund €7.79').click();
+}
+
 test('a recommendation from an empty town shows as new in the operator’s list', async ({
   openApp,
   operatorToken,
@@ -32,18 +40,34 @@ test('the operator refunds a collected order with a reason', async ({
   const order = await counter.createOrder();
   await counter.applyActions(order, 'accept', 'ready', 'collect');
   const page = await openOperatorTool('Support');
-  await page.getByRole('searchbox').fill('clara vogel');
-  await getButton(page, /Clara Vogel/).click();
 
-  await getButton(page, 'Refund order').click();
-  await fillFields(page, { Reason: 'Wrong bag' });
-  await getButton(page, 'Refund €7.79').click();
+  await refundOrder(page, 'Wrong bag');
 
   await expect(getText(page, '“Wrong bag”')).toBeVisible();
   expect(await counter.getOrder(order)).toMatchObject({
     status: 'refunded',
     refundedCents: 779,
   });
+});
+
+test('polling finds the result of a pending refund', async ({
+  openOperatorTool,
+  api,
+  counter,
+  context,
+}) => {
+  await counter.createOrder();
+  await api.send('POST /dev/paypal/faults', { body: { refund: 'pending' } });
+  const page = await openOperatorTool('Support');
+  await refundOrder(page, 'Wrong bag');
+  await expect(
+    getText(page, 'A refund for this order is in progress.'),
+  ).toBeVisible();
+  await api.send('POST /dev/paypal/settle', { body: { outcome: 'completed' } });
+
+  await context.clock.fastForward(30_000);
+
+  await expect(getText(page, 'Refunded by support')).toBeVisible();
 });
 
 test('the settlement of the chosen month is mailed as CSV', async ({

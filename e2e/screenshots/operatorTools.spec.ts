@@ -62,6 +62,32 @@ test('support', async ({
   await captureScreen(page, 'operator-tools');
 });
 
+test('failed refund of a missing item', async ({
+  openOperatorTool,
+  api,
+  counter,
+  captureScreen,
+  t,
+}) => {
+  const order = await counter.createOrder();
+  await api.send('POST /dev/paypal/faults', { body: { refund: 'declined' } });
+  await expect(
+    counter.sendAsStaff(`POST /orders/${order.id}/line-refunds`, {
+      id: crypto.randomUUID(),
+      lineId: order.lines[0].id,
+      qty: 1,
+    }),
+  ).rejects.toThrow('refund_failed');
+  const page = await openOperatorTool(t('support.title'));
+
+  await getButton(page, /Clara Vogel/).click();
+
+  await expect(
+    getText(page, t('support.incidentHints.line_refund_failed')),
+  ).toBeVisible();
+  await captureScreen(page, 'support-order-line-refund-failed');
+});
+
 test('overdue delivery', async ({
   openOperatorTool,
   api,

@@ -21,6 +21,8 @@ export const support = {
       'PayPal hat die Erstattung noch nicht bestätigt. Wir fragen weiter nach. Bleibt es dabei, sieh in deinem PayPal-Konto nach.',
     refund_failed:
       'PayPal hat die Erstattung abgelehnt. Klär den Grund in deinem PayPal-Konto und erstatte dann noch einmal.',
+    line_refund_failed:
+      'PayPal hat die Erstattung eines fehlenden Artikels abgelehnt. Erstatte nur diesen Artikel: in den Bestellungen der Filiale, nach der Übergabe in deinem PayPal-Konto.',
   },
   openQueue: 'Bestellungen der Filiale',
   since: 'seit {{time}}',

@@ -23,6 +23,8 @@ export const support: typeof de = {
       'PayPal has not confirmed the refund. We keep checking. If it stays this way, look it up in your PayPal account.',
     refund_failed:
       'PayPal declined the refund. Resolve the cause in your PayPal account, then refund again.',
+    line_refund_failed:
+      'PayPal declined the refund of a missing item. Refund only that item: in the branch’s queue or, after the handover, in your PayPal account.',
   },
   openQueue: 'Open the queue',
   since: 'since {{time}}',

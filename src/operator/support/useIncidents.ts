@@ -1,8 +1,7 @@
 import { useIncidentsInfiniteQuery, type Incident } from '../../api';
 import { usePagination } from '../../components/usePagination';
 import type { RefreshHandler } from '../../components/useRefreshControl';
-
-const pollingIntervalMs = 60_000;
+import { pollingOptions } from './pollingOptions';
 
 interface LoadedIncidents {
   incidents: Incident[];
@@ -10,12 +9,9 @@ interface LoadedIncidents {
   refetch: RefreshHandler;
 }
 
-/** Returns the loaded incidents. They are polled, because no event reports a new one. */
+/** Returns the incidents of the loaded pages, and polls them. */
 export function useIncidents(): LoadedIncidents {
-  const query = useIncidentsInfiniteQuery(undefined, {
-    pollingInterval: pollingIntervalMs,
-    skipPollingIfUnfocused: true,
-  });
+  const query = useIncidentsInfiniteQuery(undefined, pollingOptions);
   return {
     incidents: usePagination(query).entries,
     hasNextPage: query.hasNextPage,

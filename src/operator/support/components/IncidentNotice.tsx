@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Incident, StaffOrder } from '../../../api';
+import type { Incident, OrderHistory, StaffOrder } from '../../../api';
 import { Notice } from '../../../components/Notice';
 import { useStackNavigation } from '../../../components/useStackNavigation';
 import { getIncidentTone } from '../supportText';
 
 interface IncidentNoticeProps {
-  order: StaffOrder;
+  history: OrderHistory;
   /** The incidents of all orders. */
   incidents: Incident[];
 }
@@ -26,13 +26,24 @@ function findMainIncident(
   );
 }
 
+/** Reports whether "Refund order" would return more than the last failed refund, as for a missing item. */
+function isFailedRefundPartial({ order, refunds }: OrderHistory): boolean {
+  const refund = refunds.filter(({ status }) => status === 'failed').at(-1);
+  return (
+    refund !== undefined &&
+    order.allowedActions.includes('refund') &&
+    refund.amountCents < order.totalCents - order.refundedCents
+  );
+}
+
 /** Names the next step for an order with an incident or a pending refund. */
 export function IncidentNotice({
-  order,
+  history,
   incidents,
 }: IncidentNoticeProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const { order } = history;
   const incident = findMainIncident(order, incidents);
 
   if (!incident) {
@@ -43,6 +54,10 @@ export function IncidentNotice({
     );
   }
 
+  const hintKey =
+    incident.kind === 'refund_failed' && isFailedRefundPartial(history)
+      ? 'line_refund_failed'
+      : incident.kind;
   const queueAction = {
     label: t('support.openQueue'),
     onPress: () => navigation.navigate('Queue', { branchId: order.branchId }),
@@ -50,7 +65,7 @@ export function IncidentNotice({
   return (
     <Notice
       tone={getIncidentTone(incident)}
-      message={t(`support.incidentHints.${incident.kind}`)}
+      message={t(`support.incidentHints.${hintKey}`)}
       action={incident.kind === 'order_open' ? queueAction : undefined}
     />
   );

@@ -48,6 +48,28 @@ it('names the next step for a failed refund of an order that is still open', asy
   ).toBeOnTheScreen();
 });
 
+it.each([
+  [249, /then refund again/],
+  [110, /Refund only that item/],
+])(
+  'names the next step for a failed refund of %i of 249 cents',
+  async (amountCents, expected) => {
+    const refund = {
+      id: 'refund-1',
+      status: 'failed',
+      amountCents,
+      createdAt: incident.since,
+    };
+
+    await openIncident({ ...buildOrderHistory(), refunds: [refund] }, [
+      incident,
+      { ...incident, kind: 'refund_failed' },
+    ]);
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  },
+);
+
 it('reports a pending refund of an order that is still open', async () => {
   await openIncident(buildOrderHistory({ isRefundPending: true }));
 

@@ -16,13 +16,17 @@ import { OrderOverviewCard } from '../components/OrderOverviewCard';
 import { OrderTotalsCard } from '../components/OrderTotalsCard';
 import { RefundSheet } from '../components/RefundSheet';
 import { TransactionsCard } from '../components/TransactionsCard';
+import { pollingOptions } from '../pollingOptions';
 import { useIncidents } from '../useIncidents';
 
 export function OrderHistoryScreen({
   route,
 }: ScreenProps<'OrderHistory'>): ReactNode {
   const { t } = useTranslation();
-  const historyQuery = useGetOrderHistoryQuery({ id: route.params.orderId });
+  const historyQuery = useGetOrderHistoryQuery(
+    { id: route.params.orderId },
+    pollingOptions,
+  );
   const { incidents, refetch: refetchIncidents } = useIncidents();
   const refundSheet = useDisclosure();
   return (
@@ -36,7 +40,7 @@ export function OrderHistoryScreen({
                 Promise.all([historyQuery.refetch(), refetchIncidents()])
               }
             >
-              <IncidentNotice order={history.order} incidents={incidents} />
+              <IncidentNotice history={history} incidents={incidents} />
               <OrderOverviewCard history={history} />
               <OrderTotalsCard order={history.order} />
               {history.events.length > 0 && (

@@ -15,6 +15,7 @@ import { SearchField } from '../../../components/SearchField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useDebouncedValue } from '../../../components/useDebouncedValue';
 import { usePagination } from '../../../components/usePagination';
+import { useRefetchOnFocus } from '../../useRefetchOnFocus';
 import { OrderSummaryRow } from '../components/OrderSummaryRow';
 
 type Segment = 'orders' | 'incidents';
@@ -93,6 +94,7 @@ function OrderResults({
   const { t } = useTranslation();
   const query = useOrderSummariesInfiniteQuery({ search });
   const { entries, listProps } = usePagination(query);
+  useRefetchOnFocus(query);
   return (
     <QueryContent query={{ ...query, data: query.currentData }}>
       {() => (
