@@ -28,7 +28,10 @@ export async function openMenu(persistedState?: PersistedState): Promise<void> {
 
 /** Pulls the list of the topmost screen. */
 export async function pullToRefresh(): Promise<void> {
-  const [control] = screen.UNSAFE_getAllByType(RefreshControl).slice(-1);
+  const control = screen.UNSAFE_queryAllByType(RefreshControl).at(-1);
+  if (!control) {
+    throw new Error('No RefreshControl is rendered');
+  }
   await fireEventAsync(control, 'refresh');
 }
 
